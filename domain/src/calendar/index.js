@@ -1,0 +1,2 @@
+export * from "./calendarDate.js";
+export * from "./durations.js";

@@ -1,0 +1,2 @@
+export { AppError } from "./AppError.js";
+export { ERROR_STATUSES } from "./errorStatuses.js";

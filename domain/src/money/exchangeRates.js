@@ -1,0 +1,111 @@
+import Big from "big.js";
+import { z } from "zod";
+import { getDayDifference } from "../calendar/index.js";
+import { currencySchema } from "./currencies.js";
+
+const MAX_CURRENT_RATE_AGE_DAYS = 3;
+const MAX_RATE_CHANGE_FACTOR = 2;
+const RATE_CHANGE_WINDOW_DAYS = 7;
+
+// Units of each pegged currency per unit of its anchor currency.
+const PEGS_BY_ANCHOR = {
+  EUR: { BAM: "1.95583", XOF: "655.957", XAF: "655.957", CVE: "110.265" },
+  GBP: { GIP: "1", FKP: "1", SHP: "1", JEP: "1", GGP: "1", IMP: "1" },
+  USD: {
+    AED: "3.6725",
+    SAR: "3.75",
+    QAR: "3.64",
+    BHD: "0.376",
+    OMR: "0.3845",
+    JOD: "0.709",
+    BMD: "1",
+    BSD: "1",
+    BBD: "2",
+    BZD: "2",
+    XCD: "2.7",
+  },
+};
+
+const PEGGED_RATES = Object.entries(PEGS_BY_ANCHOR).flatMap(([anchorCurrency, pegs]) =>
+  Object.entries(pegs).map(([currency, unitsPerAnchor]) => ({
+    currency,
+    anchorCurrency,
+    unitsPerAnchor,
+  })),
+);
+
+export const customRateSchema = z
+  .object({
+    currency: currencySchema,
+    anchorCurrency: currencySchema,
+    unitsPerAnchor: z
+      .string()
+      .regex(/^\d{1,13}(\.\d{1,8})?$/)
+      .regex(/[1-9]/, "Expected a rate above 0"),
+  })
+  .refine(
+    (rate) => rate.currency !== rate.anchorCurrency,
+    "currency must differ from anchorCurrency",
+  );
+
+/**
+ * Returns ratesPerEuro plus EUR, the pegged currencies and customRates. A rate that is already
+ * known is never replaced. customRate: `{ currency, anchorCurrency, unitsPerAnchor }`.
+ */
+export function completeRates(ratesPerEuro, customRates = []) {
+  const rates = { ...ratesPerEuro, EUR: "1" };
+  for (const { currency, anchorCurrency, unitsPerAnchor } of [...PEGGED_RATES, ...customRates]) {
+    if (rates[anchorCurrency] && !rates[currency]) {
+      rates[currency] = Big(rates[anchorCurrency]).times(unitsPerAnchor).toFixed();
+    }
+  }
+  return rates;
+}
+
+/** Returns amount in toCurrency as an unrounded Big, or null when either currency has no rate. */
+export function convertAmount(amount, { fromCurrency, toCurrency, rates }) {
+  if (fromCurrency === toCurrency) return Big(amount);
+  if (!rates[fromCurrency] || !rates[toCurrency]) return null;
+  return Big(amount).times(rates[toCurrency]).div(rates[fromCurrency]);
+}
+
+/** Returns the `{ currency, anchorCurrency }` pairs that converting currencies to baseCurrency lacks. */
+export function listMissingRates({ currencies, baseCurrency, rates }) {
+  const foreignCurrencies = [...new Set(currencies)].filter(
+    (currency) => currency !== baseCurrency,
+  );
+  if (foreignCurrencies.length === 0) return [];
+
+  const requiredCurrencies = [baseCurrency, ...foreignCurrencies];
+  const anchorCurrency = requiredCurrencies.find((currency) => rates[currency]) ?? "EUR";
+  return requiredCurrencies
+    .filter((currency) => !rates[currency])
+    .map((currency) => ({ currency, anchorCurrency }));
+}
+
+export function isRateStale(rateDate, today) {
+  return getDayDifference(rateDate, today) > MAX_CURRENT_RATE_AGE_DAYS;
+}
+
+/**
+ * Returns false when nextRate differs from previousRate by more than MAX_RATE_CHANGE_FACTOR within
+ * RATE_CHANGE_WINDOW_DAYS. A change that outlasts the window is a real devaluation.
+ */
+export function isPlausibleRateChange(previousRate, nextRate) {
+  if (getDayDifference(previousRate.rateDate, nextRate.rateDate) > RATE_CHANGE_WINDOW_DAYS)
+    return true;
+  const factor = Big(nextRate.ratePerEuro).div(previousRate.ratePerEuro);
+  return factor.lte(MAX_RATE_CHANGE_FACTOR) && factor.gte(1 / MAX_RATE_CHANGE_FACTOR);
+}
+
+/** Returns the date of the oldest of referenceRates that converting between currencies uses, or null. */
+export function getOldestRateDate(referenceRates, currencies) {
+  if (new Set(currencies).size < 2) return null;
+  const referenceCurrencies = currencies.map(
+    (currency) => PEGGED_RATES.find((peg) => peg.currency === currency)?.anchorCurrency ?? currency,
+  );
+  const rateDates = referenceRates
+    .filter((rate) => referenceCurrencies.includes(rate.currency))
+    .map((rate) => rate.rateDate);
+  return rateDates.sort()[0] ?? null;
+}

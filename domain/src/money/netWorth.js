@@ -1,0 +1,45 @@
+import Big from "big.js";
+import { isAccountInView } from "./accounts.js";
+import { getCurrencyDecimals } from "./currencies.js";
+import { completeRates, convertAmount } from "./exchangeRates.js";
+
+/** Returns the user's share of the account's balance, unrounded, as a decimal string. */
+export function getOwnedBalance({ balance, sharePct }) {
+  return Big(balance)
+    .times(sharePct ?? 100)
+    .times("0.01")
+    .toFixed();
+}
+
+function sumValues(values) {
+  return values.reduce((sum, value) => sum.plus(value), Big(0));
+}
+
+/**
+ * Returns `{ total, assets, debts }` in baseCurrency, and the ids of the accounts that are left
+ * out for lack of a rate. The total is rounded once, after summing.
+ */
+export function calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }) {
+  const rates = completeRates(ratesPerEuro);
+  const values = [];
+  const excludedAccountIds = [];
+  for (const account of accounts.filter(isAccountInView)) {
+    const value = convertAmount(getOwnedBalance(account), {
+      fromCurrency: account.currency,
+      toCurrency: baseCurrency,
+      rates,
+    });
+    if (value === null) excludedAccountIds.push(account.id);
+    else values.push(value);
+  }
+
+  const decimals = getCurrencyDecimals(baseCurrency);
+  const total = sumValues(values).round(decimals);
+  const assets = sumValues(values.filter((value) => value.gt(0))).round(decimals);
+  return {
+    total: total.toFixed(decimals),
+    assets: assets.toFixed(decimals),
+    debts: total.minus(assets).toFixed(decimals),
+    excludedAccountIds,
+  };
+}

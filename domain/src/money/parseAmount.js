@@ -1,0 +1,82 @@
+import Big from "big.js";
+import { AppError } from "../errors/index.js";
+import { getCurrencyDecimals, getCurrencySymbols, isCurrencyCode } from "./currencies.js";
+
+const MAX_INTEGER_DIGITS = 13;
+const MAX_RATE_DECIMALS = 8;
+
+// Both patterns capture the integer part and the fraction. Groups of two are Indian lakhs.
+const DECIMAL_POINT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?$/;
+const DECIMAL_COMMA_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?$/;
+
+function parseUnsignedNumber(text, maxDecimals) {
+  const matches = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN]
+    .map((pattern) => pattern.exec(text))
+    .filter(Boolean);
+  if (matches.length === 0 || !/\d/.test(text)) {
+    throw new AppError("amount_invalid", `text "${text}" is not a number`);
+  }
+
+  const values = matches
+    .filter(([, , fraction = ""]) => fraction.length <= maxDecimals)
+    .map(([, integer, fraction = ""]) => Big(`0${integer.replace(/\D/g, "")}.${fraction}0`));
+  if (values.length === 0) {
+    throw new AppError("amount_too_precise", `text "${text}" exceeds maxDecimals ${maxDecimals}`, {
+      maxDecimals,
+    });
+  }
+  if (!values[0].eq(values.at(-1))) {
+    throw new AppError("amount_ambiguous", `text "${text}" has an ambiguous separator`, { text });
+  }
+  if (values[0].gte(`1e${MAX_INTEGER_DIGITS}`)) {
+    throw new AppError(
+      "amount_too_large",
+      `text "${text}" exceeds MAX_INTEGER_DIGITS ${MAX_INTEGER_DIGITS}`,
+    );
+  }
+  return values[0];
+}
+
+function normalizePunctuation(text) {
+  return text
+    .normalize("NFKC")
+    .replace(/[\u2212\u2013]/g, "-")
+    .replace(/\u2019/g, "'")
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+function assertCurrencyLabel(label, currency) {
+  const symbols = getCurrencySymbols(currency).map((symbol) =>
+    symbol.normalize("NFKC").toUpperCase(),
+  );
+  if (label === "" || symbols.includes(label)) return;
+  const code =
+    isCurrencyCode(label) || /[$£€¥₹]/.test(label) ? "amount_currency_mismatch" : "amount_invalid";
+  throw new AppError(code, `label "${label}" is not a symbol of currency ${currency}`, {
+    label,
+    currency,
+  });
+}
+
+/**
+ * Returns the decimal string for an amount as people type it: "350,000", "350.000,50" or
+ * "€ 350 000". Throws an AppError when the text has no value or more than one.
+ */
+export function parseAmount(text, currency) {
+  const [, prefix, numberText, suffix] = /^([^\d.,]*)([\d.,' ]*)(.*)$/.exec(
+    normalizePunctuation(text),
+  );
+  const affixes = prefix + suffix;
+  const decimals = getCurrencyDecimals(currency);
+  const value = parseUnsignedNumber(numberText.trim(), decimals);
+  assertCurrencyLabel(affixes.replace(/[-+]/, "").trim().toUpperCase(), currency);
+  return (affixes.includes("-") ? value.neg() : value).toFixed(decimals);
+}
+
+/** Returns the decimal string for a typed exchange rate, which must be above zero. */
+export function parseRate(text) {
+  const value = parseUnsignedNumber(normalizePunctuation(text), MAX_RATE_DECIMALS);
+  if (value.eq(0)) throw new AppError("amount_invalid", `text "${text}" is not above 0`);
+  return value.toFixed();
+}

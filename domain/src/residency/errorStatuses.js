@@ -1,0 +1,7 @@
+export const RESIDENCY_ERROR_STATUSES = {
+  date_invalid: 400,
+  date_too_early: 400,
+  date_too_late: 400,
+  date_range_reversed: 400,
+  country_unknown: 400,
+};

@@ -1,0 +1,7 @@
+export * from "./dayRecords.js";
+export * from "./dayValidation.js";
+export * from "./limits.js";
+export * from "./residencySummary.js";
+export * from "./stays.js";
+export * from "./trips.js";
+export * from "./unassignedDays.js";
