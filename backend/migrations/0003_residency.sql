@@ -1,0 +1,39 @@
+CREATE DOMAIN day_source AS text CHECK (VALUE IN ('planned', 'photo', 'location', 'manual'));
+
+CREATE TABLE day_records (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  date date NOT NULL,
+  -- In travel order. Empty means at sea or in the air.
+  country_codes country_code_list NOT NULL,
+  source day_source NOT NULL,
+  PRIMARY KEY (user_id, date)
+);
+
+-- Append-only. NULL country codes mean that the date had, or has, no record.
+CREATE TABLE day_revisions (
+  id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  date date NOT NULL,
+  old_country_codes country_code_list,
+  old_source day_source,
+  new_country_codes country_code_list,
+  new_source day_source,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX day_revisions_user_date_index ON day_revisions (user_id, date);
+
+-- The uploads already applied, so that a replay changes nothing.
+CREATE TABLE day_uploads (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  upload_id uuid NOT NULL,
+  PRIMARY KEY (user_id, upload_id)
+);
+
+CREATE TABLE residency_limits (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  country_code country_code NOT NULL,
+  max_days integer NOT NULL CHECK (max_days BETWEEN 1 AND 366),
+  year_start text NOT NULL CHECK (year_start ~ '^[01]\d-[0-3]\d$'),
+  is_target boolean NOT NULL,
+  PRIMARY KEY (user_id, country_code)
+);

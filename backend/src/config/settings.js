@@ -1,0 +1,34 @@
+import { z } from "zod";
+
+const ENCRYPTION_KEY_BYTES = 32;
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const encryptionKeySchema = z
+  .base64()
+  .transform((text) => Buffer.from(text, "base64"))
+  .refine(
+    (key) => key.length === ENCRYPTION_KEY_BYTES,
+    `Expected ${ENCRYPTION_KEY_BYTES} bytes in base64`,
+  );
+
+/** Maps each config key to its environment variable and schema. */
+export const SETTINGS = {
+  databaseUrl: [
+    "DATABASE_URL",
+    z.string().regex(/^postgres(ql)?:\/\//, "Expected a postgres:// URL"),
+  ],
+  publicUrl: ["PUBLIC_URL", httpUrlSchema.transform((url) => url.replace(/\/$/, ""))],
+  smtpUrl: ["SMTP_URL", z.url({ protocol: /^smtps?$/ })],
+  mailFrom: ["MAIL_FROM", z.string().includes("@")],
+  supportEmail: ["SUPPORT_EMAIL", z.email()],
+  encryptionKey: ["ENCRYPTION_KEY", encryptionKeySchema],
+  host: ["HOST", z.string().default("127.0.0.1")],
+  port: ["PORT", z.coerce.number().int().min(0).max(65535).default(4000)],
+  trustedProxyCount: ["TRUSTED_PROXY_COUNT", z.coerce.number().int().min(0).default(0)],
+  logLevel: ["LOG_LEVEL", z.enum(["debug", "info", "warn", "error", "silent"]).default("info")],
+  exchangeRatesUrl: [
+    "EXCHANGE_RATES_URL",
+    httpUrlSchema.default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml"),
+  ],
+};

@@ -1,0 +1,28 @@
+import express from "express";
+import helmet from "helmet";
+import { MEMBER_CONTROLLERS, PUBLIC_CONTROLLERS } from "./controllers/index.js";
+import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorHandler.js";
+import { createLocalDateReader } from "./middleware/localDate.js";
+import { createRequestLogger } from "./middleware/requestLogger.js";
+import { createSessionGuard } from "./middleware/sessionGuard.js";
+
+function disableCaching(request, response, next) {
+  response.set("Cache-Control", "no-store");
+  next();
+}
+
+/** Builds the Express app from `{ config, database, clock, logger, ...adapters }`. Starts nothing. */
+export function createServer(dependencies) {
+  const app = express();
+  app.set("trust proxy", dependencies.config.trustedProxyCount);
+  app.set("etag", false);
+  app.use(createRequestLogger(dependencies), helmet(), disableCaching);
+  app.use(express.json({ limit: "1mb" }), createLocalDateReader(dependencies));
+
+  for (const addRoutes of PUBLIC_CONTROLLERS) addRoutes(app, dependencies);
+  app.use(createSessionGuard(dependencies));
+  for (const addRoutes of MEMBER_CONTROLLERS) addRoutes(app, dependencies);
+
+  app.use(rejectUnknownRoute, createErrorHandler(dependencies));
+  return { app, dependencies };
+}

@@ -1,0 +1,59 @@
+import { queryRows } from "../../database/queries.js";
+
+/** Returns the user's records by ascending date, optionally only from firstDate to lastDate. */
+export async function listDayRecords(
+  database,
+  { userId, firstDate = "-infinity", lastDate = "infinity" },
+) {
+  return queryRows(
+    database,
+    `SELECT date, country_codes, source FROM day_records
+     WHERE user_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
+    [userId, firstDate, lastDate],
+  );
+}
+
+export async function upsertDayRecords(database, { userId, dayRecords }) {
+  await database.query(
+    `INSERT INTO day_records (user_id, date, country_codes, source)
+     SELECT $1, date, "countryCodes", source
+     FROM json_to_recordset($2) AS record (date date, "countryCodes" text[], source text)
+     ON CONFLICT (user_id, date) DO UPDATE
+     SET country_codes = excluded.country_codes, source = excluded.source`,
+    [userId, JSON.stringify(dayRecords)],
+  );
+}
+
+export async function deleteDayRecords(database, { userId, dates }) {
+  await database.query("DELETE FROM day_records WHERE user_id = $1 AND date = ANY($2)", [
+    userId,
+    dates,
+  ]);
+}
+
+export async function insertDayRevisions(database, { userId, revisions, createdAt }) {
+  const rows = revisions.map(({ date, oldRecord, newRecord }) => ({
+    date,
+    old_codes: oldRecord?.countryCodes,
+    old_source: oldRecord?.source,
+    new_codes: newRecord?.countryCodes,
+    new_source: newRecord?.source,
+  }));
+  await database.query(
+    `INSERT INTO day_revisions
+       (user_id, date, old_country_codes, old_source, new_country_codes, new_source, created_at)
+     SELECT $1, date, old_codes, old_source, new_codes, new_source, $3
+     FROM json_to_recordset($2)
+       AS revision (date date, old_codes text[], old_source text, new_codes text[], new_source text)`,
+    [userId, JSON.stringify(rows), createdAt],
+  );
+}
+
+/** Returns false when uploadId is already recorded for the user. */
+export async function insertDayUpload(database, { userId, uploadId }) {
+  const { rowCount } = await database.query(
+    "INSERT INTO day_uploads (user_id, upload_id) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+    [userId, uploadId],
+  );
+  return rowCount === 1;
+}

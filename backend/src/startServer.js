@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import http from "node:http";
+import { SECOND_MS } from "@bideworth/domain/calendar";
+import { startJobRunner } from "./jobs/jobRunner.js";
+
+const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+
+/**
+ * Listens and runs jobs. `stop` finishes the requests and jobs in progress, then closes the
+ * database pool. With hasSchedules false, only enqueued jobs run.
+ */
+export async function startServer({ app, dependencies }, { hasSchedules = true } = {}) {
+  const { config, database, logger } = dependencies;
+  const jobRunner = await startJobRunner(dependencies, { hasSchedules });
+  const httpServer = http.createServer(app).listen(config.port, config.host);
+  await once(httpServer, "listening");
+  const { port } = httpServer.address();
+  logger.info({ port }, "server listening");
+
+  async function stopServer() {
+    await once(httpServer.close(), "close");
+    await jobRunner.stop();
+    await database.end();
+    logger.info("server stopped");
+  }
+
+  return { port, stop: stopServer };
+}
+
+export function stopOnSignal(stop) {
+  let isStopping = false;
+  async function handleSignal() {
+    if (isStopping) return;
+    isStopping = true;
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
+    await stop();
+    process.exit(0);
+  }
+  process.on("SIGINT", handleSignal);
+  process.on("SIGTERM", handleSignal);
+}

@@ -1,0 +1,81 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DAY_MS, HOUR_MS } from "@bideworth/domain/calendar";
+import { linkBank } from "../support/bankLinking.js";
+import { setUpTestServer } from "../support/setUpTestServer.js";
+
+const server = await setUpTestServer();
+
+async function startLink(client) {
+  return (await client.post("/connections/start").send({ institutionId: "thames" })).body;
+}
+
+function completeLink(client, connectionId, callbackUrl) {
+  return client.post(`/connections/${connectionId}/complete`).send({ callbackUrl });
+}
+
+test("a linked bank's accounts count toward net worth", async () => {
+  const { client } = await server.createMember();
+  await linkBank(client, { institutionId: "thames" });
+  assert.equal((await client.get("/home")).body.netWorth.total, "71362.75");
+});
+
+test("a bank that fails on its first sync reports failed", async () => {
+  const { client } = await server.createMember();
+  assert.equal((await linkBank(client, { institutionId: "harbour" })).status, "failed");
+});
+
+test("a denied consent gets consent_rejected", async () => {
+  const { client } = await server.createMember();
+  const { connectionId, consentUrl } = await startLink(client);
+  assert.equal(
+    (await completeLink(client, connectionId, `${consentUrl}&error=access_denied`)).body.code,
+    "consent_rejected",
+  );
+});
+
+test("a link abandoned in the browser times out", async () => {
+  const { client } = await server.createMember();
+  const { connectionId } = await startLink(client);
+  server.clock.advanceTime(HOUR_MS);
+  assert.equal(
+    (await client.get(`/connections/${connectionId}/status`)).body.problemCode,
+    "link_timed_out",
+  );
+});
+
+test("a consent state works once", async () => {
+  const { client } = await server.createMember();
+  const { connectionId, consentUrl } = await startLink(client);
+  await completeLink(client, connectionId, consentUrl).expect(204);
+  assert.equal(
+    (await completeLink(client, connectionId, consentUrl)).body.code,
+    "consent_state_invalid",
+  );
+});
+
+test("another user cannot complete a consent", async () => {
+  const { connectionId, consentUrl } = await startLink((await server.createMember()).client);
+  const stranger = await server.createMember();
+  assert.equal((await completeLink(stranger.client, connectionId, consentUrl)).status, 404);
+});
+
+test("the bank's callback redirects to the app with its parameters", async () => {
+  const { headers } = await server.anonymousClient.get("/connections/callback?state=abc");
+  assert.equal(headers.location, "bideworth://bank-consent?state=abc");
+});
+
+test("an expired consent is a Priority Action", async () => {
+  const { client } = await server.createMember();
+  await linkBank(client, { institutionId: "norte" });
+  server.clock.advanceTime(90 * DAY_MS);
+  assert.equal((await client.get("/home")).body.priorityActions[0].type, "reconnect");
+});
+
+test("reconnecting leaves the accounts and transactions unchanged", async () => {
+  const { client } = await server.createMember();
+  const { connectionId } = await linkBank(client, { institutionId: "thames" });
+  const homeBefore = (await client.get("/home")).body;
+  await linkBank(client, { connectionId });
+  assert.deepEqual((await client.get("/home")).body, homeBefore);
+});

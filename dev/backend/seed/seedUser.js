@@ -1,0 +1,30 @@
+import { insertUser, updateUser } from "@bideworth/backend/src/repositories/auth/userRepository.js";
+import { saveOnboardingAnswers } from "@bideworth/backend/src/services/onboarding/onboardingService.js";
+import { getUtcDate } from "@bideworth/domain/calendar";
+import { hash } from "@node-rs/argon2";
+import { TEST_PASSWORD } from "./testLogins.js";
+
+const DEFAULT_ANSWERS = {
+  citizenships: ["GB"],
+  taxResidence: "GB",
+  helpTopics: ["residency", "net_worth"],
+  moving: "no",
+};
+
+/** Creates a verified, onboarded user whose password is TEST_PASSWORD, and returns its id. */
+export async function seedUser(dependencies, { email, displayName, trackingStartDate, answers }) {
+  const { database, clock } = dependencies;
+  const now = clock.getNow();
+  const { id: userId } = await insertUser(database, {
+    email,
+    passwordHash: await hash(TEST_PASSWORD),
+    createdAt: now,
+  });
+  await saveOnboardingAnswers(dependencies, {
+    userId,
+    answers: { ...DEFAULT_ANSWERS, ...answers },
+    today: getUtcDate(now),
+  });
+  await updateUser(database, { userId, displayName, trackingStartDate });
+  return userId;
+}
