@@ -1,0 +1,16 @@
+/** `setOnline(false)` is airplane mode. */
+export function createFakeNetwork() {
+  const listeners = new Set();
+  let isOnline = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+      for (const listener of listeners) listener(isOnline);
+    },
+  };
+}

@@ -1,0 +1,1 @@
+module.exports = ({ config }) => ({ ...config, extra: { apiUrl: process.env.PUBLIC_URL } });

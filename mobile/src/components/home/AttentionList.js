@@ -1,0 +1,23 @@
+import ReconnectRow from "../money/ReconnectRow";
+import LimitIssueRow from "../residency/LimitIssueRow";
+import UnassignedDaysRow from "../residency/UnassignedDaysRow";
+import Card from "../ui/Card";
+
+const ROWS_BY_TYPE = {
+  reconnect: ReconnectRow,
+  residency_limit: LimitIssueRow,
+  unassigned_days: UnassignedDaysRow,
+};
+
+/** Lists Tax Checkup issues or Priority Actions. Each row gets its item's fields as props. */
+export default function AttentionList({ items }) {
+  return (
+    <Card isGroup>
+      {items.map((item) => {
+        const ItemRow = ROWS_BY_TYPE[item.type];
+        // A newer server can send a type that this release does not know.
+        return ItemRow && <ItemRow key={`${item.type}:${item.id}`} {...item} />;
+      })}
+    </Card>
+  );
+}

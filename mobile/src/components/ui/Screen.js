@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { GUTTER } from "../../constants/layout";
+import useScreenLayout from "../../hooks/useScreenLayout";
+import useThemeColors from "../../hooks/useThemeColors";
+import ConfirmSheet from "./ConfirmSheet";
+import Header from "./Header";
+import ScrollContainer from "./ScrollContainer";
+
+/**
+ * A page: a header, scrolling children and a footer that stays above the keyboard. `header`
+ * replaces the standard one. With hasOwnScroll, children bring their own ScrollContainer.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  actions,
+  header,
+  footer,
+  refreshable,
+  backGuard,
+  hasOwnScroll = false,
+  children,
+}) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const navigation = useNavigation();
+  const { isTab, topInset, bottomClearance } = useScreenLayout();
+  const onBack = backGuard?.onBack ?? (navigation.canGoBack() ? navigation.goBack : undefined);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { backgroundColor: colors.background, paddingTop: topInset }]}
+    >
+      {header ?? (
+        <Header title={title} subtitle={subtitle} isTab={isTab} actions={actions} onBack={onBack} />
+      )}
+      {hasOwnScroll ? (
+        children
+      ) : (
+        <ScrollContainer refreshable={refreshable} hasFooter={Boolean(footer)}>
+          {children}
+        </ScrollContainer>
+      )}
+      {footer && <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>}
+      {backGuard && (
+        <ConfirmSheet
+          disclosure={backGuard.discardDisclosure}
+          title={t("common.discard.title")}
+          text={t("common.discard.text")}
+          confirmLabel={t("common.discard.confirm")}
+          isDestructive
+          onConfirm={navigation.goBack}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Icon from "../components/ui/Icon";
+import Text from "../components/ui/Text";
+import Touchable from "../components/ui/Touchable";
+import { GUTTER, MIN_BOTTOM_MARGIN, TAB_BAR_HEIGHT } from "../constants/layout";
+import useIsKeyboardVisible from "../hooks/useIsKeyboardVisible";
+import useThemeColors from "../hooks/useThemeColors";
+
+const TAB_ICONS = {
+  Home: "home",
+  Residency: "earth",
+  Assistant: "sparkles",
+  Advisor: "chatbubbles",
+  More: "grid",
+};
+
+export default function TabBar({ state, navigation, insets }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  if (useIsKeyboardVisible()) return null;
+
+  const barStyle = {
+    bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
+    backgroundColor: colors.card,
+    borderColor: colors.cardBorder,
+    boxShadow: colors.floatingShadow,
+  };
+
+  return (
+    <View role="tablist" style={[styles.bar, barStyle]}>
+      {state.routes.map(({ key, name }, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? "secondary" : "textSecondary";
+        const label = t(`common.tabs.${name}`);
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isSelected && { backgroundColor: colors.secondaryTint }]}
+          >
+            <Icon
+              name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+              size={23}
+              color={color}
+            />
+            <Text
+              variant="caption"
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: "absolute",
+    left: GUTTER,
+    right: GUTTER,
+    height: TAB_BAR_HEIGHT,
+    flexDirection: "row",
+    paddingHorizontal: 5,
+    paddingVertical: 8,
+    borderRadius: 24,
+    borderWidth: 1,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    borderRadius: 18,
+  },
+  label: { fontSize: 11 },
+});

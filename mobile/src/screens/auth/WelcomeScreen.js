@@ -1,0 +1,48 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import AuthLayout from "../../components/auth/AuthLayout";
+import EmailField from "../../components/auth/EmailField";
+import PasswordField from "../../components/auth/PasswordField";
+import Button from "../../components/ui/Button";
+import ErrorText from "../../components/ui/ErrorText";
+import SegmentedControl from "../../components/ui/SegmentedControl";
+import useWelcome from "../../hooks/auth/useWelcome";
+
+export default function WelcomeScreen() {
+  const { t } = useTranslation();
+  const form = useWelcome();
+  const passwordRef = useRef(null);
+  const modeOptions = ["login", "signup"].map((mode) => ({
+    value: mode,
+    label: t(`auth.modes.${mode}`),
+  }));
+
+  return (
+    <AuthLayout title={t("common.appName")} text={t("auth.tagline")}>
+      <SegmentedControl options={modeOptions} value={form.mode} onChange={form.changeMode} />
+      <EmailField
+        value={form.email}
+        onChangeText={form.setEmail}
+        errorText={form.emailErrorText}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current.focus()}
+      />
+      <PasswordField
+        ref={passwordRef}
+        isNew={form.isSignup}
+        value={form.password}
+        onChangeText={form.setPassword}
+        enterKeyHint="go"
+        onSubmitEditing={form.submitForm}
+      />
+      <ErrorText text={form.formErrorText} />
+      <Button
+        label={t(`auth.modes.${form.mode}`)}
+        disabled={!form.canSubmit}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </AuthLayout>
+  );
+}

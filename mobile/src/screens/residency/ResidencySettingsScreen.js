@@ -1,0 +1,55 @@
+import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
+import { useTranslation } from "react-i18next";
+import Card from "../../components/ui/Card";
+import CountryList from "../../components/ui/CountryList";
+import PickerModal from "../../components/ui/PickerModal";
+import ResourceView from "../../components/ui/ResourceView";
+import Row from "../../components/ui/Row";
+import Screen from "../../components/ui/Screen";
+import SectionTitle from "../../components/ui/SectionTitle";
+import Text from "../../components/ui/Text";
+import useResidencySettings from "../../hooks/residency/useResidencySettings";
+import { formatMonthAndDay } from "../../utils/dates";
+
+export default function ResidencySettingsScreen() {
+  const { t } = useTranslation();
+  const { resource, limits, editLimit, pickerDisclosure } = useResidencySettings();
+
+  return (
+    <Screen title={t("residency.settings.title")}>
+      <ResourceView resource={resource}>
+        {() => (
+          <>
+            <SectionTitle title={t("residency.settings.limits")} />
+            <Card isGroup>
+              {limits.map(({ countryCode, maxDays, yearStart, isTarget }) => (
+                <Row
+                  key={countryCode}
+                  emoji={getCountryFlag(countryCode)}
+                  title={getCountryName(countryCode)}
+                  detail={t(isTarget ? "residency.settings.targetFrom" : "residency.countedFrom", {
+                    date: formatMonthAndDay(yearStart),
+                  })}
+                  value={t("residency.days", { count: maxDays })}
+                  onPress={() => editLimit(countryCode)}
+                />
+              ))}
+              <Row
+                icon="add"
+                title={t("residency.settings.addLimit")}
+                onPress={pickerDisclosure.onOpen}
+              />
+            </Card>
+            <Text variant="detail">{t("residency.settings.limitsNote")}</Text>
+          </>
+        )}
+      </ResourceView>
+      <PickerModal
+        disclosure={pickerDisclosure}
+        title={t("residency.settings.addLimit")}
+        list={CountryList}
+        onSelect={editLimit}
+      />
+    </Screen>
+  );
+}

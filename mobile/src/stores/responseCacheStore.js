@@ -1,0 +1,72 @@
+// resource: { name, fetchData(params), isPersisted? }. One entry is cached per name and params.
+// entry: { data, updatedAtMs, error, requestId }. requestId is set while a request is in flight.
+import { create } from "zustand";
+import { listKeys, readJson, removeKeys, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
+import { getNowMs } from "../utils/dates";
+
+// Increment the version when the shape of a persisted response changes.
+const STORAGE_PREFIX = `${USER_KEY_PREFIX}cache:1:`;
+
+let lastRequestId = 0;
+
+/** `revision` increments whenever cached responses may be outdated. */
+export const useResponseCacheStore = create(() => ({ entries: {}, revision: 0 }));
+
+export function getCacheKey(resource, params = {}) {
+  return `${resource.name}:${JSON.stringify(params)}`;
+}
+
+function getEntry(key) {
+  return useResponseCacheStore.getState().entries[key];
+}
+
+function updateEntry(key, changes) {
+  useResponseCacheStore.setState(({ entries }) => ({
+    entries: { ...entries, [key]: { ...entries[key], ...changes } },
+  }));
+}
+
+async function storeData(resource, key, { data, updatedAtMs }) {
+  updateEntry(key, { data, updatedAtMs, error: null, requestId: null });
+  if (resource.isPersisted) await writeJson(STORAGE_PREFIX + key, { data, updatedAtMs });
+}
+
+/** Fetches the resource into the cache. The result is dropped if the entry has since been replaced. */
+export async function loadResource(resource, params) {
+  const key = getCacheKey(resource, params);
+  const requestId = ++lastRequestId;
+  const isCurrentRequest = () => getEntry(key)?.requestId === requestId;
+  updateEntry(key, { requestId });
+  try {
+    const data = await resource.fetchData(params);
+    if (isCurrentRequest()) await storeData(resource, key, { data, updatedAtMs: getNowMs() });
+  } catch (error) {
+    if (isCurrentRequest()) updateEntry(key, { error, requestId: null });
+  }
+}
+
+/** Replaces the cached data, if any, with updateData(data), for a write that the server accepted. */
+export async function updateCachedData(resource, params, updateData) {
+  const key = getCacheKey(resource, params);
+  const entry = getEntry(key);
+  if (entry?.data) await storeData(resource, key, { ...entry, data: updateData(entry.data) });
+}
+
+/** Makes the screens in view refetch. The others refetch when they gain focus. */
+export function invalidateResources() {
+  useResponseCacheStore.setState(({ revision }) => ({ revision: revision + 1 }));
+}
+
+export async function loadPersistedResponses() {
+  const storageKeys = await listKeys(STORAGE_PREFIX);
+  await Promise.all(
+    storageKeys.map(async (storageKey) =>
+      updateEntry(storageKey.slice(STORAGE_PREFIX.length), await readJson(storageKey)),
+    ),
+  );
+}
+
+export async function clearResponseCache() {
+  useResponseCacheStore.setState({ entries: {} });
+  await removeKeys(STORAGE_PREFIX);
+}
