@@ -1,0 +1,73 @@
+import { TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen, waitFor } from "@testing-library/react-native";
+import { fillField, openTab, pickCountry, pressButton } from "../../support/interactions";
+import { readEmailedCode, signUpToReview, startSignup } from "../../support/signupSteps";
+import { setUpTestApp } from "../../support/testApp";
+
+const app = setUpTestApp();
+
+async function logIn(password) {
+  const { email } = await app.backend.createMember();
+  await app.launchApp();
+  await fillField("E-mail", email);
+  await fillField("Password", password);
+  await pressButton("Log In");
+}
+
+test("Log In opens Home", async () => {
+  await logIn(TEST_PASSWORD);
+  expect(await screen.findByText("Net worth")).toBeOnTheScreen();
+});
+
+test("a wrong password shows an error", async () => {
+  await logIn("wrong");
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    "That e-mail and password don’t match.",
+  );
+});
+
+test("Code Entry survives a relaunch", async () => {
+  await startSignup(app);
+  await app.relaunchApp();
+  expect(screen.getByText("Check your e-mail")).toBeOnTheScreen();
+});
+
+test("Change e-mail sends a working code to the new address", async () => {
+  await startSignup(app);
+  await pressButton("Change e-mail");
+  await fillField("E-mail", "corrected@example.com");
+  await pressButton("Send code");
+  await screen.findByText(/sent to corrected@example.com/);
+  await fillField("6-digit code", await readEmailedCode(app, "corrected@example.com"));
+  expect(await screen.findByText("Where are you a citizen?")).toBeOnTheScreen();
+});
+
+test("editing an onboarding answer returns to the review", async () => {
+  await signUpToReview(app);
+  await pressButton("Edit Tax residence");
+  await pickCountry("Portugal");
+  await pressButton("Continue");
+  expect(screen.getByText("Does this look right?")).toBeOnTheScreen();
+  expect(screen.getByText("Portugal")).toBeOnTheScreen();
+});
+
+test("Sign Out leaves no user data in storage", async () => {
+  await app.launchAs(await app.backend.createMember());
+  await openTab("More");
+  await pressButton("Sign Out");
+  await pressButton("Yes, sign out");
+  await waitFor(async () =>
+    expect((await AsyncStorage.getAllKeys()).filter((key) => !key.startsWith("device:"))).toEqual(
+      [],
+    ),
+  );
+});
+
+test("a revoked session returns to sign-in", async () => {
+  const member = await app.backend.createMember();
+  await app.launchAs(member);
+  await member.client.post("/auth/logout");
+  await app.relaunchApp();
+  expect(await screen.findByRole("button", { name: "Log In" })).toBeOnTheScreen();
+});
