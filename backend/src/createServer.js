@@ -11,13 +11,20 @@ function disableCaching(request, response, next) {
   next();
 }
 
+/** A webhook signature covers the exact bytes of the body. */
+function keepRawBody(request, response, bytes) {
+  request.rawBody = bytes;
+}
+
 /** Builds the Express app from `{ config, database, clock, logger, ...adapters }`. Starts nothing. */
-export function createServer(dependencies) {
+export function createServer(options) {
+  // SLOT
+  const dependencies = { ...options, realtime: { emitToUser() {}, disconnectSessions() {} } };
   const app = express();
   app.set("trust proxy", dependencies.config.trustedProxyCount);
   app.set("etag", false);
   app.use(createRequestLogger(dependencies), helmet(), disableCaching);
-  app.use(express.json({ limit: "1mb" }), createLocalDateReader(dependencies));
+  app.use(express.json({ limit: "1mb", verify: keepRawBody }), createLocalDateReader(dependencies));
 
   for (const addRoutes of PUBLIC_CONTROLLERS) addRoutes(app, dependencies);
   app.use(createSessionGuard(dependencies));

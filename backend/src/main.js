@@ -1,5 +1,6 @@
 import { createBankProvider } from "./adapters/bankProvider.js";
 import { createEcbRateSource } from "./adapters/ecbRateSource.js";
+import { createEncryptedFileStore } from "./adapters/encryptedFileStore.js";
 import { createSmtpMailer } from "./adapters/smtpMailer.js";
 import { systemClock } from "./adapters/systemClock.js";
 import { runCommand } from "./commands/runCommand.js";
@@ -23,6 +24,7 @@ await runCommand(async () => {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     bankProvider: await createBankProvider(config, systemClock),
+    fileStore: createEncryptedFileStore(config),
     exchangeRateSource: createEcbRateSource(config),
   });
   const { stop } = await startServer(server);

@@ -1,3 +1,4 @@
+import { createEncryptedFileStore } from "@bideworth/backend/src/adapters/encryptedFileStore.js";
 import { createSmtpMailer } from "@bideworth/backend/src/adapters/smtpMailer.js";
 import { readConfig } from "@bideworth/backend/src/config/readConfig.js";
 import { createServer } from "@bideworth/backend/src/createServer.js";
@@ -36,6 +37,7 @@ export async function createDevServer({ environment, clock, ...overrides }) {
     mailer: createSmtpMailer(config),
     bankProvider: createFakeBankProvider(config, clock),
     exchangeRateSource: createFakeRateSource(clock),
+    fileStore: createEncryptedFileStore(config),
     ...overrides,
   });
   await refreshExchangeRates(server.dependencies);

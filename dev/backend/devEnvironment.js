@@ -1,3 +1,5 @@
+import path from "node:path";
+
 /** Returns process.env over the development defaults. DEV_HOST opens the server to a phone. */
 export function getDevEnvironment() {
   const host = process.env.DEV_HOST ?? "127.0.0.1";
@@ -8,6 +10,7 @@ export function getDevEnvironment() {
     MAIL_FROM: "Bideworth <hello@bideworth.example>",
     SUPPORT_EMAIL: "support@bideworth.example",
     ENCRYPTION_KEY: Buffer.alloc(32, "development").toString("base64"),
+    FILE_STORAGE_DIRECTORY: path.join(import.meta.dirname, "../../.data/files"),
     LOG_LEVEL: "warn",
     ...process.env,
     HOST: host,

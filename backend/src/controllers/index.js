@@ -1,22 +1,27 @@
-import { addPublicAuthRoutes, addSessionRoutes } from "./auth/authController.js";
-import { addHomeRoutes } from "./home/homeController.js";
-import { addAccountRoutes } from "./money/accountController.js";
-import { addConnectionRoutes, addConsentCallbackRoute } from "./money/connectionController.js";
-import { addOnboardingRoutes } from "./onboarding/onboardingController.js";
-import { addResidencyRoutes } from "./residency/residencyController.js";
-import { addProfileRoutes } from "./settings/profileController.js";
-import { addSystemRoutes } from "./system/systemController.js";
+import { ADVISOR_CONTROLLERS } from "./advisor/index.js";
+import { ASSISTANT_CONTROLLERS } from "./assistant/index.js";
+import { AUTH_CONTROLLERS } from "./auth/index.js";
+import { MONEY_CONTROLLERS } from "./money/index.js";
+import { PLANS_CONTROLLERS } from "./plans/index.js";
+import { RESIDENCY_CONTROLLERS } from "./residency/index.js";
+import { SETTINGS_CONTROLLERS } from "./settings/index.js";
+import { SHARING_CONTROLLERS } from "./sharing/index.js";
+import { VAULT_CONTROLLERS } from "./vault/index.js";
+
+const AREAS = [
+  ADVISOR_CONTROLLERS,
+  ASSISTANT_CONTROLLERS,
+  AUTH_CONTROLLERS,
+  MONEY_CONTROLLERS,
+  PLANS_CONTROLLERS,
+  RESIDENCY_CONTROLLERS,
+  SETTINGS_CONTROLLERS,
+  SHARING_CONTROLLERS,
+  VAULT_CONTROLLERS,
+];
 
 /** Controllers whose routes need no member session. */
-export const PUBLIC_CONTROLLERS = [addSystemRoutes, addPublicAuthRoutes, addConsentCallbackRoute];
+export const PUBLIC_CONTROLLERS = AREAS.flatMap((area) => area.public);
 
 /** Controllers behind the session guard. */
-export const MEMBER_CONTROLLERS = [
-  addSessionRoutes,
-  addProfileRoutes,
-  addOnboardingRoutes,
-  addHomeRoutes,
-  addAccountRoutes,
-  addConnectionRoutes,
-  addResidencyRoutes,
-];
+export const MEMBER_CONTROLLERS = AREAS.flatMap((area) => area.member);

@@ -1,4 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { createDevServer } from "@bideworth/dev-backend/createDevServer.js";
 import {
   createDatabaseIfMissing,
@@ -25,6 +28,7 @@ export async function startTestServer({
 } = {}) {
   const devEnvironment = getDevEnvironment();
   const testName = `bideworth_test_${randomUUID().replaceAll("-", "")}`;
+  const fileDirectory = path.join(tmpdir(), testName);
   const port = await getPort({ host: "127.0.0.1" });
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -33,6 +37,7 @@ export async function startTestServer({
     HOST: "127.0.0.1",
     PORT: String(port),
     PUBLIC_URL: url,
+    FILE_STORAGE_DIRECTORY: fileDirectory,
     LOG_LEVEL: "error",
     ...environmentOverrides,
   };
@@ -66,6 +71,7 @@ export async function startTestServer({
       await stop();
       await inbox.stop();
       await dropDatabase(environment.DATABASE_URL);
+      await rm(fileDirectory, { recursive: true, force: true });
     },
   };
 }

@@ -1,11 +1,13 @@
 import { createErrorHandler } from "@bideworth/backend/src/middleware/errorHandler.js";
 import express from "express";
+import { advisorPanel } from "./advisorPanel.js";
 import { bankPanel } from "./bankPanel.js";
 import { inboxPanel } from "./inboxPanel.js";
+import { planPanel } from "./planPanel.js";
 import { renderPage } from "./renderPage.js";
 
 // panel: { addRoutes(router, context), renderHtml?(context) }, where context is { dependencies, inbox }.
-const PANELS = [bankPanel, inboxPanel];
+const PANELS = [inboxPanel, advisorPanel, bankPanel, planPanel];
 
 export function createDevRouter(context) {
   const router = express.Router();

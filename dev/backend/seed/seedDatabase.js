@@ -1,8 +1,10 @@
 import { findCredentialsByEmail } from "@bideworth/backend/src/repositories/auth/userRepository.js";
 import { getUtcDate } from "@bideworth/domain/calendar";
+import { seedAdvisor } from "./seedAdvisor.js";
 import { seedMoney } from "./seedMoney.js";
 import { seedResidency } from "./seedResidency.js";
 import { seedUser } from "./seedUser.js";
+import { seedVault } from "./seedVault.js";
 import { TEST_LOGINS } from "./testLogins.js";
 
 /** Creates the test logins and their data, relative to today. Does nothing when they exist. */
@@ -16,4 +18,6 @@ export async function seedDatabase(dependencies) {
   const context = { userIds, today: getUtcDate(dependencies.clock.getNow()) };
   await seedMoney(dependencies, context);
   await seedResidency(dependencies, context);
+  await seedVault(dependencies, context);
+  await seedAdvisor(dependencies, context);
 }

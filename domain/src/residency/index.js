@@ -1,4 +1,5 @@
 export * from "./dayRecords.js";
+export * from "./dayTracking.js";
 export * from "./dayValidation.js";
 export * from "./limits.js";
 export * from "./residencySummary.js";

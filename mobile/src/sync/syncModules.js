@@ -1,4 +1,11 @@
+import { appLockModule } from "./appLock";
 import { dayQueueModule } from "./dayQueue";
+import { dayTrackingModule } from "./dayTracking";
+import { localFilesModule } from "./localFiles";
+import { messageQueueModule } from "./messageQueue";
+import { partnerUpdatesModule } from "./partnerUpdates";
+import { pushAlertsModule } from "./pushAlerts";
+import { socketConnectionModule } from "./socketConnection";
 
 /**
  * The parts of the app that run without React. Every method is optional.
@@ -11,4 +18,13 @@ import { dayQueueModule } from "./dayQueue";
  * - countUnsentItems(): for the sign-out warning
  * - clearUserData(): on sign-out, on revocation, and before a different user signs in
  */
-export const SYNC_MODULES = [dayQueueModule];
+export const SYNC_MODULES = [
+  appLockModule,
+  dayQueueModule,
+  dayTrackingModule,
+  localFilesModule,
+  messageQueueModule,
+  partnerUpdatesModule,
+  pushAlertsModule,
+  socketConnectionModule,
+];

@@ -6,14 +6,16 @@ import {
   findOnboardingAnswers,
   upsertOnboardingAnswers,
 } from "../../repositories/onboarding/onboardingRepository.js";
+import { startTrial } from "../plans/subscriptionService.js";
 
-/** Stores the answers. The first save also sets the base currency and starts day tracking. */
+/** Stores the answers. The first save also sets the base currency and starts tracking and the trial. */
 export async function saveOnboardingAnswers(dependencies, { userId, answers, today }) {
   await runInTransaction(dependencies.database, async (database) => {
     await lockUser(database, userId);
     await upsertOnboardingAnswers(database, { userId, answers });
     const { trackingStartDate } = await findUser(database, userId);
     if (trackingStartDate !== null) return;
+    await startTrial({ ...dependencies, database }, { userId });
     await updateUser(database, {
       userId,
       trackingStartDate: today,

@@ -1,4 +1,4 @@
-export const RESIDENCY_ERROR_STATUSES = {
+export const DAY_ERROR_STATUSES = {
   date_invalid: 400,
   date_too_early: 400,
   date_too_late: 400,

@@ -1,0 +1,2 @@
+// SLOT
+export async function startTrial(_dependencies, _parameters) {}

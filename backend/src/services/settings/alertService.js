@@ -1,0 +1,2 @@
+// SLOT
+export async function sendAlert(_dependencies, _parameters) {}

@@ -1,0 +1,2 @@
+// SLOT
+export async function seedAdvisor(_dependencies, _context) {}

@@ -1,0 +1,2 @@
+// SLOT
+export async function seedVault(_dependencies, _context) {}

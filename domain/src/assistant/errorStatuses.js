@@ -1,0 +1,2 @@
+// SLOT
+export const ASSISTANT_ERROR_STATUSES = {};

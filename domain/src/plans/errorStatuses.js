@@ -1,0 +1,2 @@
+// SLOT
+export const PLAN_ERROR_STATUSES = {};

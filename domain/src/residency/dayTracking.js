@@ -1,0 +1,2 @@
+// SLOT
+export const DAY_EXEMPTIONS = ["transit", "exceptional", "visa_status"];

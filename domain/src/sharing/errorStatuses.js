@@ -1,0 +1,2 @@
+// SLOT
+export const SHARING_ERROR_STATUSES = {};

@@ -1,0 +1,4 @@
+// SLOT
+export default function SendToAdvisorButton() {
+  return null;
+}

@@ -1,0 +1,2 @@
+// SLOT
+export const DAY_ROUTES = {};
