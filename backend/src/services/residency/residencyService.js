@@ -22,6 +22,16 @@ export async function getResidencyIssues(dependencies, { userId, today }) {
   return listResidencyIssues({ ...(await getResidency(dependencies, { userId })), today });
 }
 
+/** Returns `[{ dedupeKey }]`, with one key per subject, status and period. */
+export async function getResidencyWarnings(dependencies, { userId, today }) {
+  const issues = await getResidencyIssues(dependencies, { userId, today });
+  return issues
+    .filter((issue) => issue.summary)
+    .map(({ summary }) => ({
+      dedupeKey: `${summary.countryCode}:${summary.status}:${summary.firstDate}`,
+    }));
+}
+
 export async function saveLimit({ database }, { userId, countryCode, limit }) {
   assertCountryCode(countryCode);
   await upsertLimit(database, { ...limit, userId, countryCode });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import LimitCard from "../../components/residency/LimitCard";
+import TrackingNotices from "../../components/residency/TrackingNotices";
 import Card from "../../components/ui/Card";
 import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
@@ -53,6 +54,7 @@ export default function ResidencyScreen({ navigation }) {
       <ResourceView resource={resource}>
         {({ summaries, unassignedDayCount, earlierEmptyDayCount }) => (
           <>
+            <TrackingNotices />
             {unassignedDayCount > 0 && (
               <Notice
                 tone="warning"
@@ -90,7 +92,13 @@ export default function ResidencyScreen({ navigation }) {
               <Notice
                 title={t("residency.earlierDays.title", { count: earlierEmptyDayCount })}
                 text={t("residency.earlierDays.text")}
-                links={[addTripLink]}
+                links={[
+                  addTripLink,
+                  {
+                    label: t("residency.earlierDays.importPhotos"),
+                    onPress: () => navigation.navigate("PhotoImport"),
+                  },
+                ]}
                 onDismiss={earlierDaysNotice.dismissNotice}
               />
             )}

@@ -1,5 +1,6 @@
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
 import { useTranslation } from "react-i18next";
+import TrackingSettings from "../../components/residency/TrackingSettings";
 import Card from "../../components/ui/Card";
 import CountryList from "../../components/ui/CountryList";
 import PickerModal from "../../components/ui/PickerModal";
@@ -20,6 +21,7 @@ export default function ResidencySettingsScreen() {
       <ResourceView resource={resource}>
         {() => (
           <>
+            <TrackingSettings />
             <SectionTitle title={t("residency.settings.limits")} />
             <Card isGroup>
               {limits.map(({ countryCode, maxDays, yearStart, isTarget }) => (
