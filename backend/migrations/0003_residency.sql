@@ -1,4 +1,5 @@
 CREATE DOMAIN day_source AS text CHECK (VALUE IN ('planned', 'photo', 'location', 'manual'));
+CREATE DOMAIN day_exemption AS text CHECK (VALUE IN ('transit', 'exceptional', 'visa_status'));
 
 CREATE TABLE day_records (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -6,6 +7,15 @@ CREATE TABLE day_records (
   -- In travel order. Empty means at sea or in the air.
   country_codes country_code_list NOT NULL,
   source day_source NOT NULL,
+  exemption day_exemption,
+  PRIMARY KEY (user_id, date)
+);
+
+-- Apart from day_records, so that a note outlasts the removal of its day's countries.
+CREATE TABLE day_notes (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  date date NOT NULL,
+  note text CHECK (length(note) BETWEEN 1 AND 500),
   PRIMARY KEY (user_id, date)
 );
 
@@ -16,8 +26,10 @@ CREATE TABLE day_revisions (
   date date NOT NULL,
   old_country_codes country_code_list,
   old_source day_source,
+  old_exemption day_exemption,
   new_country_codes country_code_list,
   new_source day_source,
+  new_exemption day_exemption,
   created_at timestamptz NOT NULL
 );
 CREATE INDEX day_revisions_user_date_index ON day_revisions (user_id, date);

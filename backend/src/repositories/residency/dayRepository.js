@@ -7,8 +7,32 @@ export async function listDayRecords(
 ) {
   return queryRows(
     database,
-    `SELECT date, country_codes, source FROM day_records
+    `SELECT date, country_codes, source, exemption FROM day_records
      WHERE user_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
+    [userId, firstDate, lastDate],
+  );
+}
+
+/**
+ * Returns `{ date, oldCountryCodes, oldSource, oldExemption, newCountryCodes, newSource,
+ * newExemption, createdAt }` by ascending date, oldest change first. Null codes mean no record.
+ */
+export async function listDayRevisions(database, { userId, firstDate, lastDate }) {
+  return queryRows(
+    database,
+    `SELECT date, old_country_codes, old_source, old_exemption,
+       new_country_codes, new_source, new_exemption, created_at
+     FROM day_revisions WHERE user_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date, id`,
+    [userId, firstDate, lastDate],
+  );
+}
+
+/** Returns `{ date, note }` for each date that has a note, by ascending date. */
+export async function listDayNotes(database, { userId, firstDate, lastDate }) {
+  return queryRows(
+    database,
+    `SELECT date, note FROM day_notes
+     WHERE user_id = $1 AND date BETWEEN $2 AND $3 AND note IS NOT NULL ORDER BY date`,
     [userId, firstDate, lastDate],
   );
 }
