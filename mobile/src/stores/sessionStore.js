@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { fetchProfile } from "../services/profileService";
+import { fetchProfile, saveProfileChanges } from "../services/profileService";
 import { readJson, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
 import { PENDING_SIGNUP_KEY, removeSecret, writeSecret } from "../storage/secretStorage";
 
@@ -21,6 +21,11 @@ export async function saveProfile(user) {
 export async function refreshProfile() {
   const user = await fetchProfile();
   if (user.id === useSessionStore.getState().user?.id) await saveProfile(user);
+}
+
+export async function changeProfile(changes) {
+  await saveProfileChanges(changes);
+  await refreshProfile();
 }
 
 export async function savePendingSignup(pendingSignup) {

@@ -1,20 +1,26 @@
 import { useTranslation } from "react-i18next";
+import AdvisorMenuRow from "../../components/advisor/AdvisorMenuRow";
+import PlanMenuRow from "../../components/plans/PlanMenuRow";
+import MenuGroup from "../../components/settings/MenuGroup";
+import ProfileCard from "../../components/settings/ProfileCard";
+import SignOutSheet from "../../components/settings/SignOutSheet";
+import SharingMenuRow from "../../components/sharing/SharingMenuRow";
 import Button from "../../components/ui/Button";
-import Card from "../../components/ui/Card";
-import ConfirmSheet from "../../components/ui/ConfirmSheet";
 import CurrencyList from "../../components/ui/CurrencyList";
+import Notice from "../../components/ui/Notice";
 import OptionSheet from "../../components/ui/OptionSheet";
 import PickerModal from "../../components/ui/PickerModal";
 import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
+import VaultMenuRow from "../../components/vault/VaultMenuRow";
 import useMoreMenu from "../../hooks/settings/useMoreMenu";
 
 const APPEARANCES = ["system", "light", "dark"];
 
-export default function MoreMenuScreen() {
+export default function MoreMenuScreen({ navigation }) {
   const { t } = useTranslation();
   const menu = useMoreMenu();
-  const { user, unsentItemCount } = menu;
+  const { user } = menu;
   const appearanceOptions = APPEARANCES.map((value) => ({
     value,
     title: t(`settings.appearances.${value}`),
@@ -22,14 +28,52 @@ export default function MoreMenuScreen() {
 
   return (
     <Screen title={t("common.tabs.More")}>
-      <Card isGroup>
-        <Row
-          icon="person"
-          title={user.displayName ?? t("settings.yourAccount")}
-          detail={user.email}
+      <ProfileCard user={user} onPress={() => navigation.navigate("Profile")} />
+      {!user.twoStepOn && (
+        <Notice
+          tone="warning"
+          icon="lock-open"
+          title={t("settings.twoStepReminder.title")}
+          text={t("settings.twoStepReminder.text")}
+          link={{
+            label: t("settings.twoStepReminder.open"),
+            onPress: () => navigation.navigate("TwoStepSetup"),
+          }}
         />
-      </Card>
-      <Card isGroup>
+      )}
+      <MenuGroup title={t("settings.groups.people")}>
+        <AdvisorMenuRow />
+        <VaultMenuRow />
+        <SharingMenuRow />
+      </MenuGroup>
+      <MenuGroup title={t("settings.groups.settings")}>
+        <Row
+          icon="notifications"
+          tone="danger"
+          title={t("settings.notifications")}
+          onPress={() => navigation.navigate("Notifications")}
+        />
+        <Row
+          icon="finger-print"
+          tone="success"
+          title={t("settings.security")}
+          onPress={() => navigation.navigate("Security")}
+        />
+        <PlanMenuRow />
+        <Row
+          icon="archive"
+          tone="warning"
+          title={t("settings.yourData")}
+          onPress={() => navigation.navigate("YourData")}
+        />
+        <Row
+          icon="help-buoy"
+          tone="info"
+          title={t("settings.help")}
+          onPress={() => navigation.navigate("Help")}
+        />
+      </MenuGroup>
+      <MenuGroup title={t("settings.groups.display")}>
         <Row
           icon="cash"
           tone="success"
@@ -44,7 +88,7 @@ export default function MoreMenuScreen() {
           value={t(`settings.appearances.${menu.appearance}`)}
           onPress={menu.appearanceDisclosure.onOpen}
         />
-      </Card>
+      </MenuGroup>
       <Button
         variant="danger"
         label={t("settings.signOut.open")}
@@ -65,19 +109,7 @@ export default function MoreMenuScreen() {
         value={menu.appearance}
         onChange={menu.changeAppearance}
       />
-      <ConfirmSheet
-        disclosure={menu.signOutDisclosure}
-        title={t("settings.signOut.title")}
-        text={
-          unsentItemCount > 0
-            ? t("settings.signOut.unsent", { count: unsentItemCount })
-            : t("settings.signOut.text")
-        }
-        confirmLabel={t("settings.signOut.confirm")}
-        isDestructive
-        isPending={menu.signOutAction.isPending}
-        onConfirm={menu.signOutAction.runAction}
-      />
+      <SignOutSheet disclosure={menu.signOutDisclosure} />
     </Screen>
   );
 }
