@@ -1,10 +1,13 @@
 import express from "express";
 import helmet from "helmet";
+import { Server as SocketServer } from "socket.io";
 import { MEMBER_CONTROLLERS, PUBLIC_CONTROLLERS } from "./controllers/index.js";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/errorHandler.js";
 import { createLocalDateReader } from "./middleware/localDate.js";
 import { createRequestLogger } from "./middleware/requestLogger.js";
 import { createSessionGuard } from "./middleware/sessionGuard.js";
+import { createRealtime } from "./realtime/createRealtime.js";
+import { addSocketSessionGuard } from "./realtime/socketSessions.js";
 
 function disableCaching(request, response, next) {
   response.set("Cache-Control", "no-store");
@@ -16,10 +19,15 @@ function keepRawBody(request, response, bytes) {
   request.rawBody = bytes;
 }
 
-/** Builds the Express app from `{ config, database, clock, logger, ...adapters }`. Starts nothing. */
+/**
+ * Builds the Express app and the Socket.IO server from
+ * `{ config, database, clock, logger, ...adapters }`. Starts nothing.
+ */
 export function createServer(options) {
-  // SLOT
-  const dependencies = { ...options, realtime: { emitToUser() {}, disconnectSessions() {} } };
+  const socketServer = new SocketServer({ transports: ["websocket"], serveClient: false });
+  const dependencies = { realtime: createRealtime(socketServer), ...options };
+  addSocketSessionGuard(socketServer, dependencies);
+
   const app = express();
   app.set("trust proxy", dependencies.config.trustedProxyCount);
   app.set("etag", false);
@@ -31,5 +39,5 @@ export function createServer(options) {
   for (const addRoutes of MEMBER_CONTROLLERS) addRoutes(app, dependencies);
 
   app.use(rejectUnknownRoute, createErrorHandler(dependencies));
-  return { app, dependencies };
+  return { app, socketServer, dependencies };
 }

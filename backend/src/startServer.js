@@ -2,25 +2,32 @@ import { once } from "node:events";
 import http from "node:http";
 import { SECOND_MS } from "@bideworth/domain/calendar";
 import { startJobRunner } from "./jobs/jobRunner.js";
+import { attachPostgresAdapter } from "./realtime/postgresAdapter.js";
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
 
 /**
  * Listens and runs jobs. `stop` finishes the requests and jobs in progress, then closes the
- * database pool. With hasSchedules false, only enqueued jobs run.
+ * database pools. With hasSchedules false, only enqueued jobs run.
  */
-export async function startServer({ app, dependencies }, { hasSchedules = true } = {}) {
+export async function startServer(
+  { app, socketServer, dependencies },
+  { hasSchedules = true } = {},
+) {
   const { config, database, logger } = dependencies;
+  const adapterPool = await attachPostgresAdapter(socketServer, dependencies);
   const jobRunner = await startJobRunner(dependencies, { hasSchedules });
   const httpServer = http.createServer(app).listen(config.port, config.host);
+  socketServer.attach(httpServer);
   await once(httpServer, "listening");
   const { port } = httpServer.address();
   logger.info({ port }, "server listening");
 
   async function stopServer() {
-    await once(httpServer.close(), "close");
+    // This also closes httpServer.
+    await socketServer.close();
     await jobRunner.stop();
-    await database.end();
+    await Promise.all([database.end(), adapterPool.end()]);
     logger.info("server stopped");
   }
 
