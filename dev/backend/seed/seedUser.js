@@ -2,6 +2,7 @@ import { insertUser, updateUser } from "@bideworth/backend/src/repositories/auth
 import { saveOnboardingAnswers } from "@bideworth/backend/src/services/onboarding/onboardingService.js";
 import { getUtcDate } from "@bideworth/domain/calendar";
 import { hash } from "@node-rs/argon2";
+import { seedSubscription } from "./seedSubscription.js";
 import { TEST_PASSWORD } from "./testLogins.js";
 
 const DEFAULT_ANSWERS = {
@@ -11,8 +12,14 @@ const DEFAULT_ANSWERS = {
   moving: "no",
 };
 
-/** Creates a verified, onboarded user whose password is TEST_PASSWORD, and returns its id. */
-export async function seedUser(dependencies, { email, displayName, trackingStartDate, answers }) {
+/**
+ * Creates a verified, onboarded user whose password is TEST_PASSWORD, and returns its id. Without
+ * `plan`, the user is on the trial.
+ */
+export async function seedUser(
+  dependencies,
+  { email, displayName, trackingStartDate, answers, plan },
+) {
   const { database, clock } = dependencies;
   const now = clock.getNow();
   const { id: userId } = await insertUser(database, {
@@ -26,5 +33,6 @@ export async function seedUser(dependencies, { email, displayName, trackingStart
     today: getUtcDate(now),
   });
   await updateUser(database, { userId, displayName, trackingStartDate });
+  if (plan) await seedSubscription(dependencies, { userId, plan });
   return userId;
 }

@@ -4,12 +4,16 @@ export const TEST_LOGINS = {
   member: {
     email: "alex@example.com",
     displayName: "Alex Morgan",
-    description: "Five currencies and three years of travel",
+    plan: "expert",
+    description: "Expert plan, five currencies and three years of travel",
   },
   partner: {
     email: "sam@example.com",
     displayName: "Sam Rivera",
-    description: "Shares accounts with Alex",
+    plan: "advanced",
+    description: "Advanced plan, shares accounts with Alex",
   },
-  newcomer: { email: "new@example.com", description: "Onboarded, with nothing added" },
+  starter: { email: "starter@example.com", plan: "starter", description: "Starter plan" },
+  newcomer: { email: "new@example.com", description: "On the trial, with nothing added" },
+  expired: { email: "expired@example.com", plan: "none", description: "No plan" },
 };

@@ -1,4 +1,5 @@
-// SLOT
+import { fetchSubscription } from "@bideworth/mobile/src/services/planService";
+
 export function createFakeBilling() {
-  return {};
+  return { getStatus: fetchSubscription };
 }

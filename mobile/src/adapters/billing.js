@@ -1,2 +1,3 @@
-// SLOT
-export const billing = {};
+import { fetchSubscription } from "../services/planService";
+
+export const billing = { getStatus: fetchSubscription };

@@ -1,1 +1,3 @@
-export const PLANS_CONTROLLERS = { public: [], member: [] };
+import { addPlanRoutes } from "./planController.js";
+
+export const PLANS_CONTROLLERS = { public: [], member: [addPlanRoutes] };

@@ -1,2 +1,52 @@
-// SLOT
-export async function sendAlert(_dependencies, _parameters) {}
+import { ALERT_TYPES, DEFAULT_ALERT_TARGETS } from "@bideworth/domain/alerts";
+import {
+  insertAlert,
+  listDisabledAlertTypes,
+  listRecentAlerts,
+  updateAlertsRead,
+  upsertAlertPreferences,
+} from "../../repositories/settings/alertRepository.js";
+import { enqueueJob } from "../../repositories/system/jobRepository.js";
+import { ALERT_TEXTS } from "./alertTexts.js";
+
+export const DELIVER_ALERT_JOB = "deliver_alert";
+export const MAX_LISTED_ALERTS = 100;
+
+/**
+ * Raises one alert per userId, type and dedupeKey, unless the user has the type off. A job delivers
+ * it, so inside a transaction nothing is sent before the commit. textKey is a key of ALERT_TEXTS.
+ */
+export async function sendAlert(
+  { database, clock },
+  { userId, type, dedupeKey, target = DEFAULT_ALERT_TARGETS[type], textKey = type },
+) {
+  const alert = await insertAlert(database, {
+    userId,
+    type,
+    dedupeKey,
+    textKey,
+    target,
+    createdAt: clock.getNow(),
+  });
+  if (alert)
+    await enqueueJob(database, { name: DELIVER_ALERT_JOB, payload: { alertId: alert.id } });
+}
+
+/** Returns the newest alerts as `{ id, type, title, body, target, createdAt, isRead }`. */
+export async function listAlerts({ database }, { userId }) {
+  const alerts = await listRecentAlerts(database, { userId, maxCount: MAX_LISTED_ALERTS });
+  return alerts.map(({ textKey, ...alert }) => ({ ...alert, ...ALERT_TEXTS[textKey] }));
+}
+
+export async function markAlertsRead({ database, clock }, { userId, alertIds }) {
+  await updateAlertsRead(database, { userId, alertIds, readAt: clock.getNow() });
+}
+
+export async function getAlertPreferences({ database }, { userId }) {
+  const disabledTypes = await listDisabledAlertTypes(database, userId);
+  return Object.fromEntries(ALERT_TYPES.map((type) => [type, !disabledTypes.includes(type)]));
+}
+
+export async function changeAlertPreferences({ database }, { userId, preferences }) {
+  await upsertAlertPreferences(database, { userId, preferences });
+}
