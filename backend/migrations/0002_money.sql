@@ -17,14 +17,24 @@ CREATE TABLE bank_connections (
   link_started_at timestamptz NOT NULL,
   consent_expires_at timestamptz,
   last_sync_at timestamptz,
+  next_sync_at timestamptz,
+  -- The end of the bank's Retry-After period. No read is made before it.
+  rate_limited_until timestamptz,
+  failed_sync_count integer NOT NULL DEFAULT 0,
+  -- The latest reads that the user did not ask for, oldest first.
+  unattended_read_times timestamptz[] NOT NULL DEFAULT '{}',
   CHECK (status <> 'active' OR consent_expires_at IS NOT NULL)
 );
 CREATE INDEX bank_connections_user_id_index ON bank_connections (user_id);
+CREATE INDEX bank_connections_due_index ON bank_connections (next_sync_at);
 
 CREATE TABLE accounts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   connection_id uuid REFERENCES bank_connections ON DELETE SET NULL,
+  -- Copied from the connection, so that they outlast a disconnection.
+  institution_id text,
+  institution_name text,
   -- The IBAN or number. With `currency`, it identifies the account across reconnections.
   account_number text,
   name text NOT NULL CHECK (name <> ''),
@@ -41,6 +51,23 @@ CREATE TABLE accounts (
   UNIQUE (connection_id, account_number, currency)
 );
 CREATE INDEX accounts_user_id_index ON accounts (user_id);
+CREATE INDEX accounts_merged_into_id_index ON accounts (merged_into_id)
+  WHERE merged_into_id IS NOT NULL;
+
+-- The property's value and share are its account's balance and share_pct.
+CREATE TABLE properties (
+  account_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  property_type text NOT NULL CHECK (property_type IN ('home', 'rental', 'land', 'other')),
+  country country_code NOT NULL,
+  mortgage_account_id uuid UNIQUE REFERENCES accounts ON DELETE SET NULL
+);
+
+-- Pairs that look alike and that the user said are different accounts.
+CREATE TABLE distinct_account_pairs (
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  other_account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  PRIMARY KEY (account_id, other_account_id)
+);
 
 CREATE TABLE daily_balances (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -58,9 +85,26 @@ CREATE TABLE transactions (
   currency currency_code NOT NULL,
   description text NOT NULL,
   merchant text NOT NULL,
-  status text NOT NULL CHECK (status IN ('pending', 'booked'))
+  status text NOT NULL CHECK (status IN ('pending', 'booked')),
+  merchant_key text COLLATE "C" NOT NULL,
+  search_text text NOT NULL,
+  -- True when another account of the same merge group holds this transaction.
+  is_duplicate boolean NOT NULL DEFAULT false,
+  -- The statement import that added the row. NULL once a bank has reported it.
+  import_id uuid,
+  flag_reason text CHECK (flag_reason IN ('new_merchant', 'price_increase', 'trial_ended')),
+  previous_amount money_amount,
+  -- The charge is flagged while this is 'pending'.
+  review text CHECK (review IN ('pending', 'known', 'not_me')),
+  -- True from "Not Me" until the user ticks its Priority Action.
+  has_open_action boolean NOT NULL DEFAULT false
 );
-CREATE INDEX transactions_recency_index ON transactions (account_id, date DESC, id DESC);
+CREATE INDEX transactions_recency_index ON transactions (account_id, date DESC, id DESC)
+  INCLUDE (is_duplicate, amount, search_text);
+CREATE INDEX transactions_merchant_index ON transactions (account_id, merchant_key, date);
+CREATE INDEX transactions_attention_index ON transactions (account_id)
+  WHERE review = 'pending' OR has_open_action;
+CREATE INDEX transactions_import_id_index ON transactions (import_id) WHERE import_id IS NOT NULL;
 
 CREATE TABLE exchange_rates (
   currency currency_code NOT NULL,

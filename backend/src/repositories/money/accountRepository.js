@@ -3,7 +3,7 @@ import { queryRow, queryRows } from "../../database/queries.js";
 export async function listAccounts(database, userId) {
   return queryRows(
     database,
-    `SELECT accounts.id, connection_id, institution_name, name, type, currency, balance, share_pct,
+    `SELECT accounts.id, connection_id, bank_connections.institution_name, name, type, currency, balance, share_pct,
             balance_updated_at, owner, merged_into_id, hidden, right(account_number, 4) AS last_four
      FROM accounts LEFT JOIN bank_connections ON bank_connections.id = connection_id
      WHERE accounts.user_id = $1 ORDER BY creation_order`,

@@ -1,6 +1,7 @@
 import { buildTaxCheckup, listReconnectIssues } from "@bideworth/domain/home";
 import { findUser } from "../../repositories/auth/userRepository.js";
 import { listRecentTransactions } from "../../repositories/money/transactionRepository.js";
+import { getAdvisorHomeItems } from "../advisor/advisorHomeService.js";
 import { listAccountsInView } from "../money/accountService.js";
 import { listConnections } from "../money/connectionService.js";
 import { getNetWorth } from "../money/netWorthService.js";
@@ -11,11 +12,12 @@ const RECENT_TRANSACTION_COUNT = 10;
 /** Returns everything that Home shows. `owner` filters the money to one owner tag. */
 export async function getHome(dependencies, { userId, owner, today }) {
   const { database } = dependencies;
-  const [user, accounts, connections, residencyIssues] = await Promise.all([
+  const [user, accounts, connections, residencyIssues, advisorItems] = await Promise.all([
     findUser(database, userId),
     listAccountsInView(dependencies, { userId, owner }),
     listConnections(dependencies, { userId }),
     getResidencyIssues(dependencies, { userId, today }),
+    getAdvisorHomeItems(dependencies, { userId }),
   ]);
   const [netWorth, recentTransactions] = await Promise.all([
     getNetWorth(dependencies, { userId, accounts, baseCurrency: user.baseCurrency, today }),
@@ -29,7 +31,8 @@ export async function getHome(dependencies, { userId, owner, today }) {
     netWorth,
     accounts,
     recentTransactions,
-    taxCheckup: buildTaxCheckup([...residencyIssues, ...reconnectIssues]),
-    priorityActions: reconnectIssues,
+    taxCheckup: buildTaxCheckup([...residencyIssues, ...advisorItems.issues, ...reconnectIssues]),
+    priorityActions: [...reconnectIssues, ...advisorItems.priorityActions],
+    advisorInvites: advisorItems.advisorInvites,
   };
 }

@@ -52,7 +52,10 @@ async function storeBankAccounts(dependencies, { id: connectionId, userId }, ban
         date: getUtcDate(now),
         balance: account.balance,
       });
-      await ingestTransactions({ ...dependencies, database }, { accountId, transactions });
+      await ingestTransactions(
+        { ...dependencies, database },
+        { userId, accountId, transactions, today: getUtcDate(now) },
+      );
     }
     await updateConnectionStatus(database, { connectionId, status: "active", lastSyncAt: now });
   });

@@ -1,23 +1,151 @@
-import { matchDuplicateTransactions } from "@bideworth/domain/money";
+// transaction: { date, amount, description, status?, currency?, merchant?, externalId? }.
+// The defaults are "booked", the account's currency and the description.
+import { addDays } from "@bideworth/domain/calendar";
 import {
+  findUnexpectedCharges,
+  getFlagWindowStart,
+  getMerchantKey,
+  getSearchText,
+  isFlagCandidate,
+  MAX_BOOKING_DELAY_DAYS,
+  NEW_MERCHANT_DAYS,
+  reconcileTransactions,
+} from "@bideworth/domain/money";
+import { listMergeGroupIds } from "../../repositories/money/mergeRepository.js";
+import {
+  clearDisprovedFlags,
+  deleteDroppedTransactions,
+  deleteImportedTransactions,
+  hasTransactions,
   insertTransactions,
-  listAccountTransactions,
-} from "../../repositories/money/transactionRepository.js";
+  listMerchantHistory,
+  listStoredTransactions,
+  replaceTransactions,
+} from "../../repositories/money/transactionIngestRepository.js";
+import { getOwnedAccount } from "./accountService.js";
+import { markDuplicateTransactions } from "./duplicateMarkingService.js";
+import { runWithUserLock } from "./moneyLock.js";
 
-/** Stores the transactions of one source that the account does not already have. */
-export async function ingestTransactions({ database }, { accountId, transactions }) {
-  const existingTransactions = await listAccountTransactions(database, accountId);
-  const incomingTransactions = transactions.map((transaction, index) => ({
-    ...transaction,
-    id: index,
-  }));
-  const knownIds = new Set(
-    matchDuplicateTransactions(existingTransactions, incomingTransactions).map(
-      (match) => match.incomingId,
-    ),
+/** PostgreSQL cannot store NUL. */
+function cleanText(text) {
+  return (text ?? "").replaceAll("\0", "").trim();
+}
+
+function completeTransaction(transaction, account) {
+  const description = cleanText(transaction.description);
+  const merchant = cleanText(transaction.merchant) || description;
+  return {
+    externalId: cleanText(transaction.externalId) || null,
+    date: transaction.date,
+    amount: transaction.amount,
+    currency: transaction.currency ?? account.currency,
+    status: transaction.status ?? "booked",
+    description,
+    merchant,
+    merchantKey: getMerchantKey(merchant),
+    searchText: getSearchText({ merchant, description }),
+  };
+}
+
+/** Returns the period in which a stored row can match one of the file's transactions. */
+function getFilePeriod(transactions) {
+  const dates = [...new Set(transactions.map(({ date }) => date))].sort();
+  if (dates.length === 0) return {};
+  return {
+    firstDate: addDays(dates[0], -MAX_BOOKING_DELAY_DAYS),
+    lastDate: addDays(dates.at(-1), MAX_BOOKING_DELAY_DAYS),
+  };
+}
+
+async function planIngest(dependencies, { userId, accountId, transactions, syncPeriod }) {
+  const { database } = dependencies;
+  const account = await getOwnedAccount(dependencies, { userId, accountId });
+  const accountIds = await listMergeGroupIds(database, accountId);
+  const storedTransactions = await listStoredTransactions(database, {
+    accountIds,
+    ...(syncPeriod ?? getFilePeriod(transactions)),
+  });
+  const changes = reconcileTransactions(
+    storedTransactions.filter((stored) => stored.accountId === accountId),
+    transactions.map((transaction) => completeTransaction(transaction, account)),
+    { isSync: Boolean(syncPeriod) },
   );
-  await insertTransactions(database, {
-    accountId,
-    transactions: incomingTransactions.filter(({ id }) => !knownIds.has(id)),
+  // A row that a merged account already shows is stored too, so that the merge can be undone.
+  const { additions: unseenAdditions } = reconcileTransactions(
+    storedTransactions.filter((stored) => stored.accountId !== accountId && !stored.isDuplicate),
+    changes.additions,
+    { isSync: false },
+  );
+  const addedCount = unseenAdditions.length;
+  const counts = { addedCount, knownCount: transactions.length - addedCount };
+  return { ...changes, unseenAdditions, accountIds, counts };
+}
+
+async function findFlags(database, { userId, accountIds, additions, today }) {
+  const windowStart = getFlagWindowStart(today);
+  const candidates = additions.filter((addition) => isFlagCandidate(addition, windowStart));
+  if (candidates.length === 0) return new Map();
+
+  const merchantKeys = [...new Set(candidates.map(({ merchantKey }) => merchantKey))];
+  const history = await listMerchantHistory(database, { userId, merchantKeys, windowStart });
+  const hasBaseline =
+    additions.some(({ date }) => date < windowStart) ||
+    (await hasTransactions(database, accountIds));
+  return findUnexpectedCharges({ additions, history, hasBaseline, today });
+}
+
+/** Returns the `{ addedCount, knownCount }` that ingestTransactions would, and writes nothing. */
+export async function previewIngest(dependencies, { userId, accountId, transactions }) {
+  return (await planIngest(dependencies, { userId, accountId, transactions })).counts;
+}
+
+/**
+ * Stores the transactions of one source that the account lacks, settles pending rows and flags
+ * unexpected charges. Returns `{ addedCount, knownCount, flaggedCount }`. A bank sync passes
+ * syncPeriod, `{ firstDate }`, from which its list is complete. Joins the caller's transaction, if any.
+ */
+export async function ingestTransactions(
+  dependencies,
+  { userId, accountId, transactions, importId, syncPeriod, today },
+) {
+  return runWithUserLock(dependencies, userId, async (lockedDependencies) => {
+    const { database } = lockedDependencies;
+    const { additions, replacements, droppedIds, unseenAdditions, accountIds, counts } =
+      await planIngest(lockedDependencies, { userId, accountId, transactions, syncPeriod });
+    const flags = await findFlags(database, {
+      userId,
+      accountIds,
+      additions: unseenAdditions,
+      today,
+    });
+    const applyFlag = (addition) =>
+      flags.has(addition) ? { ...addition, ...flags.get(addition), review: "pending" } : addition;
+
+    await insertTransactions(database, {
+      accountId,
+      importId,
+      transactions: additions.map(applyFlag),
+    });
+    await replaceTransactions(database, {
+      transactions: replacements,
+      isSync: Boolean(syncPeriod),
+    });
+    await deleteDroppedTransactions(database, droppedIds);
+    if (accountIds.length > 1) await markDuplicateTransactions(lockedDependencies, accountIds);
+    await clearDisprovedFlags(database, { userId, dayCount: NEW_MERCHANT_DAYS });
+    return { ...counts, flaggedCount: flags.size };
+  });
+}
+
+/** Deletes the rows that importId added and no bank has since reported. Returns `{ removedCount }`. */
+export async function removeImportedTransactions(dependencies, { userId, importId }) {
+  return runWithUserLock(dependencies, userId, async (lockedDependencies) => {
+    const { database } = lockedDependencies;
+    const removals = await deleteImportedTransactions(database, { userId, importId });
+    for (const { accountId } of removals) {
+      const accountIds = await listMergeGroupIds(database, accountId);
+      if (accountIds.length > 1) await markDuplicateTransactions(lockedDependencies, accountIds);
+    }
+    return { removedCount: removals.reduce((sum, { removedCount }) => sum + removedCount, 0) };
   });
 }

@@ -1,11 +1,15 @@
+import TaskRow from "../advisor/TaskRow";
+import UnreadMessagesRow from "../advisor/UnreadMessagesRow";
 import ReconnectRow from "../money/ReconnectRow";
 import LimitIssueRow from "../residency/LimitIssueRow";
 import UnassignedDaysRow from "../residency/UnassignedDaysRow";
 import Card from "../ui/Card";
 
 const ROWS_BY_TYPE = {
+  advisor_message: UnreadMessagesRow,
   reconnect: ReconnectRow,
   residency_limit: LimitIssueRow,
+  task: TaskRow,
   unassigned_days: UnassignedDaysRow,
 };
 

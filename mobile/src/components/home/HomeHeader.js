@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import useHideBalances from "../../hooks/useHideBalances";
+import AlertBell from "../settings/AlertBell";
 import Header from "../ui/Header";
 import IconButton from "../ui/IconButton";
 
@@ -13,12 +14,15 @@ export default function HomeHeader({ ownerName }) {
         ownerName ? t("home.namedMoney", { name: ownerName.split(" ")[0] }) : t("home.yourMoney")
       }
       actions={
-        <IconButton
-          isOutlined
-          icon={hideBalances ? "eye-off-outline" : "eye-outline"}
-          label={t(hideBalances ? "home.showBalances" : "home.hideBalances")}
-          onPress={toggleHideBalances}
-        />
+        <>
+          <IconButton
+            isOutlined
+            icon={hideBalances ? "eye-off-outline" : "eye-outline"}
+            label={t(hideBalances ? "home.showBalances" : "home.hideBalances")}
+            onPress={toggleHideBalances}
+          />
+          <AlertBell />
+        </>
       }
     />
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import AdvisorInvites from "../../components/advisor/AdvisorInvites";
 import AccountsSection from "../../components/home/AccountsSection";
 import AttentionList from "../../components/home/AttentionList";
 import HomeHeader from "../../components/home/HomeHeader";
@@ -19,11 +20,19 @@ export default function HomeScreen() {
   return (
     <Screen header={<HomeHeader ownerName={ownerName} />} refreshable={resource}>
       <ResourceView resource={resource}>
-        {({ netWorth, taxCheckup, priorityActions, accounts, recentTransactions }) => (
+        {({
+          netWorth,
+          taxCheckup,
+          priorityActions,
+          accounts,
+          recentTransactions,
+          advisorInvites,
+        }) => (
           <>
             <NetWorthCard netWorth={netWorth} />
             <RateNotices netWorth={netWorth} accounts={accounts} />
             <TaxCheckupCard taxCheckup={taxCheckup} />
+            <AdvisorInvites invites={advisorInvites} />
             {priorityActions.length > 0 && (
               <>
                 <SectionTitle title={t("home.priorityActions")} />

@@ -1,0 +1,29 @@
+import { findMergeDuplicates } from "@bideworth/domain/money";
+import {
+  copyDuplicateReviews,
+  listStoredTransactions,
+  updateDuplicateMarks,
+} from "../../repositories/money/transactionIngestRepository.js";
+
+/** Recomputes the duplicate marks of one merge group. accountIds starts with the kept account. */
+export async function markDuplicateTransactions({ database }, accountIds) {
+  const transactions = await listStoredTransactions(database, { accountIds });
+  const duplicates = findMergeDuplicates(
+    accountIds.map((id) => transactions.filter(({ accountId }) => accountId === id)),
+  );
+  const duplicateIds = new Set(duplicates.map(({ duplicateId }) => duplicateId));
+  const markedIds = new Set(
+    transactions.filter(({ isDuplicate }) => isDuplicate).map(({ id }) => id),
+  );
+  const newDuplicates = duplicates.filter(({ duplicateId }) => !markedIds.has(duplicateId));
+
+  await copyDuplicateReviews(database, newDuplicates);
+  await updateDuplicateMarks(database, {
+    transactionIds: newDuplicates.map(({ duplicateId }) => duplicateId),
+    isDuplicate: true,
+  });
+  await updateDuplicateMarks(database, {
+    transactionIds: [...markedIds].filter((id) => !duplicateIds.has(id)),
+    isDuplicate: false,
+  });
+}
