@@ -1,4 +1,4 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 function createProject(platform, testMatch) {
   return {
@@ -6,7 +6,11 @@ function createProject(platform, testMatch) {
     displayName: platform,
     roots: ["<rootDir>/mobile", "<rootDir>/tests"],
     testMatch,
-    transformIgnorePatterns,
+    // country-coder ships only as an ES module, which the preset does not transform.
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(@rapideditor|"),
+    ),
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/jestSetup.js"],
     // Node's build of axios makes real requests to the test backend.
