@@ -1,2 +1,5 @@
-// SLOT
-export const localFilesModule = {};
+import { getAdapters } from "../utils/adapterRegistry";
+
+export const localFilesModule = {
+  clearUserData: () => getAdapters().files.deleteAllFiles(),
+};

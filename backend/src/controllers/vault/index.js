@@ -1,1 +1,3 @@
-export const VAULT_CONTROLLERS = { public: [], member: [] };
+import { addDocumentRoutes } from "./documentController.js";
+
+export const VAULT_CONTROLLERS = { public: [], member: [addDocumentRoutes] };
