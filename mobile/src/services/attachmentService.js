@@ -1,5 +1,5 @@
 import { assertFileSize, ATTACHMENT_MIME_TYPES, sanitizeAttachment } from "@bideworth/domain/vault";
-import { t } from "i18next";
+import { i18n } from "../i18n";
 import { getAdapters } from "../utils/adapterRegistry";
 import { formatDate, getToday } from "../utils/dates";
 
@@ -11,7 +11,10 @@ const PICKERS = {
     const photo = await files.takePhoto();
     // The camera names its output with a UUID.
     return (
-      photo && { ...photo, name: t("vault.attach.photoName", { date: formatDate(getToday()) }) }
+      photo && {
+        ...photo,
+        name: i18n.t("vault.attach.photoName", { date: formatDate(getToday()) }),
+      }
     );
   },
   photos: (files) => files.pickPhoto(),
