@@ -1,0 +1,113 @@
+import { createHash } from "node:crypto";
+import { describeTransaction, negateAmount } from "../statementValues.js";
+import { createRowError } from "../statementErrors.js";
+import { parseCurrency } from "./amountCells.js";
+import { getRunningBalances } from "./balances.js";
+import { classifyRows } from "./classifyRows.js";
+import { detectColumns } from "./detectColumns.js";
+import { expandTransfers } from "./expandTransfers.js";
+import { readAmounts } from "./readAmounts.js";
+import { findNoteBalances, findNoteCurrency, findNoteIban } from "./readNotes.js";
+import { getHeaderWords, readTable } from "./readTable.js";
+import { applyFees, applyPurchaseSign, groupByAccount } from "./signs.js";
+
+function readCurrencyCell({ cells, rowNumber }, indexes) {
+  const text = cells[indexes.currency];
+  if (!text) return null;
+  const currency = parseCurrency(text);
+  if (!currency) throw createRowError({ rowNumber, field: "currency", text });
+  return currency;
+}
+
+function describeRow({ cells }, indexes, amount) {
+  const [partyIndex, otherPartyIndex] = amount.startsWith("-")
+    ? [indexes.payee, indexes.payer]
+    : [indexes.payer, indexes.payee];
+  // A file with only a payee column names the counterparty there in both directions.
+  const party = cells[indexes.counterparty] || cells[partyIndex ?? otherPartyIndex];
+  return describeTransaction([party, cells[indexes.description], cells[indexes.memo]]);
+}
+
+/** Returns the table's transactions as written, and the balances that its notes state. */
+function readRows(table, answers) {
+  const layout = detectColumns(table, answers);
+  const { indexes } = layout;
+  const { transactionRows, noteRows, dateOrder } = classifyRows(table, layout, answers.dateOrder);
+  const currencies = transactionRows.map((row) => readCurrencyCell(row, indexes));
+  const statedCurrency = currencies.find(Boolean) ?? layout.headerCurrency;
+  const noteCurrency = findNoteCurrency(table.preambleRows);
+  const { values, decimalSeparator, hasExplicitDirection } = readAmounts(transactionRows, indexes, {
+    currency: statedCurrency ?? noteCurrency,
+    decimalSeparatorAnswer: answers.decimalSeparator,
+  });
+  const fileCurrency =
+    statedCurrency ?? values.find(({ currency }) => currency)?.currency ?? noteCurrency;
+  const iban = findNoteIban(table.preambleRows);
+
+  const rows = transactionRows.map((row, index) => {
+    const { amount, fee, balance, currency } = values[index];
+    const { merchant, description } = describeRow(row, indexes, amount);
+    return {
+      identifier: row.cells[indexes.account] ?? iban,
+      currency: currencies[index] ?? currency ?? fileCurrency,
+      date: row.date,
+      status: row.status,
+      amount,
+      fee,
+      balance,
+      merchant,
+      description,
+    };
+  });
+  const noteBalances = findNoteBalances(noteRows, { indexes, dateOrder, decimalSeparator });
+  return { rows, noteBalances, hasExplicitDirection };
+}
+
+function createStatement(rows, noteBalances) {
+  const runningBalances = getRunningBalances(rows.filter(({ status }) => status === "booked"));
+  return {
+    identifier: rows[0].identifier,
+    currency: rows[0].currency,
+    opening: noteBalances.opening ?? runningBalances?.opening,
+    // A balance in the preamble can be that of the day of the download, not of the last row.
+    closing: runningBalances?.closing ?? noteBalances.closing,
+    transactions: rows.map(({ date, amount, merchant, description, status }) => ({
+      date,
+      amount,
+      merchant,
+      description,
+      status,
+    })),
+  };
+}
+
+function negateBalances({ opening, closing }) {
+  const negateBalance = (balance) =>
+    balance && { ...balance, amount: negateAmount(balance.amount) };
+  return { opening: negateBalance(opening), closing: negateBalance(closing) };
+}
+
+function readStatements(table, answers) {
+  if (table.rows.length === 0) return { statements: [] };
+  const { rows, noteBalances, hasExplicitDirection } = readRows(table, answers);
+  const signed = hasExplicitDirection ? { rows } : applyPurchaseSign(rows, answers.purchaseSign);
+  const net = applyFees(signed.rows, answers.feeMode);
+  const groups = groupByAccount(net.rows);
+  const balances = signed.isInverted ? negateBalances(noteBalances) : noteBalances;
+  return {
+    // Notes do not say which of several accounts they describe.
+    statements: groups.map((group) => createStatement(group, groups.length === 1 ? balances : {})),
+    openQuestions: [signed.question, net.question].filter(Boolean),
+  };
+}
+
+/**
+ * `layoutKey` is equal for files with the same header. `savedAnswers` maps a layoutKey to earlier
+ * answers, so that an answer about one kind of export is never applied to another.
+ */
+export function parseCsv(text, { savedAnswers, ...answers }) {
+  const table = expandTransfers(readTable(text));
+  const headerText = table.header.map(getHeaderWords).join();
+  const layoutKey = createHash("sha256").update(headerText).digest("hex");
+  return { layoutKey, ...readStatements(table, { ...savedAnswers?.[layoutKey], ...answers }) };
+}

@@ -1,0 +1,87 @@
+// Decides whether a file's amounts need their sign inverted or a fee subtracted.
+import Big from "big.js";
+import { countItems, groupItems } from "../collections.js";
+import { formatAmount, negateAmount } from "../statementValues.js";
+import { countBalanceSteps } from "./balances.js";
+import {
+  CARD_REPAYMENT_PATTERN,
+  CREDIT_MARK_PATTERN,
+  DEBIT_MARK_PATTERN,
+  SALARY_PATTERN,
+} from "./cellVocabulary.js";
+import { normalizeWords } from "./words.js";
+
+/** Returns "debit" or "credit" for a cell such as "D", "Af" or "+", or null. */
+export function parseDirection(cell) {
+  const words = /\d/.test(cell) ? "" : normalizeWords(cell);
+  if (cell === "-" || DEBIT_MARK_PATTERN.test(words)) return "debit";
+  return cell === "+" || CREDIT_MARK_PATTERN.test(words) ? "credit" : null;
+}
+
+export function groupByAccount(rows) {
+  return groupItems(rows, ({ identifier, currency }) => `${identifier}|${currency}`);
+}
+
+function countAccountSteps(rows) {
+  return groupByAccount(rows).reduce((count, group) => count + countBalanceSteps(group), 0);
+}
+
+function createQuestion(type, values, { date, description, amount, fee, currency }) {
+  const options = values.map((value) => ({ value }));
+  return { type, options, transaction: { date, description, amount, fee, currency } };
+}
+
+function negateRows(rows) {
+  return rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
+}
+
+/** Returns "negative" or "positive", or null when the rows do not show how purchases are signed. */
+function inferPurchaseSign(rows) {
+  const matchesText = (pattern) => (row) => pattern.test(normalizeWords(row.description));
+  const positiveRows = rows.filter(({ amount }) => Number(amount) > 0);
+  const negativeRows = rows.filter(({ amount }) => Number(amount) < 0);
+  if (positiveRows.length === 0) return "negative";
+  if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
+  if (positiveRows.length < negativeRows.length) return "negative";
+  if (positiveRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "negative";
+  if (negativeRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "positive";
+  return positiveRows.length === negativeRows.length && countAccountSteps(rows) > 0
+    ? "negative"
+    : null;
+}
+
+/**
+ * Card issuers often write purchases, and the balance owed, as positive numbers. Returns
+ * `{ rows, isInverted, question }`, where question is set when neither rows nor answer settle it.
+ */
+export function applyPurchaseSign(rows, answer) {
+  const purchaseSign = answer ?? inferPurchaseSign(rows);
+  if (purchaseSign === "negative") return { rows };
+  if (purchaseSign === null) {
+    const example = rows.find(({ amount }) => Number(amount) > 0);
+    return { rows, question: createQuestion("purchaseSign", ["positive", "negative"], example) };
+  }
+  const negatedRows = negateRows(rows);
+  if (countAccountSteps(negatedRows) > countAccountSteps(rows)) return { rows: negatedRows };
+  return {
+    rows: negatedRows.map((row) => ({ ...row, balance: row.balance && negateAmount(row.balance) })),
+    isInverted: true,
+  };
+}
+
+/**
+ * A fee column is either charged on top of the amount or already part of it. The running balance
+ * shows which. Returns `{ rows, question }`, as applyPurchaseSign does.
+ */
+export function applyFees(rows, answer) {
+  const example = rows.find(({ fee }) => Number(fee) !== 0);
+  if (!example) return { rows };
+  const netRows = rows.map((row) => ({
+    ...row,
+    amount: formatAmount(Big(row.amount).minus(Big(row.fee ?? 0).abs())),
+  }));
+  const stepDifference = countAccountSteps(netRows) - countAccountSteps(rows);
+  if (stepDifference !== 0) return { rows: stepDifference > 0 ? netRows : rows };
+  if (answer) return { rows: answer === "separate" ? netRows : rows };
+  return { rows: netRows, question: createQuestion("feeMode", ["separate", "included"], example) };
+}

@@ -1,0 +1,65 @@
+import { AppError } from "@bideworth/domain/errors";
+import { MAX_STATEMENT_BYTES } from "@bideworth/domain/statements";
+import { detect as detectEncoding } from "chardet";
+import iconv from "iconv-lite";
+import { combineStatements } from "./combineStatements.js";
+import { parseCsv } from "./csv/parseCsv.js";
+import { parseCamt } from "./parseCamt.js";
+import { parseMt940 } from "./parseMt940.js";
+import { parseOfx } from "./parseOfx.js";
+
+const SIGNATURE_SEARCH_LENGTH = 4096;
+
+// The other downloads that banks offer, by their first four bytes. Each has its own advice.
+const ERROR_CODES_BY_MAGIC_NUMBER = {
+  25504446: "statement_is_pdf",
+  "504b0304": "statement_is_workbook",
+  d0cf11e0: "statement_is_workbook",
+};
+
+const FORMATS = [
+  { format: "ofx", signature: /<OFX[\s>]/i, parseText: parseOfx },
+  { format: "camt053", signature: /[<:]BkToCstmr(Stmt|AcctRpt)[\s>]/, parseText: parseCamt },
+  { format: "mt940", signature: /^ *:(60[FM]|61):/m, parseText: parseMt940 },
+  { format: "csv", signature: /^/, parseText: parseCsv },
+];
+
+function assertSupportedFile(buffer) {
+  if (buffer.length > MAX_STATEMENT_BYTES) {
+    throw new AppError(
+      "statement_too_large",
+      `sizeBytes ${buffer.length} exceeds MAX_STATEMENT_BYTES ${MAX_STATEMENT_BYTES}`,
+    );
+  }
+  const magicNumber = buffer.toString("hex", 0, 4);
+  const errorCode = ERROR_CODES_BY_MAGIC_NUMBER[magicNumber];
+  if (errorCode) throw new AppError(errorCode, `magicNumber ${magicNumber} is not a text format`);
+}
+
+function decodeText(buffer) {
+  const encoding = detectEncoding(buffer);
+  if (!iconv.encodingExists(encoding)) {
+    throw new AppError("statement_unrecognized", `encoding ${encoding} is not supported`);
+  }
+  return iconv.decode(buffer, encoding);
+}
+
+/**
+ * Reads a CSV, OFX, CAMT.053 or MT940 file, or throws an AppError. Returns `{ format, accounts }`,
+ * where an account is `{ currency, closingBalance, transactions }` and more (see combineStatements).
+ * Money out is negative. A currency or balance that the file does not state is null.
+ *
+ * `answers` settles what a CSV file leaves ambiguous; see importChoicesSchema for its keys. A missing
+ * dateOrder, decimalSeparator, dateColumn or amountColumn throws `statement_ambiguous`. A missing
+ * purchaseSign or feeMode is listed in the result's `openQuestions`, and until they are answered
+ * the amounts are provisional.
+ */
+export function parseStatement(bytes, answers = {}) {
+  const buffer = Buffer.from(bytes);
+  assertSupportedFile(buffer);
+  const text = decodeText(buffer).replace(/\r\n?/g, "\n");
+  const start = text.slice(0, SIGNATURE_SEARCH_LENGTH);
+  const { format, parseText } = FORMATS.find(({ signature }) => signature.test(start));
+  const { statements, openQuestions = [], layoutKey = format } = parseText(text, answers);
+  return { format, layoutKey, openQuestions, accounts: combineStatements(statements) };
+}

@@ -1,0 +1,2 @@
+export * from "./importChoices.js";
+export * from "./statementLimits.js";

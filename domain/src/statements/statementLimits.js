@@ -1,0 +1,3 @@
+export const MAX_STATEMENT_BYTES = 20 * 1024 * 1024;
+export const MAX_STATEMENT_ROWS = 200_000;
+export const MAX_STATEMENT_ACCOUNTS = 50;
