@@ -1,20 +1,15 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { MINUTE_MS } from "@bideworth/domain/calendar";
+import { AppError } from "@bideworth/domain/errors";
+import { createAppLink } from "../../src/emails/appLinks.js";
+import { createAuthSteps, createEmail } from "../support/authSteps.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
 const server = await setUpTestServer();
 const { anonymousClient, clock } = server;
+const { readLatestCode } = createAuthSteps(server);
 const password = "Correct7Horse";
-
-function createEmail() {
-  return `${randomUUID()}@example.com`;
-}
-
-function readLatestCode(email) {
-  return /\b\d{6}\b/.exec(server.inbox.listEmails(email)[0].text)?.[0];
-}
 
 async function startSignup(email = createEmail()) {
   const { body } = await anonymousClient.post("/auth/signup").send({ email, password }).expect(200);
@@ -112,4 +107,70 @@ test("a registered address is sent a notice instead of a code", async () => {
   const { email } = await server.createMember();
   await startSignup(email);
   assert.equal(server.inbox.listEmails(email)[0].subject, "You already have a Bideworth account");
+});
+
+test("the response to a confirmed code includes the profile", async () => {
+  const signup = await startSignup();
+  const { token, user } = (await submitCode(signup)).body;
+  assert.deepEqual(user, (await server.createClient(token).get("/me")).body);
+});
+
+test("the code e-mail links to Code Entry", async () => {
+  const { email } = await startSignup();
+  const [{ text }] = server.inbox.listEmails(email);
+  assert.ok(text.includes(createAppLink(server.dependencies.config, "code")));
+});
+
+test("a lockout blocks a new sign-up for the same address", async () => {
+  const signup = await startSignup();
+  await submitWrongCodes(signup, 5);
+  const { body } = await anonymousClient
+    .post("/auth/signup")
+    .send({ email: signup.email, password });
+  assert.equal(body.code, "code_locked");
+});
+
+test("wrong codes count across sign-ups for the same address", async () => {
+  const firstSignup = await startSignup();
+  await submitWrongCodes(firstSignup, 4);
+  const [response] = await submitWrongCodes(await startSignup(firstSignup.email), 1);
+  assert.equal(response.body.code, "code_locked");
+});
+
+test("a code from before a lockout does not work after it", async () => {
+  const signup = await startSignup();
+  await submitWrongCodes(signup, 5);
+  clock.advanceTime(10 * MINUTE_MS);
+  assert.equal((await submitCode(signup)).body.code, "code_expired");
+});
+
+test("a code does not confirm another address", async () => {
+  const signup = await startSignup();
+  const { email: registeredEmail } = await server.createMember();
+  await requestResend(signup, registeredEmail).expect(204);
+  assert.equal((await submitCode(signup)).body.code, "code_incorrect");
+});
+
+test("a wrong code gets the same response for a registered and a new address", async () => {
+  const { email } = await server.createMember();
+  const [registeredResponse] = await submitWrongCodes(await startSignup(email), 1);
+  const [newResponse] = await submitWrongCodes(await startSignup(), 1);
+  assert.deepEqual(registeredResponse.body, newResponse.body);
+});
+
+test("concurrent resends send one e-mail", async () => {
+  const signup = await startSignup();
+  clock.advanceTime(MINUTE_MS);
+  await Promise.all(Array.from({ length: 5 }, () => requestResend(signup)));
+  assert.equal(server.inbox.listEmails(signup.email).length, 2);
+});
+
+test("the previous code still works when a resend cannot be delivered", async (context) => {
+  const signup = await startSignup();
+  context.mock.method(server.dependencies.mailer, "sendEmail", () => {
+    throw new AppError("mail_unavailable", "SMTP delivery failed");
+  });
+  context.mock.method(server.dependencies.logger, "error", () => {});
+  await requestResend(signup, createEmail()).expect(503);
+  assert.equal((await submitCode(signup)).body.user.email, signup.email);
 });

@@ -5,5 +5,9 @@ import { createTextSchema } from "../text/index.js";
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 export const profileChangesSchema = z
-  .object({ displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH), baseCurrency: currencySchema })
+  .object({
+    displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
+    baseCurrency: currencySchema,
+    tourSeen: z.boolean(),
+  })
   .partial();

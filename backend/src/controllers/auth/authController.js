@@ -1,16 +1,26 @@
-import { codeSchema, emailSchema, newPasswordSchema, passwordSchema } from "@bideworth/domain/auth";
+import {
+  codeSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  twoStepCodeSchema,
+} from "@bideworth/domain/auth";
 import { z } from "zod";
 import { logIn } from "../../services/auth/loginService.js";
-import { revokeSession } from "../../services/auth/sessionService.js";
+import { completeSecondStep } from "../../services/auth/signInStepService.js";
 import { confirmSignup, resendSignupCode, startSignup } from "../../services/auth/signupService.js";
+import { signInBodySchema, tokenSchema } from "./authSchemas.js";
 
-const tokenSchema = z.string().min(1).max(200);
 const signupBodySchema = z.object({ email: emailSchema, password: newPasswordSchema });
-const verifyBodySchema = z.object({ signupToken: tokenSchema, code: codeSchema });
+const verifyBodySchema = signInBodySchema.extend({ signupToken: tokenSchema, code: codeSchema });
 const resendBodySchema = z.object({ signupToken: tokenSchema, email: emailSchema.optional() });
-const loginBodySchema = z.object({ email: emailSchema, password: passwordSchema });
+const loginBodySchema = signInBodySchema.extend({ email: emailSchema, password: passwordSchema });
+const totpBodySchema = signInBodySchema.extend({
+  twoStepToken: tokenSchema,
+  code: twoStepCodeSchema,
+});
 
-export function addPublicAuthRoutes(router, dependencies) {
+export function addSignInRoutes(router, dependencies) {
   router.post("/auth/signup", async (request, response) => {
     const body = signupBodySchema.parse(request.body);
     response.json(await startSignup(dependencies, { ...body, ipAddress: request.ip }));
@@ -30,11 +40,8 @@ export function addPublicAuthRoutes(router, dependencies) {
     const body = loginBodySchema.parse(request.body);
     response.json(await logIn(dependencies, { ...body, ipAddress: request.ip }));
   });
-}
 
-export function addSessionRoutes(router, dependencies) {
-  router.post("/auth/logout", async ({ userId, sessionId }, response) => {
-    await revokeSession(dependencies, { userId, sessionId });
-    response.sendStatus(204);
+  router.post("/auth/totp", async (request, response) => {
+    response.json(await completeSecondStep(dependencies, totpBodySchema.parse(request.body)));
   });
 }

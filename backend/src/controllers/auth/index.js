@@ -1,8 +1,19 @@
 import { addOnboardingRoutes } from "../onboarding/onboardingController.js";
 import { addProfileRoutes } from "../settings/profileController.js";
-import { addPublicAuthRoutes, addSessionRoutes } from "./authController.js";
+import { addSignInRoutes } from "./authController.js";
+import { addEmailChangeRoutes } from "./emailChangeController.js";
+import { addPasswordResetRoutes, addPasswordRoutes } from "./passwordController.js";
+import { addLogoutKeyRoutes, addSessionRoutes } from "./sessionController.js";
+import { addTwoStepRoutes } from "./twoStepController.js";
 
 export const AUTH_CONTROLLERS = {
-  public: [addPublicAuthRoutes],
-  member: [addSessionRoutes, addProfileRoutes, addOnboardingRoutes],
+  public: [addSignInRoutes, addPasswordResetRoutes, addLogoutKeyRoutes],
+  member: [
+    addSessionRoutes,
+    addPasswordRoutes,
+    addEmailChangeRoutes,
+    addTwoStepRoutes,
+    addProfileRoutes,
+    addOnboardingRoutes,
+  ],
 };

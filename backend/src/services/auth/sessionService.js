@@ -1,20 +1,30 @@
-import { DAY_MS, HOUR_MS } from "@bideworth/domain/calendar";
+import { addMilliseconds, DAY_MS, HOUR_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
 import {
   deleteSession,
+  deleteSessionByLogoutKey,
+  deleteUserSessions,
   findSessionByTokenHash,
   insertSession,
+  listSessions,
   updateSessionLastSeen,
 } from "../../repositories/auth/sessionRepository.js";
 import { createToken, hashToken } from "../../utils/tokens.js";
+import { getProfile } from "../settings/profileService.js";
 
 const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 const LAST_SEEN_RESOLUTION_MS = HOUR_MS;
 
-export async function createSession({ database, clock }, { userId }) {
+/** Returns `{ token, user }`. With the profile included, signing in needs no further request. */
+export async function createSession(dependencies, { userId, deviceName }) {
   const token = createToken();
-  await insertSession(database, { userId, tokenHash: hashToken(token), createdAt: clock.getNow() });
-  return { token };
+  const { id: sessionId } = await insertSession(dependencies.database, {
+    userId,
+    tokenHash: hashToken(token),
+    deviceName,
+    createdAt: dependencies.clock.getNow(),
+  });
+  return { token, user: await getProfile(dependencies, { userId, sessionId }) };
 }
 
 /** Returns the token's session `{ id, userId }`, and extends it. */
@@ -36,6 +46,26 @@ export async function authenticateSession({ database, clock }, token) {
   return session;
 }
 
-export async function revokeSession({ database }, { userId, sessionId }) {
-  await deleteSession(database, { userId, sessionId });
+export async function listActiveSessions({ database, clock }, { userId, currentSessionId }) {
+  const seenSince = addMilliseconds(clock.getNow(), -SESSION_IDLE_TIMEOUT_MS);
+  return listSessions(database, { userId, currentSessionId, seenSince });
+}
+
+function disconnectSockets(realtime, sessionIds) {
+  if (sessionIds.length > 0) realtime.disconnectSessions(sessionIds);
+}
+
+export async function revokeSession({ database, realtime }, { userId, sessionId }) {
+  const sessionIds = await deleteSession(database, { userId, sessionId });
+  if (sessionIds.length === 0) throw new AppError("not_found", `User has no session ${sessionId}`);
+  disconnectSockets(realtime, sessionIds);
+}
+
+export async function revokeSessionByLogoutKey({ database, realtime }, { logoutKey }) {
+  disconnectSockets(realtime, await deleteSessionByLogoutKey(database, logoutKey));
+}
+
+/** Revokes every session of the user, apart from exceptSessionId when that is given. */
+export async function revokeUserSessions({ database, realtime }, { userId, exceptSessionId }) {
+  disconnectSockets(realtime, await deleteUserSessions(database, { userId, exceptSessionId }));
 }

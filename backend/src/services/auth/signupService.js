@@ -1,13 +1,13 @@
 import { AppError } from "@bideworth/domain/errors";
 import { hash } from "@node-rs/argon2";
 import { createExistingAccountEmail, createSignupCodeEmail } from "../../emails/authEmails.js";
-import { findCredentialsByEmail, insertUser } from "../../repositories/auth/userRepository.js";
+import { insertUser } from "../../repositories/auth/userRepository.js";
 import { confirmChallenge, resendCode, startChallenge } from "./emailChallengeService.js";
 import { createSession } from "./sessionService.js";
 
 const SIGNUP_CHALLENGE = {
   purpose: "signup",
-  isEligible: async (database, email) => !(await findCredentialsByEmail(database, email)),
+  needsRegisteredEmail: false,
   createCodeEmail: createSignupCodeEmail,
   createIneligibleEmail: createExistingAccountEmail,
 };
@@ -27,21 +27,14 @@ export async function resendSignupCode(dependencies, { signupToken, email, ipAdd
   await resendCode(dependencies, SIGNUP_CHALLENGE, { token: signupToken, email, ipAddress });
 }
 
-async function createUserWithSession(dependencies, { email, passwordHash }) {
-  const user = await insertUser(dependencies.database, {
-    email,
-    passwordHash,
-    createdAt: dependencies.clock.getNow(),
+export async function confirmSignup(dependencies, { signupToken: token, code, deviceName }) {
+  const { database, clock } = dependencies;
+  const { email, passwordHash } = await confirmChallenge(dependencies, SIGNUP_CHALLENGE, {
+    token,
+    code,
   });
+  const user = await insertUser(database, { email, passwordHash, createdAt: clock.getNow() });
   if (!user)
     throw new AppError("challenge_expired", "Another sign-up for this email was confirmed first");
-  return createSession(dependencies, { userId: user.id });
-}
-
-export async function confirmSignup(dependencies, { signupToken, code }) {
-  return confirmChallenge(dependencies, SIGNUP_CHALLENGE, {
-    token: signupToken,
-    code,
-    onConfirmed: createUserWithSession,
-  });
+  return createSession(dependencies, { userId: user.id, deviceName });
 }
