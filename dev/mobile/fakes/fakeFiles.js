@@ -35,9 +35,11 @@ function createFakeUri() {
 /**
  * An in-memory file system that makes real requests, and also reads base64 `data:` URIs.
  * `queuePick({ name, bytes | text, mimeType? })` scripts the next picker, which is otherwise
- * cancelled. `sharedFiles` lists `{ name, bytes }` for each share sheet.
+ * cancelled. `sharedFiles` lists `{ name, bytes }` for each file shared or opened.
  */
 export function createFakeFiles({ createUri = createFakeUri } = {}) {
+  const durableUris = new Set();
+
   function addLocalFile({ name, bytes, mimeType }) {
     const uri = createUri(bytes, mimeType);
     files.localFiles.set(uri, { name, bytes });
@@ -66,10 +68,16 @@ export function createFakeFiles({ createUri = createFakeUri } = {}) {
     hasFile: async (uri) => uri.startsWith("data:") || files.localFiles.has(uri),
     readBytes: async (uri) => files.localFiles.get(uri)?.bytes ?? decodeDataUri(uri),
     writeTemporaryFile: async (file) => addLocalFile(file),
-    keepFile: async (file) => ({
-      ...file,
-      ...addLocalFile({ ...file, bytes: await files.readBytes(file.uri) }),
-    }),
+    async keepFile(file) {
+      const copy = addLocalFile({ ...file, bytes: await files.readBytes(file.uri) });
+      durableUris.add(copy.uri);
+      return { ...file, ...copy };
+    },
+    async deleteTemporaryFiles() {
+      for (const uri of files.localFiles.keys()) {
+        if (!durableUris.has(uri)) files.localFiles.delete(uri);
+      }
+    },
     async deleteFile(uri) {
       files.localFiles.delete(uri);
     },
@@ -92,6 +100,7 @@ export function createFakeFiles({ createUri = createFakeUri } = {}) {
       const { uri } = addLocalFile({ name, bytes, mimeType: response.headers["content-type"] });
       return { status, uri };
     },
+    openFile: (uri) => files.shareFile(uri),
     async shareFile(uri) {
       files.sharedFiles.push(files.localFiles.get(uri));
     },

@@ -35,7 +35,14 @@ function createBrowserFiles() {
     Object.assign(document.createElement("a"), { href: uri, download: name }).click();
   }
 
-  return { ...fakeFiles, pickDocument, pickPhoto, takePhoto: pickPhoto, shareFile };
+  return {
+    ...fakeFiles,
+    pickDocument,
+    pickPhoto,
+    takePhoto: pickPhoto,
+    shareFile,
+    openFile: shareFile,
+  };
 }
 
 /** Expo Go includes the native file modules; the browser has none. */

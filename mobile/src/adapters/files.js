@@ -8,7 +8,9 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 const DURABLE_DIRECTORY_NAME = "queued-files";
 const TEMPORARY_DIRECTORY_NAME = "temporary-files";
@@ -21,6 +23,9 @@ const CACHE_DIRECTORY_NAMES = [
   "Audio",
 ];
 const DEFAULT_MIME_TYPE = "application/octet-stream";
+const GRANT_READ_URI_PERMISSION_FLAG = 1;
+// expo-file-system does not percent-encode these, and java.net.URI rejects them.
+const UNENCODED_URI_CHARACTERS = /[[\]^]/g;
 const IMAGE_PICKER_OPTIONS = { mediaTypes: ["images"], quality: 0.85 };
 
 /** iOS moves the app's container on an update, so a durable file is resolved by its name. */
@@ -33,7 +38,8 @@ function resolveFile(uri) {
 
 /** Each file has its own directory, so that it keeps its name in the share sheet. */
 function createTemporaryFile(name) {
-  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), name);
+  const localName = name.replace(UNENCODED_URI_CHARACTERS, "_");
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY_NAME, randomUUID(), localName);
   file.create({ intermediates: true });
   return file;
 }
@@ -87,6 +93,9 @@ export const files = {
   deleteFile: async (uri) => deleteIfPresent(resolveFile(uri)),
   async deleteAllFiles() {
     deleteIfPresent(new Directory(Paths.document, DURABLE_DIRECTORY_NAME));
+    await files.deleteTemporaryFiles();
+  },
+  async deleteTemporaryFiles() {
     for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 
@@ -120,4 +129,13 @@ export const files = {
     return { status: response.status, uri: file.uri };
   },
   shareFile: (uri) => shareAsync(uri),
+  /** The share sheet lists viewers on iOS, but only recipients on Android. */
+  async openFile(uri) {
+    if (Platform.OS === "ios") return files.shareFile(uri);
+    const { contentUri, type } = resolveFile(uri);
+    const intent = { data: contentUri, type, flags: GRANT_READ_URI_PERMISSION_FLAG };
+    await startActivityAsync("android.intent.action.VIEW", intent).catch((error) => {
+      throw new AppError("viewer_missing", `No activity opens type ${type}: ${error.message}`);
+    });
+  },
 };

@@ -52,7 +52,12 @@ export async function downloadFile(path, fileName) {
   return uri;
 }
 
-/** Downloads path and opens the system sheet that previews, saves or sends it. */
+/** Downloads path and opens the system sheet that saves or sends it. */
 export async function shareRemoteFile(path, fileName) {
   await getAdapters().files.shareFile(await downloadFile(path, fileName));
+}
+
+/** Downloads path and hands it to a viewer app. */
+export async function openRemoteFile(path, fileName) {
+  await getAdapters().files.openFile(await downloadFile(path, fileName));
 }

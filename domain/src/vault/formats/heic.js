@@ -3,6 +3,7 @@ import {
   assertPartCount,
   concatBytes,
   createByteReader,
+  encodeAscii,
   encodeUint,
   getByteRange,
   readAscii,
@@ -16,6 +17,7 @@ const IMAGE_BOX_TYPES = ["ftyp", "meta", "mdat"];
 const METADATA_ITEM_TYPES = ["Exif", "mime", "uri "];
 const IDAT_CONSTRUCTION_METHOD = 1;
 const SPACE_CODE = 0x20;
+const EMPTY_XMP = encodeAscii('<x:xmpmeta xmlns:x="adobe:ns:meta/"></x:xmpmeta>');
 
 export function isHeic(bytes) {
   return (
@@ -88,20 +90,23 @@ function listMetadataItems(bytes) {
   return items;
 }
 
+function overwriteItem(content, replacement, paddingByte) {
+  content.fill(paddingByte);
+  if (replacement.length <= content.length) content.set(replacement);
+}
+
 /** An Exif item starts with the 4-byte offset of its TIFF block. */
 function eraseExifItem(content) {
   const tiffOffset = 4 + createByteReader(content).readUint(4);
   const orientation = readOrientation(content.subarray(tiffOffset));
-  const replacement = concatBytes([encodeUint(0, 4), encodeOrientation(orientation)]);
-  content.fill(0);
-  if (replacement.length <= content.length) content.set(replacement);
+  overwriteItem(content, concatBytes([encodeUint(0, 4), encodeOrientation(orientation)]), 0);
 }
 
 export function sanitizeHeic(originalBytes) {
   const bytes = new Uint8Array(originalBytes);
   for (const { type, content } of listMetadataItems(bytes)) {
     if (type === "Exif") eraseExifItem(content);
-    else content.fill(SPACE_CODE);
+    else overwriteItem(content, EMPTY_XMP, SPACE_CODE);
   }
   // A motion photo keeps its geotagged video in an additional top-level box.
   for (const { type, content } of listBoxes(bytes)) {

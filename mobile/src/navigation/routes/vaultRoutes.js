@@ -1,2 +1,4 @@
-// SLOT
-export const VAULT_ROUTES = {};
+import DocumentScreen from "../../screens/vault/DocumentScreen";
+import VaultScreen from "../../screens/vault/VaultScreen";
+
+export const VAULT_ROUTES = { Document: DocumentScreen, Vault: VaultScreen };
