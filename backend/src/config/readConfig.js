@@ -13,6 +13,8 @@ export function readConfig(environment, configKeys = Object.keys(SETTINGS)) {
     else if (value === undefined) problems.push(`${variableName} is not set`);
     else problems.push(`${variableName} is invalid: ${result.error.issues[0].message}`);
   }
+  if (config.billingCheckoutUrl && !config.billingSecret)
+    problems.push("BILLING_CHECKOUT_URL requires BILLING_SECRET");
   if (problems.length > 0) throw new SetupError(problems.join("\n"));
   return config;
 }

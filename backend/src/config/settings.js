@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 const ENCRYPTION_KEY_BYTES = 32;
+const MIN_BILLING_SECRET_LENGTH = 32;
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -10,6 +11,17 @@ const encryptionKeySchema = z
   .refine(
     (key) => key.length === ENCRYPTION_KEY_BYTES,
     `Expected ${ENCRYPTION_KEY_BYTES} bytes in base64`,
+  );
+
+const fingerprintsSchema = z
+  .string()
+  .transform((text) => text.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, "Expected SHA-256 fingerprints such as AB:CD:…"),
+    ),
   );
 
 /** Maps each config key to its environment variable and schema. */
@@ -31,6 +43,20 @@ export const SETTINGS = {
   exchangeRatesUrl: [
     "EXCHANGE_RATES_URL",
     httpUrlSchema.default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-daily.xml"),
+  ],
+  billingCheckoutUrl: ["BILLING_CHECKOUT_URL", httpUrlSchema.optional()],
+  billingSecret: ["BILLING_SECRET", z.string().min(MIN_BILLING_SECRET_LENGTH).optional()],
+  appleAppId: [
+    "APPLE_APP_ID",
+    z
+      .string()
+      .regex(/^[A-Z0-9]{10}\.\S+$/, "Expected <team id>.<bundle identifier>")
+      .optional(),
+  ],
+  androidPackageName: ["ANDROID_PACKAGE_NAME", z.string().default("app.bideworth")],
+  androidCertificateFingerprints: [
+    "ANDROID_CERTIFICATE_FINGERPRINTS",
+    fingerprintsSchema.optional(),
   ],
   bankInstitutionsFile: ["BANK_INSTITUTIONS_FILE", z.string().optional()],
   languageModelUrl: ["LANGUAGE_MODEL_URL", httpUrlSchema.optional()],

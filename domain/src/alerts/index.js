@@ -1,1 +1,2 @@
 export * from "./alertTypes.js";
+export * from "./stateAlerts.js";

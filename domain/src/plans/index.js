@@ -1,2 +1,3 @@
+export * from "./checkout.js";
 export * from "./entitlements.js";
 export * from "./subscription.js";

@@ -1,6 +1,6 @@
 // subscription: { plan, period, source, status, renewsAt, willRenew }. renewsAt is the end of the
 // current period, or null for a grant with no end. source is trial, web, app_store or operator.
-import { DAY_MS } from "../calendar/index.js";
+import { addMilliseconds, DAY_MS } from "../calendar/index.js";
 import { PAID_PLANS } from "./entitlements.js";
 
 export const BILLING_PERIODS = ["monthly", "yearly"];
@@ -17,30 +17,27 @@ const NO_SUBSCRIPTION = {
   willRenew: false,
 };
 
-/** A renewal that is due and not reported as paid keeps access for GRACE_DAYS. */
+/** A renewal that is due and not reported as paid keeps access until this instant. */
+export function getGraceEnd({ renewsAt }) {
+  return addMilliseconds(new Date(renewsAt), GRACE_DAYS * DAY_MS);
+}
+
 function getCurrentStatus({ status, renewsAt, willRenew }, now) {
   if (status === "expired" || renewsAt === null || now < renewsAt) return status;
   const isPaymentDue = willRenew || status === "grace";
-  return isPaymentDue && now - renewsAt < GRACE_DAYS * DAY_MS ? "grace" : "expired";
+  return isPaymentDue && now < getGraceEnd({ renewsAt }) ? "grace" : "expired";
 }
 
-function resolveSubscription(subscription, now) {
+/** Returns subscription with its status at `now`, and `activePlan`, which decides access. */
+export function resolveSubscription(subscription, now) {
   const status = getCurrentStatus(subscription, now);
   return { ...subscription, status, activePlan: status === "expired" ? "none" : subscription.plan };
 }
 
-/**
- * Returns the subscription that gives the most access at `now`, with its current status and
- * `activePlan`. subscriptions holds one per source, newest first, and the newest wins a tie.
- */
+/** Resolves subscriptions and returns the one that gives the most access. The first wins a tie. */
 export function selectSubscription(subscriptions, now) {
   const getRank = ({ activePlan }) => PAID_PLANS.indexOf(activePlan);
   return [...subscriptions, NO_SUBSCRIPTION]
     .map((subscription) => resolveSubscription(subscription, now))
     .reduce((best, candidate) => (getRank(candidate) > getRank(best) ? candidate : best));
-}
-
-/** Returns true when an app store bills the subscription, so a web checkout would charge twice. */
-export function isManagedElsewhere({ source, status }) {
-  return source === "app_store" && status !== "expired";
 }

@@ -1,3 +1,4 @@
+import { addBillingWebhookRoutes } from "./billingWebhookController.js";
 import { addPlanRoutes } from "./planController.js";
 
-export const PLANS_CONTROLLERS = { public: [], member: [addPlanRoutes] };
+export const PLANS_CONTROLLERS = { public: [addBillingWebhookRoutes], member: [addPlanRoutes] };

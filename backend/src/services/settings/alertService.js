@@ -3,6 +3,7 @@ import {
   insertAlert,
   listDisabledAlertTypes,
   listRecentAlerts,
+  releaseDedupeKeys,
   updateAlertsRead,
   upsertAlertPreferences,
 } from "../../repositories/settings/alertRepository.js";
@@ -30,6 +31,16 @@ export async function sendAlert(
   });
   if (alert)
     await enqueueJob(database, { name: DELIVER_ALERT_JOB, payload: { alertId: alert.id } });
+}
+
+/**
+ * Sends currentAlerts, which describe every state of this type that holds now. A state that has
+ * ended is forgotten, so that it raises a new alert if it returns.
+ */
+export async function sendStateAlerts(dependencies, { userId, type, currentAlerts }) {
+  const currentKeys = currentAlerts.map((alert) => alert.dedupeKey);
+  await releaseDedupeKeys(dependencies.database, { userId, type, currentKeys });
+  for (const alert of currentAlerts) await sendAlert(dependencies, { ...alert, userId, type });
 }
 
 /** Returns the newest alerts as `{ id, type, title, body, target, createdAt, isRead }`. */

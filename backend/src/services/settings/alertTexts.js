@@ -27,6 +27,10 @@ export const ALERT_TEXTS = {
     title: "Check your day count",
     body: "You are near or over a limit. Take a look before you travel.",
   },
+  unassigned_days: {
+    title: "Some days have no country",
+    body: "Fill them in while you still remember where you were.",
+  },
   checkup: {
     title: "Your Tax Checkup found something",
     body: "See what needs you to get back to All clear.",

@@ -1,0 +1,33 @@
+import Big from "big.js";
+
+const MONTHS_PER_YEAR = 12;
+
+/** The address at which the checkout page returns to the app. */
+export const CHECKOUT_RETURN_URL = "bideworth://checkout";
+
+/** Returns what paying yearly saves over paying monthly, in percent, rounded down. */
+export function getYearlySavingPercent({ monthly, yearly }) {
+  const monthlyTotal = Big(monthly).times(MONTHS_PER_YEAR);
+  return monthlyTotal.minus(yearly).times(100).div(monthlyTotal).round(0, Big.roundDown).toNumber();
+}
+
+/** Returns true when an app store bills the subscription, so a web checkout would charge twice. */
+export function isManagedElsewhere({ source, status }) {
+  return source === "app_store" && status !== "expired";
+}
+
+export function isBilledByWebsite({ source, status }) {
+  return source === "web" && status !== "expired";
+}
+
+/**
+ * Returns what choosing plan and period means for the current subscription: "current",
+ * "subscribe", "switch" or "switchPeriod".
+ */
+export function getPurchaseKind(subscription, { plan, period }) {
+  if (subscription.status === "expired" || subscription.source === "trial") return "subscribe";
+  if (subscription.plan !== plan) return "switch";
+  return subscription.period === null || subscription.period === period
+    ? "current"
+    : "switchPeriod";
+}
