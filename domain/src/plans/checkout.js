@@ -31,3 +31,10 @@ export function getPurchaseKind(subscription, { plan, period }) {
     ? "current"
     : "switchPeriod";
 }
+
+/** Returns where the member changes plan: "checkout", "app_store" or "support". */
+export function getSalesChannel(subscription, { hasCheckout }) {
+  if (isManagedElsewhere(subscription)) return "app_store";
+  const isGranted = subscription.source === "operator" && subscription.status !== "expired";
+  return hasCheckout && !isGranted ? "checkout" : "support";
+}

@@ -6,7 +6,8 @@ import { PAID_PLANS } from "./entitlements.js";
 export const BILLING_PERIODS = ["monthly", "yearly"];
 export const SUBSCRIPTION_STATUSES = ["active", "grace", "expired"];
 export const TRIAL_DAYS = 14;
-export const GRACE_DAYS = 14;
+const GRACE_DAYS = 14;
+const ENDING_NOTICE_MS = 3 * DAY_MS;
 
 const NO_SUBSCRIPTION = {
   plan: "none",
@@ -40,4 +41,10 @@ export function selectSubscription(subscriptions, now) {
   return [...subscriptions, NO_SUBSCRIPTION]
     .map((subscription) => resolveSubscription(subscription, now))
     .reduce((best, candidate) => (getRank(candidate) > getRank(best) ? candidate : best));
+}
+
+/** Returns true when a resolved subscription has ended, is unpaid, or ends within ENDING_NOTICE_MS. */
+export function needsPlanReminder({ status, renewsAt, willRenew }, nowMs) {
+  if (status !== "active") return true;
+  return !willRenew && renewsAt !== null && new Date(renewsAt) - nowMs <= ENDING_NOTICE_MS;
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { openLinkTarget } from "../stores/linkStore";
 import { invalidateResources } from "../stores/responseCacheStore";
 import { getErrorText } from "../utils/errorText";
 import { showErrorToast } from "../utils/toasts";
@@ -6,7 +7,7 @@ import { showErrorToast } from "../utils/toasts";
 /**
  * Tracks a write: ignores a second call while it runs, and refetches resources when it succeeds.
  * A failure shows as a toast, unless hasInlineError says that the caller renders errorText.
- * `runAction` resolves with true on success.
+ * A plan_required failure opens Plans. `runAction` resolves with true on success.
  */
 export default function useAction(action, { hasInlineError = false } = {}) {
   const isRunningRef = useRef(false);
@@ -24,7 +25,9 @@ export default function useAction(action, { hasInlineError = false } = {}) {
       return true;
     } catch (actionError) {
       setError(actionError);
-      if (!hasInlineError) showErrorToast(actionError);
+      if (actionError.code === "plan_required")
+        openLinkTarget("plans", { feature: actionError.details.feature });
+      else if (!hasInlineError) showErrorToast(actionError);
       return false;
     } finally {
       isRunningRef.current = false;

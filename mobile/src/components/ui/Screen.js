@@ -6,11 +6,13 @@ import useScreenLayout from "../../hooks/useScreenLayout";
 import useThemeColors from "../../hooks/useThemeColors";
 import ConfirmSheet from "./ConfirmSheet";
 import Header from "./Header";
+import ScreenTip from "./ScreenTip";
 import ScrollContainer from "./ScrollContainer";
 
 /**
  * A page: a header, scrolling children and a footer that stays above the keyboard. `header`
  * replaces the standard one. With hasOwnScroll, children bring their own ScrollContainer.
+ * The tip follows the content, or precedes a list that has no end. tipName defaults to the route.
  */
 export default function Screen({
   title,
@@ -21,6 +23,7 @@ export default function Screen({
   refreshable,
   backGuard,
   hasOwnScroll = false,
+  tipName,
   children,
 }) {
   const { t } = useTranslation();
@@ -38,10 +41,14 @@ export default function Screen({
         <Header title={title} subtitle={subtitle} isTab={isTab} actions={actions} onBack={onBack} />
       )}
       {hasOwnScroll ? (
-        children
+        <>
+          <ScreenTip name={tipName} style={styles.pinnedTip} />
+          {children}
+        </>
       ) : (
         <ScrollContainer refreshable={refreshable} hasFooter={Boolean(footer)}>
           {children}
+          <ScreenTip name={tipName} />
         </ScrollContainer>
       )}
       {footer && <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>}
@@ -61,5 +68,6 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  pinnedTip: { marginHorizontal: GUTTER, marginBottom: 8 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
 });
