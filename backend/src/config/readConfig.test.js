@@ -15,3 +15,10 @@ test("readConfig rejects a short ENCRYPTION_KEY without printing it", () => {
 test("readConfig treats an empty variable as unset", () => {
   assert.deepEqual(readConfig({ PORT: "" }, ["port"]), { port: 4000 });
 });
+
+test("readConfig rejects a checkout address without a secret", () => {
+  const environment = { BILLING_CHECKOUT_URL: "https://shop.example/checkout" };
+  assert.throws(() => readConfig(environment, ["billingCheckoutUrl", "billingSecret"]), {
+    message: "BILLING_CHECKOUT_URL requires BILLING_SECRET",
+  });
+});

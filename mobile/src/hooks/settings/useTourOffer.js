@@ -1,13 +1,9 @@
-import { saveProfileChanges } from "../../services/profileService";
-import { refreshProfile } from "../../stores/sessionStore";
+import { changeProfile } from "../../stores/sessionStore";
 import useAction from "../useAction";
 import useCurrentUser from "../useCurrentUser";
 
 export default function useTourOffer() {
   const isTourOffered = !useCurrentUser()?.tourSeen;
-  const closeAction = useAction(async () => {
-    await saveProfileChanges({ tourSeen: true });
-    await refreshProfile();
-  });
+  const closeAction = useAction(() => changeProfile({ tourSeen: true }));
   return { isTourOffered, closeTourOffer: closeAction.runAction };
 }
