@@ -46,6 +46,8 @@ CREATE TABLE accounts (
   share_pct integer NOT NULL DEFAULT 100 CHECK (share_pct BETWEEN 1 AND 100),
   owner text NOT NULL DEFAULT 'me' CHECK (owner IN ('me', 'partner', 'business')),
   merged_into_id uuid REFERENCES accounts ON DELETE SET NULL CHECK (merged_into_id <> id),
+  -- Accounts that look like this one and that the user said are different.
+  distinct_from_ids uuid[] NOT NULL DEFAULT '{}',
   hidden boolean NOT NULL DEFAULT false,
   creation_order bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (connection_id, account_number, currency)
@@ -60,13 +62,6 @@ CREATE TABLE properties (
   property_type text NOT NULL CHECK (property_type IN ('home', 'rental', 'land', 'other')),
   country country_code NOT NULL,
   mortgage_account_id uuid UNIQUE REFERENCES accounts ON DELETE SET NULL
-);
-
--- Pairs that look alike and that the user said are different accounts.
-CREATE TABLE distinct_account_pairs (
-  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  other_account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  PRIMARY KEY (account_id, other_account_id)
 );
 
 CREATE TABLE daily_balances (

@@ -79,3 +79,32 @@ test("reconnecting leaves the accounts and transactions unchanged", async () => 
   await linkBank(client, { connectionId });
   assert.deepEqual((await client.get("/home")).body, homeBefore);
 });
+
+test("a consent that ends within a week is a Priority Action", async () => {
+  const { client } = await server.createMember();
+  await linkBank(client, { institutionId: "norte" });
+  server.clock.advanceTime(84 * DAY_MS);
+  assert.equal((await client.get("/home")).body.priorityActions[0].connection.isExpiring, true);
+});
+
+test("a failed first link revokes its consent", async (context) => {
+  const { mock } = context.mock.method(server.dependencies.bankProvider, "revokeConsent");
+  await linkBank((await server.createMember()).client, { institutionId: "harbour" });
+  assert.equal(mock.callCount(), 1);
+});
+
+test("an abandoned link is deleted after a day", async () => {
+  const { client } = await server.createMember();
+  const { connectionId } = await startLink(client);
+  server.clock.advanceTime(DAY_MS + HOUR_MS);
+  await server.runJob("remove_unfinished_links");
+  assert.equal((await client.get(`/connections/${connectionId}/status`)).status, 404);
+});
+
+test("another user cannot disconnect a bank", async () => {
+  const { connectionId } = await linkBank((await server.createMember()).client, {
+    institutionId: "norte",
+  });
+  const stranger = await server.createMember();
+  assert.equal((await stranger.client.delete(`/connections/${connectionId}`)).status, 404);
+});

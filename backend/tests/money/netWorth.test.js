@@ -74,3 +74,22 @@ test("another user cannot delete an account", async () => {
   const stranger = await server.createMember();
   assert.equal((await stranger.client.delete(`/accounts/${accountId}`)).status, 404);
 });
+
+test("a row keeps its currency and its group's subtotal is converted", async () => {
+  const { client } = await createMemberWithAccount("USD", "550.00");
+  await client.patch("/me").send({ baseCurrency: "EUR" });
+  const { accounts, subtotals } = (await client.get("/accounts")).body;
+  assert.deepEqual([accounts[0].balance, subtotals], ["550.00", [{ key: "me", total: "500.00" }]]);
+});
+
+test("a hidden account leaves the total and is counted", async () => {
+  const { client, accountId } = await createMemberWithAccount("GBP", "10");
+  await client.patch(`/accounts/${accountId}`).send({ hidden: true }).expect(204);
+  const { netWorth, hiddenAccountCount } = (await client.get("/home")).body;
+  assert.deepEqual([netWorth.total, hiddenAccountCount], ["0.00", 1]);
+});
+
+test("a 13-digit balance keeps its cents", async () => {
+  const { client } = await createMemberWithAccount("GBP", "9999999999999.0149");
+  assert.equal((await getNetWorth(client)).total, "9999999999999.01");
+});

@@ -1,4 +1,14 @@
 // payment: [merchant, amount, days of the month on which it is booked]
+const JOINT_ACCOUNT = {
+  type: "current",
+  currency: "EUR",
+  balance: "3184.20",
+  payments: [
+    ["Monoprix", "-31.75", [4, 18]],
+    ["RATP", "-2.50", [11, 11]],
+  ],
+};
+
 export const FAKE_INSTITUTIONS = [
   {
     id: "thames",
@@ -16,7 +26,7 @@ export const FAKE_INSTITUTIONS = [
           ["Northwind Studio", "6250.00", [25]],
           ["Camden Lettings", "-1850.00", [1]],
           ["Tesco", "-42.15", [3, 17]],
-          ["Tesco", "-18.60", [10, 24]],
+          ["Tesco", "-18.60", [5, 22]],
           ["Transport for London", "-2.80", [6, 6, 20, 20]],
           ["Spotify", "-11.99", [14]],
         ],
@@ -74,6 +84,34 @@ export const FAKE_INSTITUTIONS = [
         currency: "CHF",
         balance: "148900.00",
         payments: [["Custody fee", "-35.00", [27]]],
+      },
+    ],
+  },
+  {
+    // Lists one account twice, by IBAN and by its domestic number.
+    id: "lumiere",
+    name: "Banque Lumière",
+    countryCode: "FR",
+    region: "EU",
+    accounts: [
+      { ...JOINT_ACCOUNT, accountNumber: "FR7630006000011234567890189", name: "Compte courant" },
+      { ...JOINT_ACCOUNT, accountNumber: "1234567890189", name: "Compte joint" },
+    ],
+  },
+  {
+    id: "aurora",
+    name: "Banca Aurora",
+    countryCode: "IT",
+    region: "EU",
+    endsConsentAfterFirstRead: true,
+    accounts: [
+      {
+        accountNumber: "IT60X0542811101000000123456",
+        name: "Conto corrente",
+        type: "current",
+        currency: "EUR",
+        balance: "2140.00",
+        payments: [["Esselunga", "-47.90", [7, 21]]],
       },
     ],
   },

@@ -23,7 +23,7 @@ export const manualAccountSchema = z.object({
   currency: currencySchema,
 });
 
-export const accountChangesSchema = z.object(editableFields).partial();
+export const accountChangesSchema = z.object({ ...editableFields, hidden: z.boolean() }).partial();
 
 export function isDebtType(accountType) {
   return accountType === "card" || accountType === "loan";

@@ -1,5 +1,6 @@
 export const MONEY_ERROR_STATUSES = {
   amount_invalid: 400,
+  amount_not_positive: 400,
   amount_ambiguous: 400,
   amount_too_precise: 400,
   amount_too_large: 400,
@@ -9,6 +10,7 @@ export const MONEY_ERROR_STATUSES = {
   consent_expired: 409,
   link_timed_out: 409,
   account_is_linked: 409,
+  merge_widens_sharing: 409,
   bank_rate_limited: 429,
   bank_unavailable: 502,
 };

@@ -2,6 +2,7 @@ import Big from "big.js";
 import { isAccountInView } from "./accounts.js";
 import { getCurrencyDecimals } from "./currencies.js";
 import { completeRates, convertAmount } from "./exchangeRates.js";
+import { groupItems } from "./groupItems.js";
 
 /** Returns the user's share of the account's balance, unrounded, as a decimal string. */
 export function getOwnedBalance({ balance, sharePct }) {
@@ -42,4 +43,21 @@ export function calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }) {
     debts: total.minus(assets).toFixed(decimals),
     excludedAccountIds,
   };
+}
+
+/**
+ * Returns `{ key, total }` in baseCurrency for each value of the accounts' `field`, largest first.
+ * A group in which no account has a rate is left out.
+ */
+export function splitNetWorth({ accounts, field, baseCurrency, ratesPerEuro }) {
+  return [...groupItems(accounts, (account) => account[field])]
+    .flatMap(([key, groupAccounts]) => {
+      const { total, excludedAccountIds } = calculateNetWorth({
+        accounts: groupAccounts,
+        baseCurrency,
+        ratesPerEuro,
+      });
+      return excludedAccountIds.length < groupAccounts.length ? [{ key, total }] : [];
+    })
+    .sort((first, second) => Big(second.total).cmp(first.total));
 }

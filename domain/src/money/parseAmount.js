@@ -8,6 +8,7 @@ const MAX_RATE_DECIMALS = 8;
 // Both patterns capture the integer part and the fraction. Groups of two are Indian lakhs.
 const DECIMAL_POINT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?$/;
 const DECIMAL_COMMA_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[. ']\d{3})+)(?:,(\d*))?$/;
+const SEARCHED_AMOUNT_PATTERN = /^[-+$£€¥₹ ]*(\d[\d.,' ]*)[$£€¥₹]?$/;
 
 function parseUnsignedNumber(text, maxDecimals) {
   const matches = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN]
@@ -72,6 +73,26 @@ export function parseAmount(text, currency) {
   const value = parseUnsignedNumber(numberText.trim(), decimals);
   assertCurrencyLabel(affixes.replace(/[-+]/, "").trim().toUpperCase(), currency);
   return (affixes.includes("-") ? value.neg() : value).toFixed(decimals);
+}
+
+/** Like parseAmount, for a value that must be above zero. */
+export function parsePositiveAmount(text, currency) {
+  const amount = parseAmount(text, currency);
+  if (Big(amount).lte(0))
+    throw new AppError("amount_not_positive", `text "${text}" is not above 0`);
+  return amount;
+}
+
+/** Returns `{ minAmount, maxAmount }` for a searched amount, or null. "12" finds 12.00 to 12.99. */
+export function parseAmountRange(text) {
+  const numberText = SEARCHED_AMOUNT_PATTERN.exec(normalizePunctuation(text))?.[1].trim() ?? "";
+  const match = [DECIMAL_POINT_PATTERN, DECIMAL_COMMA_PATTERN]
+    .map((pattern) => pattern.exec(numberText))
+    .find((result) => result && (result[2] ?? "").length <= 2);
+  if (numberText === "" || !match) return null;
+  const [, integer, fraction = ""] = match;
+  const prefix = `${integer.replace(/\D/g, "")}.${fraction}`;
+  return { minAmount: `${prefix}0`, maxAmount: `${prefix}9999` };
 }
 
 /** Returns the decimal string for a typed exchange rate, which must be above zero. */

@@ -93,7 +93,8 @@ export function matchDuplicateTransactions(existingTransactions, incomingTransac
 
 /**
  * Compares one source with an account's stored transactions. Returns the rows to add, the rows
- * that replace a stored one (under its id), and the ids of pending rows that the bank dropped.
+ * that replace a stored one (under its id), the ids of the stored rows that matched, and the ids
+ * of pending rows that the bank dropped.
  * isSync says that the source is the bank's complete list for the period of existingTransactions.
  */
 export function reconcileTransactions(existingTransactions, incomingTransactions, { isSync }) {
@@ -108,6 +109,7 @@ export function reconcileTransactions(existingTransactions, incomingTransactions
   const isDropped = (existing) => isSync && isPending(existing) && !existing.importId;
   return {
     additions: unmatchedIncoming,
+    knownIds: pairs.map(({ existing }) => existing.id),
     replacements: pairs
       .filter(isReplaced)
       .map(({ existing, incoming }) => ({ ...incoming, id: existing.id })),

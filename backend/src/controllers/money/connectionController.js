@@ -2,12 +2,15 @@ import { CONSENT_RETURN_URL } from "@bideworth/domain/money";
 import { z } from "zod";
 import {
   completeConnection,
+  disconnectBank,
   getConnectionStatus,
   listInstitutions,
   startConnection,
 } from "../../services/money/connectionService.js";
+import { refreshConnections } from "../../services/money/syncSchedulingService.js";
+import { idSchema } from "./scopeSchema.js";
 
-const connectionParamsSchema = z.object({ connectionId: z.uuid() });
+const connectionParamsSchema = z.object({ connectionId: idSchema });
 const startBodySchema = z.union([
   connectionParamsSchema,
   z.object({ institutionId: z.string().max(100) }),
@@ -60,5 +63,16 @@ export function addConnectionRoutes(router, dependencies) {
   router.get("/connections/:connectionId/status", async ({ userId, params }, response) => {
     const { connectionId } = connectionParamsSchema.parse(params);
     response.json(await getConnectionStatus(dependencies, { userId, connectionId }));
+  });
+
+  router.post("/connections/refresh", async ({ userId, ip }, response) => {
+    await refreshConnections(dependencies, { userId, userIpAddress: ip });
+    response.sendStatus(204);
+  });
+
+  router.delete("/connections/:connectionId", async ({ userId, params }, response) => {
+    const { connectionId } = connectionParamsSchema.parse(params);
+    await disconnectBank(dependencies, { userId, connectionId });
+    response.sendStatus(204);
   });
 }

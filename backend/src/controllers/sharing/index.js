@@ -1,1 +1,3 @@
-export const SHARING_CONTROLLERS = { public: [], member: [] };
+import { addShareRoutes } from "./shareController.js";
+
+export const SHARING_CONTROLLERS = { public: [], member: [addShareRoutes] };

@@ -1,14 +1,16 @@
 import { queryRow, queryRows } from "../../database/queries.js";
 
+/** Selects the accounts of user $1. The aliases and the cast let the rows be nested as JSON. */
+export const ACCOUNTS_QUERY = `
+  SELECT id, name, type, currency, balance::text, owner, hidden, share_pct AS "sharePct",
+         balance_updated_at AS "balanceUpdatedAt", connection_id AS "connectionId",
+         institution_id AS "institutionId", institution_name AS "institutionName",
+         right(account_number, 4) AS "lastFour", merged_into_id AS "mergedIntoId",
+         distinct_from_ids AS "distinctFromIds"
+  FROM accounts WHERE user_id = $1 ORDER BY creation_order`;
+
 export async function listAccounts(database, userId) {
-  return queryRows(
-    database,
-    `SELECT accounts.id, connection_id, bank_connections.institution_name, name, type, currency, balance, share_pct,
-            balance_updated_at, owner, merged_into_id, hidden, right(account_number, 4) AS last_four
-     FROM accounts LEFT JOIN bank_connections ON bank_connections.id = connection_id
-     WHERE accounts.user_id = $1 ORDER BY creation_order`,
-    [userId],
-  );
+  return queryRows(database, ACCOUNTS_QUERY, [userId]);
 }
 
 export async function findAccount(database, accountId) {
@@ -21,41 +23,61 @@ export async function findAccount(database, accountId) {
 
 /** Inserts the account, or updates the balance of the linked account with that number. Returns its id. */
 export async function upsertAccount(database, account) {
-  const {
-    userId,
-    connectionId,
-    accountNumber,
-    name,
-    type,
-    currency,
-    balance,
-    balanceUpdatedAt,
-    owner = "me",
-  } = account;
   const { id } = await queryRow(
     database,
-    `INSERT INTO accounts (user_id, connection_id, account_number, name, type, currency,
-                           balance, balance_updated_at, owner)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+    `INSERT INTO accounts (user_id, connection_id, institution_id, institution_name, account_number,
+                           name, type, currency, balance, balance_updated_at, owner, share_pct)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      ON CONFLICT (connection_id, account_number, currency) DO UPDATE
-     SET balance = $7, balance_updated_at = $8
+     SET balance = excluded.balance, balance_updated_at = excluded.balance_updated_at
      RETURNING id`,
-    [userId, connectionId, accountNumber, name, type, currency, balance, balanceUpdatedAt, owner],
+    [
+      account.userId,
+      account.connectionId,
+      account.institutionId,
+      account.institutionName,
+      account.accountNumber,
+      account.name,
+      account.type,
+      account.currency,
+      account.balance,
+      account.balanceUpdatedAt,
+      account.owner ?? "me",
+      account.sharePct ?? 100,
+    ],
   );
   return id;
+}
+
+/** Attaches the user's disconnected account with this number to connectionId, unless that has one. */
+export async function reattachAccount(
+  database,
+  { userId, connectionId, institutionId, accountNumber, currency },
+) {
+  await database.query(
+    `UPDATE accounts SET connection_id = $2
+     WHERE connection_id IS NULL AND id = (
+       SELECT id FROM accounts
+       WHERE user_id = $1 AND coalesce(connection_id, $2) = $2
+         AND institution_id = $3 AND account_number = $4 AND currency = $5
+       ORDER BY connection_id NULLS LAST, creation_order LIMIT 1
+     )`,
+    [userId, connectionId, institutionId, accountNumber, currency],
+  );
 }
 
 /** Updates the fields that are defined. */
 export async function updateAccount(
   database,
-  { accountId, name, owner, balance, balanceUpdatedAt },
+  { accountId, name, owner, hidden, currency, sharePct, balance, balanceUpdatedAt },
 ) {
   await database.query(
     `UPDATE accounts
-     SET name = coalesce($2, name), owner = coalesce($3, owner), balance = coalesce($4, balance),
-         balance_updated_at = coalesce($5, balance_updated_at)
+     SET name = coalesce($2, name), owner = coalesce($3, owner), hidden = coalesce($4, hidden),
+         currency = coalesce($5, currency), share_pct = coalesce($6, share_pct),
+         balance = coalesce($7, balance), balance_updated_at = coalesce($8, balance_updated_at)
      WHERE id = $1`,
-    [accountId, name, owner, balance, balanceUpdatedAt],
+    [accountId, name, owner, hidden, currency, sharePct, balance, balanceUpdatedAt],
   );
 }
 

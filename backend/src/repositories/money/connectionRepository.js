@@ -14,14 +14,23 @@ export async function findConnection(database, connectionId) {
   return queryRow(database, "SELECT * FROM bank_connections WHERE id = $1", [connectionId]);
 }
 
-/** Returns the user's connections that have synced at least once, without their credentials. */
+/** Selects the connections of user $1 that have synced at least once, without their credentials. */
+export const SYNCED_CONNECTIONS_QUERY = `
+  SELECT id, region, status, institution_id AS "institutionId", institution_name AS "institutionName",
+         problem_code AS "problemCode", link_started_at AS "linkStartedAt",
+         consent_expires_at AS "consentExpiresAt", last_sync_at AS "lastSyncAt"
+  FROM bank_connections WHERE user_id = $1 AND last_sync_at IS NOT NULL ORDER BY institution_name, id`;
+
 export async function listSyncedConnections(database, userId) {
+  return queryRows(database, SYNCED_CONNECTIONS_QUERY, [userId]);
+}
+
+/** Returns the connections that never synced and whose link began before startedBefore. */
+export async function listUnfinishedConnections(database, startedBefore) {
   return queryRows(
     database,
-    `SELECT id, institution_id, institution_name, region, status, problem_code,
-            link_started_at, consent_expires_at, last_sync_at
-     FROM bank_connections WHERE user_id = $1 AND last_sync_at IS NOT NULL ORDER BY institution_name`,
-    [userId],
+    "SELECT * FROM bank_connections WHERE last_sync_at IS NULL AND link_started_at < $1",
+    [startedBefore],
   );
 }
 
@@ -52,7 +61,8 @@ export async function updateGrantedConsent(
   await database.query(
     `UPDATE bank_connections
      SET status = 'linking', problem_code = NULL, pending_credentials = NULL,
-         credentials = $2, consent_expires_at = $3, link_started_at = $4
+         credentials = $2, consent_expires_at = $3, link_started_at = $4, next_sync_at = $4,
+         rate_limited_until = NULL, failed_sync_count = 0
      WHERE id = $1`,
     [connectionId, credentials, consentExpiresAt, linkStartedAt],
   );
@@ -65,13 +75,16 @@ export async function updateConnectionCredentials(database, { connectionId, cred
   ]);
 }
 
-export async function updateConnectionStatus(
-  database,
-  { connectionId, status, problemCode = null, lastSyncAt = null },
-) {
+export async function markLinkFailed(database, { connectionId, problemCode }) {
   await database.query(
-    `UPDATE bank_connections SET status = $2, problem_code = $3, last_sync_at = coalesce($4, last_sync_at)
+    `UPDATE bank_connections
+     SET status = 'failed', problem_code = $2, credentials = NULL, pending_credentials = NULL,
+         next_sync_at = NULL
      WHERE id = $1`,
-    [connectionId, status, problemCode, lastSyncAt],
+    [connectionId, problemCode],
   );
+}
+
+export async function deleteConnection(database, connectionId) {
+  await database.query("DELETE FROM bank_connections WHERE id = $1", [connectionId]);
 }

@@ -1,10 +1,17 @@
 import { queryRows } from "../../database/queries.js";
 
+export const LATEST_RATES_QUERY = `
+  SELECT currency, rate_date AS "rateDate", rate_per_euro::text AS "ratePerEuro"
+  FROM exchange_rates WHERE is_latest`;
+
+/** Selects the rates of user $1 in creation order, because one can be anchored to an earlier one. */
+export const CUSTOM_RATES_QUERY = `
+  SELECT currency, anchor_currency AS "anchorCurrency", units_per_anchor::text AS "unitsPerAnchor",
+         rate_date AS "rateDate"
+  FROM custom_rates WHERE user_id = $1 ORDER BY creation_order`;
+
 export async function listLatestRates(database) {
-  return queryRows(
-    database,
-    "SELECT currency, rate_date, rate_per_euro FROM exchange_rates WHERE is_latest",
-  );
+  return queryRows(database, LATEST_RATES_QUERY);
 }
 
 export async function insertLatestRate(database, { currency, rateDate, ratePerEuro }) {
@@ -16,16 +23,6 @@ export async function insertLatestRate(database, { currency, rateDate, ratePerEu
     `INSERT INTO exchange_rates (currency, rate_date, rate_per_euro, is_latest) VALUES ($1, $2, $3, true)
      ON CONFLICT (currency, rate_date) DO UPDATE SET rate_per_euro = $3, is_latest = true`,
     [currency, rateDate, ratePerEuro],
-  );
-}
-
-/** Returns the rates in creation order, because one can be anchored to an earlier one. */
-export async function listCustomRates(database, userId) {
-  return queryRows(
-    database,
-    `SELECT currency, anchor_currency, units_per_anchor, rate_date
-     FROM custom_rates WHERE user_id = $1 ORDER BY creation_order`,
-    [userId],
   );
 }
 

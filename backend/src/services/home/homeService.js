@@ -1,38 +1,76 @@
 import { buildTaxCheckup, listReconnectIssues } from "@bideworth/domain/home";
-import { findUser } from "../../repositories/auth/userRepository.js";
-import { listRecentTransactions } from "../../repositories/money/transactionRepository.js";
+import {
+  describeConnection,
+  findDuplicateAccounts,
+  isAccountInView,
+} from "@bideworth/domain/money";
 import { getAdvisorHomeItems } from "../advisor/advisorHomeService.js";
-import { listAccountsInView } from "../money/accountService.js";
-import { listConnections } from "../money/connectionService.js";
-import { getNetWorth } from "../money/netWorthService.js";
+import { getViewAndPortfolio, isPartnerScope } from "../money/moneyViewService.js";
+import { summarizeNetWorth } from "../money/netWorthService.js";
+import { listViewTransactions } from "../money/transactionService.js";
 import { getResidencyIssues } from "../residency/residencyService.js";
 
 const RECENT_TRANSACTION_COUNT = 10;
 
-/** Returns everything that Home shows. `owner` filters the money to one owner tag. */
-export async function getHome(dependencies, { userId, owner, today }) {
-  const { database } = dependencies;
-  const [user, accounts, connections, residencyIssues, advisorItems] = await Promise.all([
-    findUser(database, userId),
-    listAccountsInView(dependencies, { userId, owner }),
-    listConnections(dependencies, { userId }),
+/** Returns the part of Home that a partner may see too, with its view and portfolio. Two queries. */
+export async function getHomeMoney(dependencies, { today, ...scope }) {
+  const { view, portfolio } = await getViewAndPortfolio(dependencies, scope);
+  const money = {
+    partner: view.partner,
+    netWorth: summarizeNetWorth(portfolio, { accounts: view.accounts, today }),
+    accounts: view.accounts,
+    recentTransactions: await listViewTransactions(dependencies, view, {
+      rowCount: RECENT_TRANSACTION_COUNT,
+    }),
+  };
+  return { money, view, portfolio };
+}
+
+function countFlaggedCharges({ view, portfolio }) {
+  return portfolio.flagCounts
+    .filter(({ accountId }) => view.accountsByMemberId.has(accountId))
+    .reduce((sum, { flagCount }) => sum + flagCount, 0);
+}
+
+function listMoneyActions(portfolio, connections) {
+  const duplicates = findDuplicateAccounts(portfolio.accounts.filter(isAccountInView));
+  return [
+    ...portfolio.disputedCharges.map((charge) => ({ type: "not_me", id: charge.id, charge })),
+    ...connections
+      .filter(({ status, isExpiring }) => status === "needs_reconnect" || isExpiring)
+      .map((connection) => ({ type: "reconnect", id: connection.id, connection })),
+    ...(duplicates.length > 0
+      ? [{ type: "duplicate_accounts", id: "all", count: duplicates.length }]
+      : []),
+  ];
+}
+
+/** Returns everything that Home shows. `owner` filters the money, and ownerId selects a partner's. */
+export async function getHome(dependencies, parameters) {
+  if (isPartnerScope(parameters)) return (await getHomeMoney(dependencies, parameters)).money;
+
+  const { userId, today } = parameters;
+  const [{ money, view, portfolio }, residencyIssues, advisorItems] = await Promise.all([
+    getHomeMoney(dependencies, parameters),
     getResidencyIssues(dependencies, { userId, today }),
     getAdvisorHomeItems(dependencies, { userId }),
   ]);
-  const [netWorth, recentTransactions] = await Promise.all([
-    getNetWorth(dependencies, { userId, accounts, baseCurrency: user.baseCurrency, today }),
-    listRecentTransactions(database, {
-      accountIds: accounts.map(({ id }) => id),
-      rowCount: RECENT_TRANSACTION_COUNT,
-    }),
-  ]);
-  const reconnectIssues = listReconnectIssues(connections);
+  const now = dependencies.clock.getNow();
+  const connections = portfolio.connections.map((connection) =>
+    describeConnection(connection, now),
+  );
+  const issues = [...residencyIssues, ...advisorItems.issues, ...listReconnectIssues(connections)];
   return {
-    netWorth,
-    accounts,
-    recentTransactions,
-    taxCheckup: buildTaxCheckup([...residencyIssues, ...advisorItems.issues, ...reconnectIssues]),
-    priorityActions: [...reconnectIssues, ...advisorItems.priorityActions],
+    ...money,
+    hiddenAccountCount: portfolio.accounts.filter(
+      ({ hidden, mergedIntoId }) => hidden && !mergedIntoId,
+    ).length,
+    flaggedChargeCount: countFlaggedCharges({ view, portfolio }),
+    delayedConnections: connections.filter(
+      ({ status, problemCode }) => status === "active" && problemCode,
+    ),
+    taxCheckup: buildTaxCheckup(issues),
+    priorityActions: [...listMoneyActions(portfolio, connections), ...advisorItems.priorityActions],
     advisorInvites: advisorItems.advisorInvites,
   };
 }

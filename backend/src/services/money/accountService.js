@@ -1,21 +1,36 @@
 import { AppError } from "@bideworth/domain/errors";
-import { isAccountInView } from "@bideworth/domain/money";
-import { runInTransaction } from "../../database/queries.js";
 import {
   deleteAccount,
   findAccount,
-  listAccounts,
   updateAccount,
   upsertAccount,
   upsertDailyBalance,
 } from "../../repositories/money/accountRepository.js";
+import { clearMergeTargets, listMergeGroupIds } from "../../repositories/money/mergeRepository.js";
+import { findProperty } from "../../repositories/money/propertyRepository.js";
+import { findActiveShare } from "../../repositories/sharing/shareRepository.js";
+import { assertFeature } from "../plans/entitlementService.js";
+import { runWithUserLock } from "./moneyLock.js";
+import { getMoneyView } from "./moneyViewService.js";
 
-/** Returns the account, or throws when userId does not own it. */
-export async function getOwnedAccount({ database }, { userId, accountId }) {
-  const account = await findAccount(database, accountId);
-  if (account?.userId !== userId)
-    throw new AppError("not_found", `accountId ${accountId} was not found`);
-  return account;
+async function isSharedWithUser(dependencies, { userId, account }) {
+  const ownerId = account.userId;
+  if (!(await findActiveShare(dependencies.database, { ownerId, viewerId: userId }))) return false;
+  const view = await getMoneyView(dependencies, { userId, ownerId });
+  return view.accountsByMemberId.has(account.id);
+}
+
+/** Returns the account. Throws read_only when userId only views it, and otherwise not_found. */
+export async function getOwnedAccount(dependencies, { userId, accountId }) {
+  const account = await findAccount(dependencies.database, accountId);
+  if (account?.userId === userId) return account;
+  if (account && (await isSharedWithUser(dependencies, { userId, account }))) {
+    throw new AppError(
+      "read_only",
+      `accountId ${accountId} is shared with userId ${userId} read-only`,
+    );
+  }
+  throw new AppError("not_found", `The account was not found for userId ${userId}`);
 }
 
 function assertManualAccount(account) {
@@ -28,19 +43,17 @@ function assertManualAccount(account) {
 }
 
 /** Returns the user's visible accounts, optionally only those tagged with `owner`. */
-export async function listAccountsInView({ database }, { userId, owner }) {
-  const accounts = await listAccounts(database, userId);
-  return accounts.filter(
-    (account) => isAccountInView(account) && (!owner || account.owner === owner),
-  );
+export async function listAccountsInView(dependencies, { userId, owner }) {
+  return (await getMoneyView(dependencies, { userId, owner })).accounts;
 }
 
 export async function addManualAccount(dependencies, { userId, account, today }) {
-  return runInTransaction(dependencies.database, async (database) => {
+  await assertFeature(dependencies, { userId, feature: "money" });
+  return runWithUserLock(dependencies, userId, async ({ database, clock }) => {
     const accountId = await upsertAccount(database, {
       ...account,
       userId,
-      balanceUpdatedAt: dependencies.clock.getNow(),
+      balanceUpdatedAt: clock.getNow(),
     });
     await upsertDailyBalance(database, { accountId, date: today, balance: account.balance });
     return { id: accountId };
@@ -48,19 +61,27 @@ export async function addManualAccount(dependencies, { userId, account, today })
 }
 
 export async function changeAccount(dependencies, { userId, accountId, changes, today }) {
-  const account = await getOwnedAccount(dependencies, { userId, accountId });
-  const hasNewBalance = changes.balance !== undefined;
-  if (hasNewBalance) assertManualAccount(account);
-
-  await runInTransaction(dependencies.database, async (database) => {
-    const balanceUpdatedAt = hasNewBalance ? dependencies.clock.getNow() : undefined;
-    await updateAccount(database, { ...changes, accountId, balanceUpdatedAt });
-    if (hasNewBalance)
+  await runWithUserLock(dependencies, userId, async (lockedDependencies) => {
+    const { database, clock } = lockedDependencies;
+    const account = await getOwnedAccount(lockedDependencies, { userId, accountId });
+    const hasNewBalance = changes.balance !== undefined;
+    if (hasNewBalance) {
+      assertManualAccount(account);
       await upsertDailyBalance(database, { accountId, date: today, balance: changes.balance });
+    }
+    const balanceUpdatedAt = hasNewBalance ? clock.getNow() : undefined;
+    await updateAccount(database, { ...changes, accountId, balanceUpdatedAt });
   });
 }
 
+/** Deletes an account that no bank manages, and a property's mortgage. Merged accounts reappear. */
 export async function removeManualAccount(dependencies, { userId, accountId }) {
-  assertManualAccount(await getOwnedAccount(dependencies, { userId, accountId }));
-  await deleteAccount(dependencies.database, accountId);
+  await runWithUserLock(dependencies, userId, async (lockedDependencies) => {
+    const { database } = lockedDependencies;
+    assertManualAccount(await getOwnedAccount(lockedDependencies, { userId, accountId }));
+    const property = await findProperty(database, accountId);
+    if (property?.mortgageAccountId) await deleteAccount(database, property.mortgageAccountId);
+    await clearMergeTargets(database, await listMergeGroupIds(database, accountId));
+    await deleteAccount(database, accountId);
+  });
 }

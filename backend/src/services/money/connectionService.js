@@ -1,19 +1,23 @@
+import { addMilliseconds, DAY_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
-import { getConnectionState } from "@bideworth/domain/money";
-import { runInTransaction } from "../../database/queries.js";
+import { describeConnection, getConnectionState } from "@bideworth/domain/money";
 import { listAccounts } from "../../repositories/money/accountRepository.js";
 import {
   consumeConsentState,
+  deleteConnection,
   findConnection,
   insertConnection,
   listSyncedConnections,
-  updateConnectionStatus,
+  listUnfinishedConnections,
   updateGrantedConsent,
   updatePendingConsent,
 } from "../../repositories/money/connectionRepository.js";
 import { decryptJson, encryptJson } from "../../utils/encryption.js";
 import { createToken, hashToken } from "../../utils/tokens.js";
-import { enqueueConnectionSync } from "./bankSyncService.js";
+import { assertFeature } from "../plans/entitlementService.js";
+import { failFirstLink, revokeBankConsent } from "./bankConsentService.js";
+import { runWithUserLock } from "./moneyLock.js";
+import { enqueueConnectionSync } from "./syncSchedulingService.js";
 
 async function getOwnedConnection({ database }, { userId, connectionId }) {
   const connection = await findConnection(database, connectionId);
@@ -35,10 +39,7 @@ function getInstitution(dependencies, institutionId) {
 
 export async function listConnections({ database, clock }, { userId }) {
   const connections = await listSyncedConnections(database, userId);
-  return connections.map((connection) => ({
-    ...connection,
-    ...getConnectionState(connection, clock.getNow()),
-  }));
+  return connections.map((connection) => describeConnection(connection, clock.getNow()));
 }
 
 /** Starts a consent for a new connection to institutionId, or to reconnect connectionId. */
@@ -47,6 +48,7 @@ export async function startConnection(
   { userId, institutionId, connectionId, userIpAddress },
 ) {
   const { database, clock, config, bankProvider } = dependencies;
+  await assertFeature(dependencies, { userId, feature: "money" });
   const existingConnection = connectionId
     ? await getOwnedConnection(dependencies, { userId, connectionId })
     : null;
@@ -76,10 +78,10 @@ export async function startConnection(
 }
 
 /**
- * Finishes a consent and enqueues the first sync. The bank's callback comes back through the
+ * Stores the consent that the bank granted. The bank's callback comes back through the
  * signed-in app, so a consent link forwarded to someone else cannot attach their bank to userId.
  */
-export async function completeConnection(
+export async function acceptConsent(
   dependencies,
   { userId, connectionId, callbackParameters, userIpAddress },
 ) {
@@ -103,24 +105,24 @@ export async function completeConnection(
     });
   } catch (error) {
     if (error instanceof AppError && connection.lastSyncAt === null) {
-      await updateConnectionStatus(database, {
-        connectionId,
-        status: "failed",
-        problemCode: error.code,
-      });
+      await failFirstLink(dependencies, connection, error.code);
     }
     throw error;
   }
 
-  await runInTransaction(database, async (transaction) => {
-    await updateGrantedConsent(transaction, {
-      connectionId,
-      credentials: encryptJson(config.encryptionKey, consent.credentials),
-      consentExpiresAt: consent.consentExpiresAt,
-      linkStartedAt: clock.getNow(),
-    });
-    await enqueueConnectionSync(transaction, { connectionId, userIpAddress });
+  await updateGrantedConsent(database, {
+    connectionId,
+    credentials: encryptJson(config.encryptionKey, consent.credentials),
+    consentExpiresAt: consent.consentExpiresAt,
+    linkStartedAt: clock.getNow(),
   });
+}
+
+/** Accepts the consent and syncs at once, because some banks serve old rows for only minutes. */
+export async function completeConnection(dependencies, parameters) {
+  const { connectionId, userIpAddress } = parameters;
+  await acceptConsent(dependencies, parameters);
+  await enqueueConnectionSync(dependencies.database, { connectionId, userIpAddress });
 }
 
 export async function getConnectionStatus(dependencies, { userId, connectionId }) {
@@ -130,4 +132,27 @@ export async function getConnectionStatus(dependencies, { userId, connectionId }
     ...getConnectionState(connection, dependencies.clock.getNow()),
     accountCount: accounts.filter((account) => account.connectionId === connectionId).length,
   };
+}
+
+async function removeConnection(dependencies, connection) {
+  await runWithUserLock(dependencies, connection.userId, ({ database }) =>
+    deleteConnection(database, connection.id),
+  );
+  await revokeBankConsent(dependencies, connection);
+}
+
+/** Ends the bank's consent. Its accounts and their history stay, and a new link takes them over. */
+export async function disconnectBank(dependencies, { userId, connectionId }) {
+  await removeConnection(
+    dependencies,
+    await getOwnedConnection(dependencies, { userId, connectionId }),
+  );
+}
+
+/** Deletes the links that failed or were abandoned more than a day ago. */
+export async function removeUnfinishedLinks(dependencies) {
+  const startedBefore = addMilliseconds(dependencies.clock.getNow(), -DAY_MS);
+  for (const connection of await listUnfinishedConnections(dependencies.database, startedBefore)) {
+    await removeConnection(dependencies, connection);
+  }
 }

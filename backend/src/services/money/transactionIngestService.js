@@ -57,13 +57,21 @@ function getFilePeriod(transactions) {
   };
 }
 
+/** A bank can return rows from before the date that it was asked for, such as an old pending one. */
+function getSyncPeriod(transactions, { firstDate }) {
+  if (!firstDate) return {};
+  return {
+    firstDate: transactions.reduce((first, { date }) => (date < first ? date : first), firstDate),
+  };
+}
+
 async function planIngest(dependencies, { userId, accountId, transactions, syncPeriod }) {
   const { database } = dependencies;
   const account = await getOwnedAccount(dependencies, { userId, accountId });
   const accountIds = await listMergeGroupIds(database, accountId);
   const storedTransactions = await listStoredTransactions(database, {
     accountIds,
-    ...(syncPeriod ?? getFilePeriod(transactions)),
+    ...(syncPeriod ? getSyncPeriod(transactions, syncPeriod) : getFilePeriod(transactions)),
   });
   const changes = reconcileTransactions(
     storedTransactions.filter((stored) => stored.accountId === accountId),
@@ -101,8 +109,9 @@ export async function previewIngest(dependencies, { userId, accountId, transacti
 
 /**
  * Stores the transactions of one source that the account lacks, settles pending rows and flags
- * unexpected charges. Returns `{ addedCount, knownCount, flaggedCount }`. A bank sync passes
- * syncPeriod, `{ firstDate }`, from which its list is complete. Joins the caller's transaction, if any.
+ * unexpected charges. Returns `{ addedCount, knownCount, knownIds, flaggedCount }`, where knownIds
+ * are the stored rows that matched. A bank sync passes syncPeriod, `{ firstDate }`, from which its
+ * list is complete. Joins the caller's transaction, if any.
  */
 export async function ingestTransactions(
   dependencies,
@@ -110,7 +119,7 @@ export async function ingestTransactions(
 ) {
   return runWithUserLock(dependencies, userId, async (lockedDependencies) => {
     const { database } = lockedDependencies;
-    const { additions, replacements, droppedIds, unseenAdditions, accountIds, counts } =
+    const { additions, replacements, droppedIds, knownIds, unseenAdditions, accountIds, counts } =
       await planIngest(lockedDependencies, { userId, accountId, transactions, syncPeriod });
     const flags = await findFlags(database, {
       userId,
@@ -133,7 +142,7 @@ export async function ingestTransactions(
     await deleteDroppedTransactions(database, droppedIds);
     if (accountIds.length > 1) await markDuplicateTransactions(lockedDependencies, accountIds);
     await clearDisprovedFlags(database, { userId, dayCount: NEW_MERCHANT_DAYS });
-    return { ...counts, flaggedCount: flags.size };
+    return { ...counts, knownIds, flaggedCount: flags.size };
   });
 }
 
