@@ -83,7 +83,7 @@ test("with no checkout, Plans gives the support address", async () => {
 test("Home gives the last day of a grace period", async () => {
   await setSubscription({ plan: "expert", status: "grace" });
   await app.launchAs(member);
-  expect(await screen.findByText(/Update it by 26 Oct/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Update it before 26 Oct/)).toBeOnTheScreen();
 });
 
 test("after the trial, Connect Bank shows Plans until the member subscribes", async () => {

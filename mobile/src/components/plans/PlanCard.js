@@ -6,7 +6,6 @@ import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import Money from "../ui/Money";
-import Pill from "../ui/Pill";
 import Text from "../ui/Text";
 import { listPlanHighlights } from "./planText";
 
@@ -35,13 +34,14 @@ export default function PlanCard({ plan, prices, period, isCurrent, isSelected, 
             size={22}
             color={isSelected ? "primary" : "fieldBorder"}
           />
-          <Text variant="headerTitle">{t(`plans.names.${plan}`)}</Text>
-          {period === "yearly" && (
-            <Pill
-              tone="success"
-              label={t("plans.saving", { percent: getYearlySavingPercent(prices) })}
-            />
-          )}
+          <View>
+            <Text variant="headerTitle">{t(`plans.names.${plan}`)}</Text>
+            {period === "yearly" && (
+              <Text variant="caption" color="success">
+                {t("plans.saving", { percent: getYearlySavingPercent(prices) })}
+              </Text>
+            )}
+          </View>
         </Inline>
         <View style={styles.priceBlock}>
           <Money amount={prices[period]} currency={prices.currency} style={styles.price} />
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 12,
   },
   heading: { paddingBottom: 10, marginBottom: 3, borderBottomWidth: 1 },
-  priceBlock: { flexDirection: "row", alignItems: "baseline", gap: 4 },
+  priceBlock: { alignItems: "flex-end" },
   price: { fontSize: 22, fontWeight: "800" },
   highlight: { flexDirection: "row", gap: 8 },
   highlightText: { flex: 1, fontWeight: "500" },

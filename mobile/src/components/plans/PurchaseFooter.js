@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
+import useMoneyFormatter from "../../hooks/useMoneyFormatter";
 import Button from "../ui/Button";
 import ErrorText from "../ui/ErrorText";
 import Text from "../ui/Text";
 
-export default function PurchaseFooter({ selection, purchaseKind, purchaseAction }) {
+export default function PurchaseFooter({ selection, prices, purchaseKind, purchaseAction }) {
   const { t } = useTranslation();
+  const formatMoney = useMoneyFormatter();
+  const price = formatMoney(prices[selection.period], prices.currency);
   const plan = t(`plans.names.${selection.plan}`);
   const label = t(`plans.labels.${selection.period}`, { plan });
 
@@ -17,7 +20,7 @@ export default function PurchaseFooter({ selection, purchaseKind, purchaseAction
         onPress={purchaseAction.runAction}
       />
       <Text variant="detail" isCentered>
-        {t(`plans.terms.${selection.period}`)}
+        {t(`plans.terms.${selection.period}`, { price })}
       </Text>
     </>
   );

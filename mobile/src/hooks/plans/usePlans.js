@@ -20,7 +20,7 @@ export default function usePlans(feature) {
   const { billing } = getAdapters();
   const resource = useResource(PLANS_RESOURCE);
   const [selectionChanges, setSelectionChanges] = useState({});
-  const { subscription, hasCheckout } = resource.data ?? {};
+  const { plans, subscription, hasCheckout } = resource.data ?? {};
   const selection = { ...getInitialSelection(subscription, feature), ...selectionChanges };
 
   const purchaseAction = useAction(
@@ -48,6 +48,7 @@ export default function usePlans(feature) {
   return {
     resource,
     selection,
+    selectedPrices: plans?.find(({ plan }) => plan === selection.plan).prices,
     selectPlan: (plan) => changeSelection({ plan }),
     selectPeriod: (period) => changeSelection({ period }),
     salesChannel: subscription && getSalesChannel(subscription, { hasCheckout }),

@@ -22,7 +22,8 @@ import usePlans from "../../hooks/plans/usePlans";
 export default function PlansScreen({ route }) {
   const { t } = useTranslation();
   const feature = route.params?.feature;
-  const { resource, selection, salesChannel, purchaseKind, ...actions } = usePlans(feature);
+  const { resource, selection, selectedPrices, salesChannel, purchaseKind, ...actions } =
+    usePlans(feature);
   const canPurchase = salesChannel === "checkout" && purchaseKind !== "current";
   const portalLinks = [{ label: t("plans.actions.manage"), onPress: actions.openPortal }];
 
@@ -35,6 +36,7 @@ export default function PlansScreen({ route }) {
         canPurchase && (
           <PurchaseFooter
             selection={selection}
+            prices={selectedPrices}
             purchaseKind={purchaseKind}
             purchaseAction={actions.purchaseAction}
           />
