@@ -21,6 +21,21 @@ export function addDays(date, dayCount) {
   return getUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
+/** Returns the same day of the month monthCount months on, or that month's last day if it is shorter. */
+export function addMonths(date, monthCount) {
+  const year = getYear(date);
+  const monthIndex = Number(date.slice(5, 7)) - 1 + monthCount;
+  const sameDayMs = Date.UTC(year, monthIndex, Number(date.slice(8)));
+  const monthEndMs = Date.UTC(year, monthIndex + 1, 0);
+  return getUtcDate(new Date(Math.min(sameDayMs, monthEndMs)));
+}
+
+/** Returns the date from firstDate to lastDate that is nearest to `date`. */
+export function clampDate(date, { firstDate, lastDate }) {
+  if (date < firstDate) return firstDate;
+  return date > lastDate ? lastDate : date;
+}
+
 /** Returns toDate minus fromDate, in days. */
 export function getDayDifference(fromDate, toDate) {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;

@@ -1,16 +1,36 @@
-import { getYear } from "../calendar/index.js";
-import { isWarningStatus, listUnassignedDates, summarizeCountries } from "../residency/index.js";
+import { addDays, clampDate, getYear } from "../calendar/index.js";
+import { countEmptyDates, isWarningStatus, summarizeCountries } from "../residency/index.js";
 
 // issue: { type, id, count, ...fields }. `count` is what the issue adds to the Tax Checkup total.
 
-/** Returns one issue per country that warns, and one for this year's unassigned days. */
-export function listResidencyIssues({ dayRecords, limits, trackingStartDate, today }) {
-  const limitIssues = summarizeCountries({ dayRecords, limits, today })
+/** The issue keeps only the rule's fields that getRequiredHistory's records decide. */
+function createLimitIssue({ rule, ...summary }) {
+  return {
+    type: "residency_limit",
+    id: summary.countryCode,
+    count: 1,
+    summary: { ...summary, rule: rule && { status: rule.status, dayType: rule.dayType } },
+  };
+}
+
+function countUnassignedDaysThisYear({ dayRecords, trackingStartDate, today }) {
+  const yearToDate = { firstDate: `${getYear(today)}-01-01`, lastDate: today };
+  return countEmptyDates({
+    dayRecords,
+    firstDate: clampDate(trackingStartDate ?? today, yearToDate),
+    lastDate: addDays(today, -1),
+  });
+}
+
+/**
+ * Returns one issue per country whose limit or test warns, and one for this year's unassigned days.
+ * Schengen is immigration law, so it is never an issue.
+ */
+export function listResidencyIssues(residency) {
+  const limitIssues = summarizeCountries(residency)
     .filter((summary) => isWarningStatus(summary.status))
-    .map((summary) => ({ type: "residency_limit", id: summary.countryCode, count: 1, summary }));
-  const unassignedDayCount = listUnassignedDates({ dayRecords, trackingStartDate, today }).filter(
-    (date) => getYear(date) === getYear(today),
-  ).length;
+    .map(createLimitIssue);
+  const unassignedDayCount = countUnassignedDaysThisYear(residency);
   if (unassignedDayCount === 0) return limitIssues;
   return [
     ...limitIssues,

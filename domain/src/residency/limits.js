@@ -41,15 +41,23 @@ export function isWarningStatus(status) {
   return status === "near" || status === "over";
 }
 
+/** Returns the twelve months from yearStart ("MM-DD") of startYear. */
+export function getYearPeriod(yearStart, startYear) {
+  return {
+    firstDate: `${startYear}-${yearStart}`,
+    lastDate: addDays(`${startYear + 1}-${yearStart}`, -1),
+  };
+}
+
+/** Returns the calendar year of the latest yearStart on or before `date`. */
+export function getStartYear(yearStart, date) {
+  return date.slice(5) >= yearStart ? getYear(date) : getYear(date) - 1;
+}
+
 /**
  * Returns the twelve months that a limit covers in `year`. The current year shows the period that
  * contains today, and each other year is offset from it, so consecutive years never skip a date.
  */
 export function getLimitPeriod({ yearStart, year, today }) {
-  const hasStartedThisYear = `${getYear(today)}-${yearStart}` <= today;
-  const startYear = hasStartedThisYear ? year : year - 1;
-  return {
-    firstDate: `${startYear}-${yearStart}`,
-    lastDate: addDays(`${startYear + 1}-${yearStart}`, -1),
-  };
+  return getYearPeriod(yearStart, getStartYear(yearStart, today) + year - getYear(today));
 }

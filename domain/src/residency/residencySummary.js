@@ -1,23 +1,21 @@
+// residency: the response of GET /residency, plus `today`.
 import { getYear } from "../calendar/index.js";
-import { isObserved, isUpcomingPlan } from "./dayRecords.js";
-import { getLimit, getLimitPeriod, getLimitStatus } from "./limits.js";
+import { isObserved } from "./dayRecords.js";
+import { getLimit, getLimitPeriod, getLimitStatus, isWarningStatus } from "./limits.js";
+import { COUNTRY_RULES, getTaxCountryCode, listLimitCodes } from "./rules/countryRules.js";
+import { indexPresence, selectRecords } from "./rules/presence.js";
+import { summarizeRule } from "./ruleSummary.js";
 
-/** Returns one country's limit, counts and status for `year`. */
-export function summarizeCountry({
-  countryCode,
-  dayRecords,
-  limits,
-  today,
-  year = getYear(today),
-}) {
+const STATUSES_BY_PRECEDENCE = ["target", "over", "near", "within"];
+
+function summarizeLimit(countryCode, { projected, limits, year, today }) {
   const limit = getLimit(limits, countryCode);
   const period = getLimitPeriod({ yearStart: limit.yearStart, year, today });
-  const records = dayRecords.filter(
-    ({ date, countryCodes }) =>
-      date >= period.firstDate && date <= period.lastDate && countryCodes.includes(countryCode),
+  const records = selectRecords(projected, listLimitCodes(countryCode)).filter(
+    ({ date }) => date >= period.firstDate && date <= period.lastDate,
   );
   const dayCount = records.filter(isObserved).length;
-  const plannedDayCount = records.filter((record) => isUpcomingPlan(record, today)).length;
+  const plannedDayCount = records.length - dayCount;
   return {
     ...limit,
     ...period,
@@ -32,19 +30,64 @@ export function summarizeCountry({
   };
 }
 
-/** Returns the summary of each country that has days in `year` or its own limit, most days first. */
-export function summarizeCountries({ dayRecords, limits, today, year }) {
-  const limitedCodes = limits.map((limit) => limit.countryCode);
-  const countryCodes = new Set([
-    ...limitedCodes,
-    ...dayRecords.flatMap((record) => record.countryCodes),
-  ]);
-  return [...countryCodes]
+function isSameAsLimit(rule, limit) {
+  return (
+    rule.type === "fixedYear" &&
+    rule.dayType === "anyPart" &&
+    ["firstDate", "maxDays", "dayCount", "plannedDayCount"].every((key) => rule[key] === limit[key])
+  );
+}
+
+function buildSummary(countryCode, context) {
+  const limit = summarizeLimit(countryCode, context);
+  const summary = { ...limit, limitStatus: limit.status, rule: null, isRuleBinding: false };
+  if (!COUNTRY_RULES[countryCode]) return summary;
+
+  const rule = summarizeRule(COUNTRY_RULES[countryCode], context);
+  return {
+    ...summary,
+    rule: { ...rule, isSameAsLimit: isSameAsLimit(rule, limit) },
+    status: STATUSES_BY_PRECEDENCE.find((status) => [limit.status, rule.status].includes(status)),
+    remainingDayCount: rule.isLimitUnknown
+      ? null
+      : Math.min(limit.remainingDayCount, rule.remainingDayCount),
+    isRuleBinding:
+      rule.status === "over"
+        ? limit.excessDayCount === 0
+        : rule.remainingDayCount < limit.remainingDayCount,
+  };
+}
+
+function createContext({ year, ...residency }) {
+  return { ...residency, ...indexPresence(residency), year: year ?? getYear(residency.today) };
+}
+
+/**
+ * Returns a country's limit and counts for `year`, with its own test as `rule` (null without one).
+ * status and remainingDayCount are the stricter of the two, and isRuleBinding is true when that is
+ * the test. remainingDayCount is null while rule.isLimitUnknown.
+ */
+export function summarizeCountry({ countryCode, ...residency }) {
+  return buildSummary(countryCode, createContext(residency));
+}
+
+function hasDays(counts) {
+  return counts !== null && counts.dayCount + counts.plannedDayCount > 0;
+}
+
+/** Returns the summary of each country with days, a warning or its own limit in `year`, most days first. */
+export function summarizeCountries(residency) {
+  const context = createContext(residency);
+  const limitedCodes = residency.limits.map((limit) => limit.countryCode);
+  const visitedCodes = Object.keys(context.projected.recordsByCountry);
+  return [...new Set([...limitedCodes, ...visitedCodes, ...visitedCodes.map(getTaxCountryCode)])]
     .sort()
-    .map((countryCode) => summarizeCountry({ countryCode, dayRecords, limits, today, year }))
+    .map((countryCode) => buildSummary(countryCode, context))
     .filter(
       (summary) =>
-        summary.dayCount + summary.plannedDayCount > 0 ||
+        hasDays(summary) ||
+        hasDays(summary.rule) ||
+        isWarningStatus(summary.status) ||
         limitedCodes.includes(summary.countryCode),
     )
     .sort((first, second) => second.dayCount - first.dayCount);

@@ -1,19 +1,20 @@
-import { addDays, listDates } from "../calendar/index.js";
+import { addDays, getDayDifference, listDates } from "../calendar/index.js";
 import { indexByDate, isObserved } from "./dayRecords.js";
 
-/** Returns the dates from firstDate to lastDate that have no observed record. */
-export function listEmptyDates({ dayRecords, firstDate, lastDate }) {
-  const recordsByDate = indexByDate(dayRecords);
-  return listDates(firstDate, lastDate).filter((date) => !isObserved(recordsByDate.get(date)));
+/** Returns how many dates from firstDate to lastDate have no observed record. */
+export function countEmptyDates({ dayRecords, firstDate, lastDate }) {
+  const observedRecords = dayRecords.filter(
+    (record) => record.date >= firstDate && record.date <= lastDate && isObserved(record),
+  );
+  return Math.max(0, getDayDifference(firstDate, lastDate) + 1) - observedRecords.length;
 }
 
 /** Returns the empty dates from trackingStartDate (null before onboarding) to yesterday. */
 export function listUnassignedDates({ dayRecords, trackingStartDate, today }) {
-  return listEmptyDates({
-    dayRecords,
-    firstDate: trackingStartDate ?? today,
-    lastDate: addDays(today, -1),
-  });
+  const recordsByDate = indexByDate(dayRecords);
+  return listDates(trackingStartDate ?? today, addDays(today, -1)).filter(
+    (date) => !isObserved(recordsByDate.get(date)),
+  );
 }
 
 /** Returns likely countries for an unassigned date: its plan, then the observed days around it. */

@@ -1,6 +1,6 @@
 import { addDays, getYear } from "@bideworth/domain/calendar";
 import {
-  listEmptyDates,
+  countEmptyDates,
   listUnassignedDates,
   MAX_YEARS_AHEAD,
   MAX_YEARS_BACK,
@@ -16,11 +16,11 @@ function buildOverview(residency, year) {
   return {
     summaries: summarizeCountries({ ...residency, year }),
     unassignedDayCount: listUnassignedDates(residency).length,
-    earlierEmptyDayCount: listEmptyDates({
+    earlierEmptyDayCount: countEmptyDates({
       dayRecords,
       firstDate: `${getYear(today)}-01-01`,
       lastDate: addDays(trackingStartDate, -1),
-    }).length,
+    }),
   };
 }
 

@@ -1,0 +1,62 @@
+import { z } from "zod";
+import { getStartYear, getYearPeriod } from "../limits.js";
+import { COUNTRY_RULES } from "./countryRules.js";
+import { evaluateRule } from "./evaluateRule.js";
+import { selectRecords } from "./presence.js";
+
+export const UK_TIE_NAMES = [
+  "hasFamilyTie",
+  "hasAccommodationTie",
+  "hasWorkTie",
+  "hasNinetyDayTie",
+  "hasCountryTie",
+];
+
+/** One tax year's answers. A null tie follows the day records. */
+export const ukTiesSchema = z.object({
+  wasResidentInPriorThreeYears: z.boolean(),
+  hasFamilyTie: z.boolean(),
+  hasAccommodationTie: z.boolean(),
+  hasWorkTie: z.boolean(),
+  hasNinetyDayTie: z.boolean().nullable().default(null),
+  hasCountryTie: z.boolean().nullable().default(null),
+});
+
+/** Returns the calendar year in which the UK tax year that contains `date` starts. */
+export function getUkStartYear(date) {
+  return getStartYear(COUNTRY_RULES.GB.yearStart, date);
+}
+
+export function getUkTaxYear(startYear) {
+  return getYearPeriod(COUNTRY_RULES.GB.yearStart, startYear);
+}
+
+/** Returns true when no country has more midnights than the UK in the tax year up to asOfDate. */
+function hasMostMidnights(records, asOfDate) {
+  const { firstDate } = getUkTaxYear(getUkStartYear(asOfDate));
+  const midnightCounts = {};
+  for (const record of records.filter(({ date }) => date >= firstDate && date <= asOfDate)) {
+    const countryCode = record.countryCodes.at(-1);
+    if (countryCode) midnightCounts[countryCode] = (midnightCounts[countryCode] ?? 0) + 1;
+  }
+  return midnightCounts.GB === Math.max(...Object.values(midnightCounts));
+}
+
+/** Returns the two ties that the day records establish. */
+export function getRecordedUkTies(presence, asOfDate) {
+  const records = selectRecords(presence, ["GB"]);
+  const [{ hasNinetyDayTie }] = evaluateRule(COUNTRY_RULES.GB, { records, asOfDate });
+  return { hasNinetyDayTie, hasCountryTie: hasMostMidnights(presence.records, asOfDate) };
+}
+
+/** Returns the ukStatus on asOfDate with its tieNames, or null when that tax year has no answers. */
+export function getUkStatus({ ukTies = [], presence, asOfDate }) {
+  const answers = ukTies.find(({ startYear }) => startYear === getUkStartYear(asOfDate));
+  if (!answers) return null;
+  const { wasResidentInPriorThreeYears } = answers;
+  const recordedTies = getRecordedUkTies(presence, asOfDate);
+  const tieNames = UK_TIE_NAMES.filter((name) => answers[name] ?? recordedTies[name]).filter(
+    (name) => name !== "hasCountryTie" || wasResidentInPriorThreeYears,
+  );
+  return { wasResidentInPriorThreeYears, tieCount: tieNames.length, tieNames };
+}

@@ -1,0 +1,165 @@
+import { addDays } from "../calendar/index.js";
+import { applyDayWrites, isUpcomingPlan } from "./dayRecords.js";
+import { getLimit, getStartYear, getYearPeriod } from "./limits.js";
+import { summarizeCountry } from "./residencySummary.js";
+import { COUNTRY_RULES, getTaxCountryCode, listLimitCodes } from "./rules/countryRules.js";
+import { evaluateRule, getFirstMetDate } from "./rules/evaluateRule.js";
+import { indexPresence, listRecordDates, selectRecords } from "./rules/presence.js";
+import {
+  countSchengenDays,
+  findOverstayDate,
+  isInSchengen,
+  listSchengenDates,
+} from "./rules/schengen.js";
+import { evaluateFixedYear } from "./rules/taxYearTests.js";
+import { evaluateMemberRule } from "./ruleSummary.js";
+import { planTrip } from "./trips.js";
+
+const STRICTEST_UK_STATUS = { wasResidentInPriorThreeYears: true, tieCount: 4 };
+
+// Each list…Dates function returns, per year from sinceDate to the last record, the first date
+// over its limit or null. context: residency, plus `presence` and `sinceDate`.
+
+function listYearPeriods(yearStart, { presence, sinceDate }) {
+  const firstYear = getStartYear(yearStart, sinceDate);
+  const lastYear = getStartYear(yearStart, presence.records.at(-1)?.date ?? sinceDate);
+  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) =>
+    getYearPeriod(yearStart, firstYear + index),
+  );
+}
+
+function listLimitDates(countryCode, context) {
+  const { maxDays, yearStart } = getLimit(context.limits, countryCode);
+  const dates = listRecordDates(selectRecords(context.presence, listLimitCodes(countryCode)));
+  return listYearPeriods(yearStart, context).map(
+    (taxYear) =>
+      evaluateFixedYear({ trigger: maxDays + 1 }, { dates, taxYear, asOfDate: taxYear.lastDate })
+        .firstMetDate,
+  );
+}
+
+function listRuleDates(countryCode, context) {
+  const rule = COUNTRY_RULES[countryCode];
+  return listYearPeriods(rule.yearStart, context).map(({ lastDate: asOfDate }) =>
+    getFirstMetDate(evaluateMemberRule(rule, { ...context, asOfDate }).results),
+  );
+}
+
+function listUnknownTiesDates(countryCode, context) {
+  const rule = COUNTRY_RULES[countryCode];
+  const records = selectRecords(context.presence, [countryCode]);
+  return listYearPeriods(rule.yearStart, context).map(({ lastDate: asOfDate }) =>
+    evaluateMemberRule(rule, { ...context, asOfDate }).isLimitUnknown
+      ? getFirstMetDate(evaluateRule(rule, { records, asOfDate, ukStatus: STRICTEST_UK_STATUS }))
+      : null,
+  );
+}
+
+function listOverstayDates(_countryCode, { presence, sinceDate }) {
+  return [findOverstayDate(listSchengenDates(presence.records, sinceDate), sinceDate)];
+}
+
+const DATE_LISTERS_BY_KIND = {
+  limit: listLimitDates,
+  rule: listRuleDates,
+  unknownTies: listUnknownTiesDates,
+  schengen: listOverstayDates,
+};
+
+/** Returns a `{ kind, countryCode }` for each limit and test that days in countryCode count toward. */
+function listTaxChecks(countryCode, limits) {
+  return [...new Set([countryCode, getTaxCountryCode(countryCode)])]
+    .filter((code) => !getLimit(limits, code).isTarget)
+    .flatMap((code) =>
+      [
+        listLimitCodes(code).includes(countryCode) && "limit",
+        COUNTRY_RULES[code] && "rule",
+        code === "GB" && "unknownTies",
+      ]
+        .filter(Boolean)
+        .map((kind) => ({ kind, countryCode: code })),
+    );
+}
+
+function getTiming(date, trip) {
+  if (date < trip.firstDate) return "before";
+  return date > trip.lastDate ? "after" : "during";
+}
+
+function findExcess({ kind, countryCode }, { trip, withTrip, withoutTrip }) {
+  const listExcessDates = DATE_LISTERS_BY_KIND[kind];
+  const existingDates = listExcessDates(countryCode, withoutTrip);
+  // A later excess that the trip does not move is not its effect.
+  const date = listExcessDates(countryCode, withTrip)
+    .filter(Boolean)
+    .find((excessDate) => excessDate <= trip.lastDate || !existingDates.includes(excessDate));
+  if (!date) return null;
+  const timing = getTiming(date, trip);
+  const canLeaveEarlier = timing === "during" && date > trip.firstDate && date > withTrip.today;
+  return {
+    kind,
+    countryCode,
+    date,
+    timing,
+    leaveByDate: canLeaveEarlier ? addDays(date, -1) : null,
+  };
+}
+
+/** Returns the country's summary as it would be on the trip's last day if every plan were kept. */
+function summarizeLastDay(trip, residency) {
+  const today = trip.lastDate > residency.today ? trip.lastDate : residency.today;
+  const dayRecords = residency.dayRecords.map((record) =>
+    isUpcomingPlan(record, residency.today) && record.date <= today
+      ? { ...record, source: "manual" }
+      : record,
+  );
+  return summarizeCountry({
+    ...residency,
+    dayRecords,
+    today,
+    countryCode: getTaxCountryCode(trip.countryCode),
+  });
+}
+
+/**
+ * Returns what saving `trip` would do. Throws an AppError for an invalid trip.
+ * excesses: `[{ kind, countryCode, date, timing, leaveByDate }]`, earliest first. `date` is the first
+ * day over, and `timing` says whether it is "before", "during" or "after" the trip.
+ * summary and schengenDayCount (null where it does not apply) are as of the trip's last day.
+ */
+export function evaluateTrip({ trip, ...residency }) {
+  const { dayWrites } = planTrip({ ...residency, trip });
+  const { dayRecords } = applyDayWrites({
+    dayRecords: residency.dayRecords,
+    dayWrites,
+    today: residency.today,
+  });
+  const [withoutTrip, withTrip] = [residency, { ...residency, dayRecords }].map((inputs) => ({
+    ...inputs,
+    presence: indexPresence(inputs).projected,
+    sinceDate: trip.firstDate,
+  }));
+  const findTripExcess = (check) => findExcess(check, { trip, withTrip, withoutTrip });
+
+  const taxExcesses = listTaxChecks(trip.countryCode, residency.limits)
+    .map(findTripExcess)
+    .filter(Boolean)
+    // A test that is passed on the same date as the limit adds nothing.
+    .filter((excess, index, excesses) => excess.date !== excesses[index - 1]?.date);
+  const isSchengenTrip = residency.isSchengenShown && isInSchengen(trip.countryCode, trip.lastDate);
+  const schengenExcess =
+    isSchengenTrip && findTripExcess({ kind: "schengen", countryCode: trip.countryCode });
+
+  return {
+    excesses: [...taxExcesses, schengenExcess]
+      .filter(Boolean)
+      .sort((first, second) => (first.date < second.date ? -1 : 1)),
+    summary: summarizeLastDay(trip, { ...residency, dayRecords }),
+    schengenDayCount: isSchengenTrip
+      ? countSchengenDays(
+          listSchengenDates(withTrip.presence.records, trip.lastDate),
+          trip.lastDate,
+        )
+      : null,
+  };
+}
