@@ -6,6 +6,7 @@ export * from "./residencySummary.js";
 export * from "./stays.js";
 export * from "./trips.js";
 export * from "./unassignedDays.js";
+export * from "./dayReport.js";
 export * from "./explanations/explainRule.js";
 export * from "./schengenSummary.js";
 export * from "./tripEvaluation.js";

@@ -81,8 +81,9 @@ function listTaxChecks(countryCode, limits) {
     );
 }
 
-function getTiming(date, trip) {
-  if (date < trip.firstDate) return "before";
+function getTiming(date, { trip, existingDates }) {
+  const isOverOnArrival = date === trip.firstDate && existingDates.includes(date);
+  if (date < trip.firstDate || isOverOnArrival) return "before";
   return date > trip.lastDate ? "after" : "during";
 }
 
@@ -94,7 +95,7 @@ function findExcess({ kind, countryCode }, { trip, withTrip, withoutTrip }) {
     .filter(Boolean)
     .find((excessDate) => excessDate <= trip.lastDate || !existingDates.includes(excessDate));
   if (!date) return null;
-  const timing = getTiming(date, trip);
+  const timing = getTiming(date, { trip, existingDates });
   const canLeaveEarlier = timing === "during" && date > trip.firstDate && date > withTrip.today;
   return {
     kind,
