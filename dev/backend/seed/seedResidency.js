@@ -1,13 +1,24 @@
 import { updateUser } from "@bideworth/backend/src/repositories/auth/userRepository.js";
 import { saveDayWrites } from "@bideworth/backend/src/services/residency/dayService.js";
-import { saveLimit } from "@bideworth/backend/src/services/residency/residencyService.js";
+import {
+  saveLimit,
+  saveUkTies,
+} from "@bideworth/backend/src/services/residency/residencyService.js";
 import { addDays, listDates } from "@bideworth/domain/calendar";
-import { DEFAULT_LIMIT, summarizeCountries } from "@bideworth/domain/residency";
+import { DEFAULT_LIMIT, getUkStartYear, summarizeCountries } from "@bideworth/domain/residency";
 
 const HISTORY_DAYS = 3 * 365;
 const TRACKED_DAYS = 400;
 const UNASSIGNED_DAY_OFFSETS = [-1, -4, -5];
 const LIMIT_MARGIN = 1.06;
+const UK_TIE_ANSWERS = {
+  wasResidentInPriorThreeYears: true,
+  hasFamilyTie: false,
+  hasAccommodationTie: false,
+  hasWorkTie: false,
+  hasNinetyDayTie: null,
+  hasCountryTie: null,
+};
 
 // A repeating itinerary of [countryCode, dayCount], counted backwards from today.
 const ITINERARY = [
@@ -70,4 +81,10 @@ export async function seedResidency(dependencies, { userIds, today }) {
   await saveDayWrites(dependencies, { userId, dayWrites, today });
   const limit = getNearLimit(dayWrites, today);
   await saveLimit(dependencies, { userId, countryCode: limit.countryCode, limit });
+  await saveUkTies(dependencies, {
+    userId,
+    today,
+    startYear: getUkStartYear(today),
+    answers: UK_TIE_ANSWERS,
+  });
 }

@@ -1,4 +1,4 @@
-import { clampDate, getUtcDate, listDates } from "../calendar/index.js";
+import { addDays, clampDate, getUtcDate, listDates } from "../calendar/index.js";
 import { getCountryName } from "../countries/index.js";
 import { indexByDate } from "./dayRecords.js";
 import { formatYearPeriod, getLimit, getYearPeriod } from "./limits.js";
@@ -6,13 +6,30 @@ import { listCountedDates } from "./rules/countedDates.js";
 import { COUNTRY_RULES, listTaxAreaCodes } from "./rules/countryRules.js";
 import { evaluateRule } from "./rules/evaluateRule.js";
 import { indexPresence, listRecordDates, selectRecords } from "./rules/presence.js";
-import { groupIntoRanges } from "./rules/sortedDates.js";
+import { countDatesBetween, groupIntoRanges } from "./rules/sortedDates.js";
 import { evaluateMemberRule } from "./ruleSummary.js";
+import { countEmptyDates } from "./unassignedDays.js";
 
-/** Returns the country's tax year that starts in startYear, or its limit's year where it has no rule. */
+/** A report covers the country's tax year, or its limit's year where it has no rule. */
+export function getReportYearStart({ countryCode, limits }) {
+  return (COUNTRY_RULES[countryCode] ?? getLimit(limits, countryCode)).yearStart;
+}
+
 export function getReportPeriod({ countryCode, limits, startYear }) {
-  const { yearStart } = COUNTRY_RULES[countryCode] ?? getLimit(limits, countryCode);
-  return getYearPeriod(yearStart, startYear);
+  return getYearPeriod(getReportYearStart({ countryCode, limits }), startYear);
+}
+
+/** Returns the period and the headline counts of the report that buildDayReport would give. */
+export function previewDayReport({ countryCode, startYear, dayRecords, limits, today }) {
+  const period = getReportPeriod({ countryCode, limits, startYear });
+  const { observed } = indexPresence({ dayRecords, today });
+  const dates = listRecordDates(selectRecords(observed, listTaxAreaCodes(countryCode)));
+  const lastDate = today > period.lastDate ? period.lastDate : addDays(today, -1);
+  return {
+    period,
+    presentDayCount: countDatesBetween(dates, period),
+    gapDayCount: countEmptyDates({ dayRecords, firstDate: period.firstDate, lastDate }),
+  };
 }
 
 export function getReportFileName({ countryCode, period, format }) {

@@ -1,15 +1,18 @@
 import { getYear } from "@bideworth/domain/calendar";
-import { DEFAULT_LIMIT } from "@bideworth/domain/residency";
+import { DEFAULT_LIMIT, explainResidencyRule } from "@bideworth/domain/residency";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatDate } from "../../utils/dates";
 import Card from "../ui/Card";
+import Icon from "../ui/Icon";
 import Inline from "../ui/Inline";
 import LinkButton from "../ui/LinkButton";
 import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
 import LimitBar from "./LimitBar";
 import LimitStatusPill from "./LimitStatusPill";
+import { describeRemainingDays } from "./limitText";
 
 export default function CountrySummaryCard({ summary }) {
   const { t } = useTranslation();
@@ -27,19 +30,28 @@ export default function CountrySummaryCard({ summary }) {
           <Text variant="detail">{periodLabel}</Text>
           <Text variant="figure">{summary.dayCount}</Text>
         </View>
-        <View style={styles.limit}>
-          <Text variant="detail">{t("residency.country.limit")}</Text>
-          <Text variant="figure">{maxDays}</Text>
-        </View>
-      </Inline>
-      <LimitBar {...summary} />
-      <Inline isSpread style={styles.footer}>
-        <LimitStatusPill status={summary.status} />
-        <LinkButton
-          label={t("residency.country.changeLimit")}
+        <Touchable
+          aria-label={t("residency.country.changeLimit", { maxDays })}
+          style={styles.limit}
           onPress={() =>
             navigation.navigate("Limit", { countryCode, maxDays, yearStart, isTarget })
           }
+        >
+          <View style={styles.limitLabel}>
+            <Icon name="pencil" size={12} color="link" />
+            <Text variant="detail">{t("residency.country.limit")}</Text>
+          </View>
+          <Text variant="figure">{maxDays}</Text>
+        </Touchable>
+      </Inline>
+      <LimitBar {...summary} />
+      <Text variant="detail">{describeRemainingDays(t, summary)}</Text>
+      <Inline isSpread>
+        <LimitStatusPill status={summary.status} />
+        <LinkButton
+          label={explainResidencyRule(countryCode).title}
+          style={styles.link}
+          onPress={() => navigation.navigate("RuleExplanation", { countryCode })}
         />
       </Inline>
     </Card>
@@ -48,5 +60,6 @@ export default function CountrySummaryCard({ summary }) {
 
 const styles = StyleSheet.create({
   limit: { alignItems: "flex-end" },
-  footer: { marginVertical: -8 },
+  limitLabel: { flexDirection: "row", alignItems: "center", gap: 4 },
+  link: { marginVertical: -10 },
 });

@@ -16,7 +16,7 @@ export default function LimitBar({ dayCount, plannedDayCount = 0, maxDays, statu
   const colors = useThemeColors();
   const patternId = `hatch${useId().replace(/\W/g, "")}`;
   const color = colors[COLOR_TOKENS_BY_STATUS[status]];
-  const getWidth = (count) => `${Math.min(100, (count / maxDays) * 100)}%`;
+  const getWidth = (count) => (count >= maxDays ? "100%" : `${(count / maxDays) * 100}%`);
 
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: colors.cardBorder }]}>

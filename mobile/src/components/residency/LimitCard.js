@@ -1,19 +1,19 @@
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
-import { DEFAULT_LIMIT } from "@bideworth/domain/residency";
+import { DEFAULT_LIMIT, getTestName } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { formatDate } from "../../utils/dates";
 import Card from "../ui/Card";
 import Inline from "../ui/Inline";
-import Row from "../ui/Row";
+import Pill from "../ui/Pill";
 import Text from "../ui/Text";
+import CountHeading from "./CountHeading";
 import LimitBar from "./LimitBar";
 import LimitStatusPill from "./LimitStatusPill";
-import { describeRemainingDays } from "./limitText";
+import { describeRemainingDays, describeRuleCount } from "./limitText";
 
 export default function LimitCard({ summary, onPress }) {
   const { t } = useTranslation();
-  const { countryCode, dayCount, plannedDayCount, maxDays, status } = summary;
+  const { countryCode, dayCount, plannedDayCount, maxDays, status, rule } = summary;
   const notes = [
     summary.yearStart !== DEFAULT_LIMIT.yearStart &&
       t("residency.countedFrom", { date: formatDate(summary.firstDate) }),
@@ -22,17 +22,12 @@ export default function LimitCard({ summary, onPress }) {
 
   return (
     <Card onPress={onPress}>
-      <Row
+      <CountHeading
         emoji={getCountryFlag(countryCode)}
         title={getCountryName(countryCode)}
         detail={describeRemainingDays(t, summary)}
-        style={styles.heading}
-        trailing={
-          <Text variant="amount">
-            {dayCount}
-            <Text variant="detail">{t("residency.ofLimit", { maxDays })}</Text>
-          </Text>
-        }
+        dayCount={dayCount}
+        maxDays={maxDays}
       />
       <LimitBar {...summary} />
       {(status !== "within" || notes.length > 0) && (
@@ -41,8 +36,12 @@ export default function LimitCard({ summary, onPress }) {
           <Text variant="detail">{notes.join(" · ")}</Text>
         </Inline>
       )}
+      {rule && !rule.isSameAsLimit && (
+        <Inline isSpread>
+          <Pill label={getTestName(countryCode)} />
+          <Text variant="detail">{describeRuleCount(t, rule)}</Text>
+        </Inline>
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ heading: { minHeight: 0, paddingVertical: 0 } });

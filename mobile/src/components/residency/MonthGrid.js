@@ -1,3 +1,4 @@
+import { getCountryPhrase } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
@@ -14,6 +15,7 @@ const COLUMN_WIDTH_PERCENT = 14.28;
 const LEGEND_KINDS = ["present", "travel", "planned", "unassigned"];
 
 export default function MonthGrid({
+  countryCode,
   month: { days, hasPrevious, hasNext },
   onShiftMonth,
   onSelectDate,
@@ -61,7 +63,9 @@ export default function MonthGrid({
         {LEGEND_KINDS.map((kind) => (
           <View key={kind} style={styles.legendItem}>
             <View style={[styles.swatch, getDayAppearance(kind, colors).style]} />
-            <Text variant="detail">{t(`residency.legend.${kind}`)}</Text>
+            <Text variant="detail">
+              {t(`residency.legend.${kind}`, { country: getCountryPhrase(countryCode) })}
+            </Text>
           </View>
         ))}
       </Inline>

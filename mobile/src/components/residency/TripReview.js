@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/dates";
 import Notice from "../ui/Notice";
 import ReviewList from "../ui/ReviewList";
+import TripOutcome from "./TripOutcome";
 
 function TripEffects({ trip, preview: { dayWrites, replacedRecords } }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ function TripEffects({ trip, preview: { dayWrites, replacedRecords } }) {
   );
 }
 
-export default function TripReview({ trip, preview, onEdit }) {
+export default function TripReview({ trip, preview, onEdit, onShorten }) {
   const { t } = useTranslation();
   const valuesByStepId = {
     countryCode: getCountryName(trip.countryCode),
@@ -45,6 +46,7 @@ export default function TripReview({ trip, preview, onEdit }) {
 
   return (
     <>
+      {preview.evaluation && <TripOutcome evaluation={preview.evaluation} onShorten={onShorten} />}
       <ReviewList items={items} onEdit={onEdit} />
       {preview.errorText ? (
         <Notice tone="danger" icon="alert-circle" title={preview.errorText} />

@@ -1,9 +1,47 @@
-/** Returns "18 days left", "3 days over" or "20 more days needed" for a country's summary. */
+import { getTestName, UK_LOWEST_MAX_DAYS } from "@bideworth/domain/residency";
+import { formatShortDate } from "../../utils/dates";
+
+/** Returns "18 days left", "3 days over" or the like for a country's summary. */
 export function describeRemainingDays(t, summary) {
-  if (summary.status === "over") return t("residency.daysOver", { count: summary.excessDayCount });
-  if (summary.status !== "target")
-    return t("residency.daysLeft", { count: summary.remainingDayCount });
-  return summary.neededDayCount > 0
-    ? t("residency.daysNeeded", { count: summary.neededDayCount })
-    : t("residency.targetReached");
+  const { status, rule, isRuleBinding, remainingDayCount: count } = summary;
+  const test = getTestName(summary.countryCode);
+  if (status === "target") {
+    return summary.neededDayCount > 0
+      ? t("residency.daysNeeded", { count: summary.neededDayCount })
+      : t("residency.targetReached");
+  }
+  if (status === "over") {
+    return isRuleBinding
+      ? t("residency.rule.isMet", { test })
+      : t("residency.daysOver", { count: summary.excessDayCount });
+  }
+  if (count === null) return t("residency.rule.lowestLimit", { maxDays: UK_LOWEST_MAX_DAYS });
+  if (!isRuleBinding) return t("residency.daysLeft", { count });
+  const days = t(rule.dayType === "midnight" ? "residency.nights" : "residency.days", { count });
+  return t("residency.rule.left", { days, test });
+}
+
+function getCountTextKey({ type, isLimitUnknown, isReachable, dayCount, priorYearDayCounts }) {
+  if (isLimitUnknown) return "noLimit";
+  if (!isReachable) return "unreachable";
+  if (type === "continuousStay") return dayCount > 0 ? "stay" : "noStay";
+  if (type === "rollingWindow") return "window";
+  const addsPriorYears = type !== "sufficientTies" && priorYearDayCounts?.some(Boolean);
+  return addsPriorYears ? "severalYears" : "year";
+}
+
+/** Returns "38 of 90 midnights since 6 Apr" or the like for a summary's rule. */
+export function describeRuleCount(t, rule) {
+  const countsMidnights = rule.dayType === "midnight" && !rule.isDeemingApplied;
+  const unitKey = countsMidnights ? "residency.midnights" : "residency.days";
+  const countText = t(`residency.rule.counts.${getCountTextKey(rule)}`, {
+    dayCount: rule.dayCount,
+    days: t(unitKey, { count: rule.dayCount }),
+    maxDays: t(unitKey, { count: rule.maxDays }),
+    monthCount: rule.monthCount,
+    firstDate: formatShortDate(rule.firstDate),
+    lastDate: formatShortDate(rule.asOfDate),
+  });
+  if (!rule.firstMetDate) return countText;
+  return t("residency.rule.metOn", { countText, date: formatShortDate(rule.firstMetDate) });
 }

@@ -1,4 +1,4 @@
-import { planTrip } from "@bideworth/domain/residency";
+import { evaluateTrip, planTrip } from "@bideworth/domain/residency";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { enqueueDayWrites } from "../../sync/dayQueue";
@@ -8,9 +8,12 @@ import { showSuccessToast } from "../../utils/toasts";
 import useStepFlow from "../useStepFlow";
 import useResidencyData from "./useResidencyData";
 
+/** `evaluation` is null for a trip that has ended. */
 function previewTrip(residency, trip) {
   try {
-    return planTrip({ ...residency, trip });
+    const evaluation =
+      trip.lastDate >= residency.today ? evaluateTrip({ ...residency, trip }) : null;
+    return { ...planTrip({ ...residency, trip }), evaluation };
   } catch (error) {
     return { errorText: getErrorText(error) };
   }
@@ -27,7 +30,7 @@ export default function useAddTrip({ countryCode = null } = {}) {
       { id: "countryCode", isAnswered: (trip) => trip.countryCode },
       { id: "firstDate", isAnswered: (trip) => trip.firstDate },
       { id: "lastDate", isAnswered: (trip) => trip.lastDate && trip.lastDate >= trip.firstDate },
-      { id: "review", isAnswered: (trip) => residency && !previewTrip(residency, trip).errorText },
+      { id: "review" },
     ],
     initialAnswers: { countryCode, firstDate: null, lastDate: null },
     async onFinish(trip) {
@@ -37,12 +40,11 @@ export default function useAddTrip({ countryCode = null } = {}) {
     },
   });
 
+  const preview = residency && flow.isLastStep ? previewTrip(residency, flow.answers) : undefined;
+
   return {
-    flow,
-    previewResource: {
-      ...resource,
-      data: residency && flow.isLastStep ? previewTrip(residency, flow.answers) : undefined,
-    },
+    flow: flow.isLastStep ? { ...flow, canContinue: Boolean(preview?.dayWrites) } : flow,
+    previewResource: { ...resource, data: preview },
     recentCountryCodes: listRecentCountryCodes(residency?.dayRecords),
   };
 }

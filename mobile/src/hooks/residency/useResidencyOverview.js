@@ -5,16 +5,24 @@ import {
   MAX_YEARS_AHEAD,
   MAX_YEARS_BACK,
   summarizeCountries,
+  summarizeSchengen,
 } from "@bideworth/domain/residency";
 import { useMemo, useState } from "react";
 import { getToday } from "../../utils/dates";
 import useDismissibleNotice from "../useDismissibleNotice";
 import useResidencyData from "./useResidencyData";
 
+function needsUkTies({ countryCode, isTarget, rule }) {
+  return countryCode === "GB" && !isTarget && !rule.ukStatus;
+}
+
 function buildOverview(residency, year) {
   const { dayRecords, trackingStartDate, today } = residency;
+  const summaries = summarizeCountries({ ...residency, year });
   return {
-    summaries: summarizeCountries({ ...residency, year }),
+    summaries,
+    unansweredUkRule: summaries.find(needsUkTies)?.rule,
+    schengenSummary: residency.isSchengenShown ? summarizeSchengen({ ...residency, year }) : null,
     unassignedDayCount: listUnassignedDates(residency).length,
     earlierEmptyDayCount: countEmptyDates({
       dayRecords,
@@ -36,9 +44,10 @@ export default function useResidencyOverview() {
   return {
     resource: { ...resource, data: overview },
     year,
-    setYear,
+    shiftYear: (yearCount) => setYear(year + yearCount),
     hasPreviousYear: year > currentYear - MAX_YEARS_BACK,
     hasNextYear: year < currentYear + MAX_YEARS_AHEAD,
     earlierDaysNotice: useDismissibleNotice("earlierDays"),
+    ukTiesNotice: useDismissibleNotice(`ukTies:${overview?.unansweredUkRule?.firstDate}`),
   };
 }

@@ -43,7 +43,14 @@ export default function AddTripScreen({ route }) {
     review: {
       content: (
         <ResourceView resource={previewResource}>
-          {(preview) => <TripReview trip={trip} preview={preview} onEdit={flow.editStep} />}
+          {(preview) => (
+            <TripReview
+              trip={trip}
+              preview={preview}
+              onEdit={flow.editStep}
+              onShorten={(lastDate) => updateAnswers({ lastDate })}
+            />
+          )}
         </ResourceView>
       ),
     },

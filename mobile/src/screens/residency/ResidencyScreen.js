@@ -1,20 +1,30 @@
 import { useTranslation } from "react-i18next";
 import LimitCard from "../../components/residency/LimitCard";
+import SchengenCard from "../../components/residency/SchengenCard";
 import TrackingNotices from "../../components/residency/TrackingNotices";
+import UkTiesNotice from "../../components/residency/UkTiesNotice";
+import YearSelector from "../../components/residency/YearSelector";
 import Card from "../../components/ui/Card";
 import IconButton from "../../components/ui/IconButton";
 import Notice from "../../components/ui/Notice";
-import PeriodSelector from "../../components/ui/PeriodSelector";
 import ResourceView from "../../components/ui/ResourceView";
 import Screen from "../../components/ui/Screen";
+import SectionTitle from "../../components/ui/SectionTitle";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import useResidencyOverview from "../../hooks/residency/useResidencyOverview";
 
 export default function ResidencyScreen({ navigation }) {
   const { t } = useTranslation();
-  const { resource, year, setYear, hasPreviousYear, hasNextYear, earlierDaysNotice } =
-    useResidencyOverview();
+  const {
+    resource,
+    year,
+    shiftYear,
+    hasPreviousYear,
+    hasNextYear,
+    earlierDaysNotice,
+    ukTiesNotice,
+  } = useResidencyOverview();
   const addTripLink = {
     label: t("residency.trip.title"),
     onPress: () => navigation.navigate("AddTrip"),
@@ -36,23 +46,20 @@ export default function ResidencyScreen({ navigation }) {
         </>
       }
     >
-      <Card isGroup>
-        <PeriodSelector
-          title={String(year)}
-          previous={{
-            label: t("residency.previousYear"),
-            disabled: !hasPreviousYear,
-            onPress: () => setYear(year - 1),
-          }}
-          next={{
-            label: t("residency.nextYear"),
-            disabled: !hasNextYear,
-            onPress: () => setYear(year + 1),
-          }}
-        />
-      </Card>
+      <YearSelector
+        title={String(year)}
+        hasPreviousYear={hasPreviousYear}
+        hasNextYear={hasNextYear}
+        onShiftYear={shiftYear}
+      />
       <ResourceView resource={resource}>
-        {({ summaries, unassignedDayCount, earlierEmptyDayCount }) => (
+        {({
+          summaries,
+          unansweredUkRule,
+          schengenSummary,
+          unassignedDayCount,
+          earlierEmptyDayCount,
+        }) => (
           <>
             <TrackingNotices />
             {unassignedDayCount > 0 && (
@@ -65,6 +72,9 @@ export default function ResidencyScreen({ navigation }) {
                   onPress: () => navigation.navigate("FixDays"),
                 }}
               />
+            )}
+            {unansweredUkRule && ukTiesNotice.isVisible && (
+              <UkTiesNotice rule={unansweredUkRule} onDismiss={ukTiesNotice.dismissNotice} />
             )}
             {summaries.map((summary) => (
               <LimitCard
@@ -101,6 +111,15 @@ export default function ResidencyScreen({ navigation }) {
                 ]}
                 onDismiss={earlierDaysNotice.dismissNotice}
               />
+            )}
+            {schengenSummary && (
+              <>
+                <SectionTitle title={t("residency.schengen.section")} />
+                <SchengenCard
+                  summary={schengenSummary}
+                  onPress={() => navigation.navigate("Schengen")}
+                />
+              </>
             )}
           </>
         )}

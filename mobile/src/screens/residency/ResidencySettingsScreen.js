@@ -8,13 +8,15 @@ import ResourceView from "../../components/ui/ResourceView";
 import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
 import SectionTitle from "../../components/ui/SectionTitle";
+import SwitchRow from "../../components/ui/SwitchRow";
 import Text from "../../components/ui/Text";
 import useResidencySettings from "../../hooks/residency/useResidencySettings";
 import { formatMonthAndDay } from "../../utils/dates";
 
 export default function ResidencySettingsScreen() {
   const { t } = useTranslation();
-  const { resource, limits, editLimit, pickerDisclosure } = useResidencySettings();
+  const { resource, limits, editLimit, isSchengenShown, setIsSchengenShown, pickerDisclosure } =
+    useResidencySettings();
 
   return (
     <Screen title={t("residency.settings.title")}>
@@ -43,6 +45,17 @@ export default function ResidencySettingsScreen() {
               />
             </Card>
             <Text variant="detail">{t("residency.settings.limitsNote")}</Text>
+            <SectionTitle title={t("residency.schengen.section")} />
+            <Card isGroup>
+              <SwitchRow
+                icon="id-card"
+                tone="info"
+                title={t("residency.schengen.switch")}
+                detail={t("residency.schengen.switchDetail")}
+                isOn={isSchengenShown}
+                onChange={setIsSchengenShown}
+              />
+            </Card>
           </>
         )}
       </ResourceView>

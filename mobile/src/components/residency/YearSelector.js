@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import Card from "../ui/Card";
+import PeriodSelector from "../ui/PeriodSelector";
+
+export default function YearSelector({ title, hasPreviousYear, hasNextYear, onShiftYear }) {
+  const { t } = useTranslation();
+  return (
+    <Card isGroup>
+      <PeriodSelector
+        title={title}
+        previous={{
+          label: t("residency.previousYear"),
+          disabled: !hasPreviousYear,
+          onPress: () => onShiftYear(-1),
+        }}
+        next={{
+          label: t("residency.nextYear"),
+          disabled: !hasNextYear,
+          onPress: () => onShiftYear(1),
+        }}
+      />
+    </Card>
+  );
+}
