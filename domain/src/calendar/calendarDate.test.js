@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addDays, isCalendarDate, listDates } from "./calendarDate.js";
+import { addDays, addMonths, isCalendarDate, listDates } from "./calendarDate.js";
 
 test("isCalendarDate accepts 29 February in a leap year", () => {
   assert.equal(isCalendarDate("2024-02-29"), true);
@@ -23,3 +23,23 @@ test("listDates returns 366 dates for a tax year that contains 29 February", () 
 test("listDates returns no dates when lastDate precedes firstDate", () => {
   assert.deepEqual(listDates("2026-05-02", "2026-04-01"), []);
 });
+
+test("addMonths stops at the end of a shorter month", () => {
+  assert.equal(addMonths("2024-02-29", -12), "2023-02-28");
+});
+
+for (const [timeZone, month, dayCount] of [
+  ["Europe/Madrid", "2025-10", 31],
+  ["America/Santiago", "2025-09", 30],
+]) {
+  test(`listDates returns each date once across the clock change in ${timeZone}`, () => {
+    process.env.TZ = timeZone;
+    const days = listDates(`${month}-01`, `${month}-${dayCount}`).map((date) =>
+      Number(date.slice(8)),
+    );
+    assert.deepEqual(
+      days,
+      Array.from({ length: dayCount }, (_, index) => index + 1),
+    );
+  });
+}

@@ -1,4 +1,4 @@
-import { listDates } from "../calendar/index.js";
+import { addDays, listDates } from "../calendar/index.js";
 
 /** Returns one day record per date of a stay, for tests. */
 export function createStayRecords(countryCode, firstDate, lastDate, source = "manual") {
@@ -7,4 +7,10 @@ export function createStayRecords(countryCode, firstDate, lastDate, source = "ma
     countryCodes: [countryCode],
     source,
   }));
+}
+
+/** Returns the records of dayCount consecutive days in one country, for tests. */
+export function createDayRecords(countryCode, firstDate, dayCount, fields = {}) {
+  const records = createStayRecords(countryCode, firstDate, addDays(firstDate, dayCount - 1));
+  return records.map((record) => ({ ...record, ...fields }));
 }

@@ -1,0 +1,119 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DEFAULT_LIMIT } from "./limits.js";
+import { createDayRecords } from "./testRecords.js";
+import { evaluateTrip } from "./tripEvaluation.js";
+
+const RESIDENCY = {
+  dayRecords: [],
+  limits: [],
+  ukTies: [],
+  taxResidence: "AE",
+  today: "2026-10-12",
+};
+const SPANISH_DAYS = createDayRecords("ES", "2026-01-01", 180);
+
+function evaluateDates([countryCode, firstDate, lastDate], overrides) {
+  return evaluateTrip({ ...RESIDENCY, ...overrides, trip: { countryCode, firstDate, lastDate } });
+}
+
+function listExcesses(trip, overrides) {
+  return evaluateDates(trip, overrides).excesses.map(({ kind, timing, date, leaveByDate }) => [
+    kind,
+    timing,
+    date,
+    leaveByDate,
+  ]);
+}
+
+test("a trip over the limit gives the first day over and the day to leave", () => {
+  assert.deepEqual(listExcesses(["ES", "2026-11-01", "2026-11-10"], { dayRecords: SPANISH_DAYS }), [
+    ["limit", "during", "2026-11-04", "2026-11-03"],
+  ]);
+});
+
+test("a trip that ends on the last allowed day has no excess", () => {
+  assert.deepEqual(
+    listExcesses(["ES", "2026-11-01", "2026-11-03"], { dayRecords: SPANISH_DAYS }),
+    [],
+  );
+});
+
+test("a trip's summary gives the days left after it", () => {
+  const { summary } = evaluateDates(["ES", "2026-11-01", "2026-11-02"], {
+    dayRecords: SPANISH_DAYS,
+  });
+  assert.equal(summary.remainingDayCount, 1);
+});
+
+test("a trip that is over on its first day has no day to leave", () => {
+  const dayRecords = createDayRecords("ES", "2026-01-01", 183);
+  assert.deepEqual(listExcesses(["ES", "2026-11-01", "2026-11-03"], { dayRecords }), [
+    ["limit", "during", "2026-11-01", null],
+  ]);
+});
+
+test("a limit that was passed earlier is reported as before the trip", () => {
+  const dayRecords = createDayRecords("ES", "2026-01-01", 190);
+  assert.deepEqual(listExcesses(["ES", "2026-11-01", "2026-11-03"], { dayRecords }), [
+    ["limit", "before", "2026-07-03", null],
+  ]);
+});
+
+test("a trip that pushes a later plan over is reported as after it", () => {
+  const dayRecords = [
+    ...SPANISH_DAYS,
+    ...createDayRecords("ES", "2026-12-01", 3, { source: "planned" }),
+  ];
+  assert.deepEqual(listExcesses(["ES", "2026-11-01", "2026-11-02"], { dayRecords }), [
+    ["limit", "after", "2026-12-02", null],
+  ]);
+});
+
+test("next year's excess is not an effect of this year's trip", () => {
+  const dayRecords = createDayRecords("ES", "2027-01-01", 200, { source: "planned" });
+  assert.deepEqual(listExcesses(["ES", "2026-11-01", "2026-11-02"], { dayRecords }), []);
+});
+
+test("a trip across New Year starts a new yearly count", () => {
+  assert.deepEqual(listExcesses(["ES", "2026-12-01", "2027-08-01"]), [
+    ["limit", "during", "2027-07-03", "2027-07-02"],
+  ]);
+});
+
+test("a trip across New Year can meet a rolling test within the limit", () => {
+  assert.deepEqual(listExcesses(["AE", "2026-11-01", "2027-05-31"]), [
+    ["rule", "during", "2027-05-02", "2027-05-01"],
+  ]);
+});
+
+test("a visitor's trip is checked against Schengen", () => {
+  assert.deepEqual(listExcesses(["AT", "2027-01-01", "2027-04-10"], { isSchengenShown: true }), [
+    ["schengen", "during", "2027-04-01", "2027-03-31"],
+  ]);
+});
+
+test("a trip to Réunion is checked against the French test", () => {
+  const dayRecords = createDayRecords("FR", "2026-01-01", 180);
+  assert.deepEqual(listExcesses(["RE", "2026-11-01", "2026-11-10"], { dayRecords }), [
+    ["rule", "during", "2026-11-04", "2026-11-03"],
+  ]);
+});
+
+test("a UK trip past 15 nights asks for the ties", () => {
+  assert.equal(listExcesses(["GB", "2026-11-01", "2026-11-20"])[0][0], "unknownTies");
+});
+
+test("a target country has no excess", () => {
+  const limits = [{ ...DEFAULT_LIMIT, countryCode: "ES", isTarget: true }];
+  assert.deepEqual(
+    listExcesses(["ES", "2026-11-01", "2026-11-10"], { dayRecords: SPANISH_DAYS, limits }),
+    [],
+  );
+});
+
+test("a trip that ends before it starts is rejected", () => {
+  assert.throws(() => evaluateDates(["ES", "2026-11-10", "2026-11-01"]), {
+    code: "date_range_reversed",
+  });
+});
