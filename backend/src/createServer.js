@@ -7,6 +7,7 @@ import { createLocalDateReader } from "./middleware/localDate.js";
 import { createRequestLogger } from "./middleware/requestLogger.js";
 import { createSessionGuard } from "./middleware/sessionGuard.js";
 import { createRealtime } from "./realtime/createRealtime.js";
+import { addMessageEvents } from "./realtime/messageEvents.js";
 import { addSocketSessionGuard } from "./realtime/socketSessions.js";
 
 function disableCaching(request, response, next) {
@@ -27,6 +28,7 @@ export function createServer(options) {
   const socketServer = new SocketServer({ transports: ["websocket"], serveClient: false });
   const dependencies = { realtime: createRealtime(socketServer), ...options };
   addSocketSessionGuard(socketServer, dependencies);
+  addMessageEvents(socketServer, dependencies);
 
   const app = express();
   app.set("trust proxy", dependencies.config.trustedProxyCount);

@@ -1,1 +1,8 @@
-export const ADVISOR_CONTROLLERS = { public: [], member: [] };
+import { addAdvisorApiRoutes } from "./advisorApiController.js";
+import { addAdvisorRoutes } from "./advisorController.js";
+import { addThreadRoutes } from "./threadController.js";
+
+export const ADVISOR_CONTROLLERS = {
+  public: [addAdvisorApiRoutes],
+  member: [addAdvisorRoutes, addThreadRoutes],
+};

@@ -1,0 +1,3 @@
+export * from "./maskAmounts.js";
+export * from "./messages.js";
+export * from "./voiceNotes.js";
