@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import CountBadge from "../components/ui/CountBadge";
 import Icon from "../components/ui/Icon";
 import Text from "../components/ui/Text";
 import Touchable from "../components/ui/Touchable";
 import { GUTTER, MIN_BOTTOM_MARGIN, TAB_BAR_HEIGHT } from "../constants/layout";
+import useUnreadMessageCount from "../hooks/advisor/useUnreadMessageCount";
 import useIsKeyboardVisible from "../hooks/useIsKeyboardVisible";
 import useThemeColors from "../hooks/useThemeColors";
 
@@ -18,6 +20,7 @@ const TAB_ICONS = {
 export default function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const unreadCount = useUnreadMessageCount();
   if (useIsKeyboardVisible()) return null;
 
   const barStyle = {
@@ -33,11 +36,14 @@ export default function TabBar({ state, navigation, insets }) {
         const isSelected = index === state.index;
         const color = isSelected ? "secondary" : "textSecondary";
         const label = t(`common.tabs.${name}`);
+        const hasBadge = name === "Advisor" && unreadCount > 0;
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
+            aria-label={label}
+            aria-valuetext={hasBadge ? t("advisor.unreadCount", { count: unreadCount }) : undefined}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
@@ -57,6 +63,7 @@ export default function TabBar({ state, navigation, insets }) {
             >
               {label}
             </Text>
+            {hasBadge && <CountBadge count={unreadCount} style={styles.badge} />}
           </Touchable>
         );
       })}
@@ -85,4 +92,5 @@ const styles = StyleSheet.create({
     borderRadius: 18,
   },
   label: { fontSize: 11 },
+  badge: { top: 2, left: "54%" },
 });

@@ -1,4 +1,10 @@
-// SLOT
-export default function TaskRow() {
-  return null;
+import DocumentRequestRow from "./DocumentRequestRow";
+import GeneralTaskRow from "./GeneralTaskRow";
+
+export default function TaskRow({ task }) {
+  return task.kind === "document_request" ? (
+    <DocumentRequestRow task={task} />
+  ) : (
+    <GeneralTaskRow task={task} />
+  );
 }

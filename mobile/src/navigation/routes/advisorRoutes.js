@@ -1,2 +1,3 @@
-// SLOT
-export const ADVISOR_ROUTES = {};
+import AdvisorProfileScreen from "../../screens/advisor/AdvisorProfileScreen";
+
+export const ADVISOR_ROUTES = { AdvisorProfile: AdvisorProfileScreen };

@@ -1,0 +1,46 @@
+import useMessage from "../../hooks/advisor/useMessage";
+import ChatBubble from "../chat/ChatBubble";
+import ChatFile from "../chat/ChatFile";
+import ChatText from "../chat/ChatText";
+import VoiceNote from "../chat/VoiceNote";
+import MessageFailure from "./MessageFailure";
+import MessageStatus from "./MessageStatus";
+
+export default function MessageBubble({ message }) {
+  const { uploadPercent, loadUri, retrySending, discardMessage } = useMessage(message);
+  const { kind, state, durationSec, waveform } = message;
+  const { name = message.fileName, mimeType, sizeBytes } = message.file ?? message;
+  const isOwn = message.senderRole === "member";
+
+  return (
+    <>
+      <ChatBubble isOwn={isOwn}>
+        {kind === "text" && <ChatText text={message.body} isOwn={isOwn} />}
+        {kind === "voice" && (
+          <VoiceNote
+            durationSec={durationSec}
+            waveform={waveform}
+            isOwn={isOwn}
+            loadUri={loadUri}
+          />
+        )}
+        {kind === "file" && (
+          <ChatFile
+            // The queued copy is deleted after the upload, so the preview must load again.
+            key={message.mediaUrl}
+            name={name}
+            mimeType={mimeType}
+            sizeBytes={sizeBytes}
+            isOwn={isOwn}
+            loadUri={loadUri}
+          />
+        )}
+      </ChatBubble>
+      {state === "failed" ? (
+        <MessageFailure error={message.error} onRetry={retrySending} onDiscard={discardMessage} />
+      ) : (
+        <MessageStatus message={message} uploadPercent={uploadPercent} />
+      )}
+    </>
+  );
+}

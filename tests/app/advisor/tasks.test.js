@@ -1,0 +1,82 @@
+import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
+import { screen } from "@testing-library/react-native";
+import { openTab, pressButton, pressElement } from "../../support/interactions";
+import { createAdvisedMember, inviteAsAdvisor } from "../../support/testAdvisor";
+import { setUpTestApp } from "../../support/testApp";
+
+const app = setUpTestApp();
+
+async function launchWithAdvisor(plan = "starter") {
+  const { member, advisor } = await createAdvisedMember(app.backend, { plan });
+  await app.launchAs(member);
+  return advisor;
+}
+
+async function uploadRequestedDocument() {
+  app.fakes.files.queuePick({ name: "return.pdf", bytes: createSamplePdf() });
+  await pressButton("Upload");
+  await pressButton("Choose a file");
+  await screen.findByText("Sent, waiting for review");
+}
+
+test("accepting an invite on Home names the advisor under More", async () => {
+  const member = await app.backend.createMember();
+  await inviteAsAdvisor(app.backend, member);
+  await app.launchAs(member);
+  await pressButton("Accept");
+  await screen.findByText("Marta Ruiz is now your advisor.");
+  await openTab("More");
+  expect(await screen.findByRole("button", { name: "Marta Ruiz" })).toBeOnTheScreen();
+});
+
+test("a task finished on Home shows as ticked in the Advisor tab", async () => {
+  const advisor = await launchWithAdvisor();
+  await advisor.assignTask("Sign the form");
+  await pressElement("checkbox", /Sign the form/);
+  await screen.findByText("All clear");
+  await openTab("Advisor");
+  await openTab("Tasks");
+  expect(
+    await screen.findByRole("checkbox", { name: /Sign the form/, checked: true }),
+  ).toBeOnTheScreen();
+});
+
+test("a task ticked offline returns to open", async () => {
+  const advisor = await launchWithAdvisor();
+  await advisor.assignTask("Sign the form");
+  await screen.findByText("Sign the form");
+  await app.setOnline(false);
+  await pressElement("checkbox", /Sign the form/);
+  expect(screen.getByRole("checkbox", { name: /Sign the form/ })).not.toBeChecked();
+});
+
+test("uploading a requested document clears the Tax Checkup", async () => {
+  const advisor = await launchWithAdvisor();
+  await advisor.assignTask("Tax return", "document_request");
+  await uploadRequestedDocument();
+  expect(screen.getByText("All clear")).toBeOnTheScreen();
+});
+
+test("a rejection shows its reason without a refresh", async () => {
+  const advisor = await launchWithAdvisor();
+  const task = await advisor.assignTask("Tax return", "document_request");
+  await uploadRequestedDocument();
+  await advisor.rejectDocument(task, "Page 2 is missing");
+  expect(await screen.findByText(/Page 2 is missing/)).toBeOnTheScreen();
+});
+
+test("a member without Expert sees the plan notice instead of the input", async () => {
+  await launchWithAdvisor();
+  await openTab("Advisor");
+  await screen.findByText("Replying comes with Expert");
+  expect(screen.queryByLabelText("Write a message")).not.toBeOnTheScreen();
+});
+
+test("removing the advisor ends their access", async () => {
+  const advisor = await launchWithAdvisor();
+  await openTab("More");
+  for (const name of ["Marta Ruiz", "Stop working together", "Remove advisor"])
+    await pressButton(name);
+  await screen.findByText("No advisor yet");
+  await expect(advisor.listMessages()).rejects.toMatchObject({ status: 404 });
+});

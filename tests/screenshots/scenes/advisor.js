@@ -1,0 +1,77 @@
+import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
+
+export async function captureThread({
+  page,
+  captureScreen,
+  logIn,
+  openTab,
+  fillField,
+  pressButton,
+  waitForText,
+}) {
+  await logIn(TEST_LOGINS.member);
+  await page
+    .getByText("Document requested")
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await captureScreen("priority-actions");
+  await openTab("Advisor");
+  await waitForText("Choose a file");
+  await captureScreen("thread");
+  await page.getByText("Engagement letter.pdf").scrollIntoViewIfNeeded();
+  await pressButton("Record with your voice");
+  await waitForText("0:02");
+  await captureScreen("recording");
+  await pressButton("Discard recording");
+  await openTab("Tasks · 2");
+  await captureScreen("tasks");
+  await openTab("Messages");
+  await page.evaluate(() => globalThis.bideworthFakes.network.setOnline(false));
+  await fillField("Write a message", "I will send it when I land.");
+  await pressButton("Send");
+  await captureScreen("offline");
+}
+
+export async function captureEndedLink({
+  page,
+  captureScreen,
+  logIn,
+  openTab,
+  fillField,
+  pressButton,
+  waitForText,
+  server,
+}) {
+  await logIn(TEST_LOGINS.member);
+  await openTab("Advisor");
+  await pressButton(/Ruiz Tax Partners/);
+  await captureScreen("profile");
+  await pressButton("Back");
+  await page.evaluate(() => globalThis.bideworthFakes.network.setOnline(false));
+  await fillField("Write a message", "One more question about Spain.");
+  await pressButton("Send");
+  const { email } = TEST_LOGINS.member;
+  const { body } = await server.anonymousClient
+    .post("/auth/login")
+    .send({ email, password: TEST_PASSWORD });
+  await server.createClient(body.token).delete("/advisor");
+  await page.evaluate(() => globalThis.bideworthFakes.network.setOnline(true));
+  await waitForText("Tap to retry");
+  await captureScreen("failed");
+}
+
+export async function captureInvite({ captureScreen, logIn, openTab, pressButton, waitForText }) {
+  await logIn(TEST_LOGINS.partner);
+  await openTab("Advisor");
+  await waitForText("What an advisor sees");
+  await captureScreen("invite");
+  await pressButton("Accept");
+  await waitForText("No messages yet");
+  await captureScreen("empty");
+}
+
+export async function captureNoAdvisor({ captureScreen, logIn, openTab, waitForText }) {
+  await logIn(TEST_LOGINS.newcomer);
+  await openTab("Advisor");
+  await waitForText("No advisor yet");
+  await captureScreen("none");
+}
