@@ -5,6 +5,7 @@ import ToastHost from "./components/ui/ToastHost";
 import PaletteProvider from "./contexts/PaletteProvider";
 import useAppStartup from "./hooks/useAppStartup";
 import "./i18n";
+import AppLockGate from "./navigation/AppLockGate";
 import RootNavigator from "./navigation/RootNavigator";
 
 export default function App() {
@@ -15,8 +16,10 @@ export default function App() {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <PaletteProvider>
-          <RootNavigator />
-          <ToastHost />
+          <AppLockGate>
+            <RootNavigator />
+            <ToastHost />
+          </AppLockGate>
         </PaletteProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

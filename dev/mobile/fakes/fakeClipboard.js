@@ -1,4 +1,10 @@
-// SLOT
+/** `text` is what was last copied. */
 export function createFakeClipboard() {
-  return {};
+  const clipboard = {
+    text: null,
+    async copyText(text) {
+      clipboard.text = text;
+    },
+  };
+  return clipboard;
 }

@@ -1,4 +1,14 @@
-// SLOT
 export function createFakeDevice() {
-  return {};
+  const device = {
+    isAppSwitcherProtected: false,
+    sharedTexts: [],
+    getName: () => "Test phone",
+    async setAppSwitcherProtection(isEnabled) {
+      device.isAppSwitcherProtected = isEnabled;
+    },
+    async shareText(text) {
+      device.sharedTexts.push(text);
+    },
+  };
+  return device;
 }

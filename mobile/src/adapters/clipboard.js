@@ -1,2 +1,3 @@
-// SLOT
-export const clipboard = {};
+import * as Clipboard from "expo-clipboard";
+
+export const clipboard = { copyText: (text) => Clipboard.setStringAsync(text) };

@@ -1,2 +1,29 @@
-// SLOT
-export const device = {};
+import * as Device from "expo-device";
+import * as ScreenCapture from "expo-screen-capture";
+import { Platform, Share } from "react-native";
+
+const MAX_BLUR_INTENSITY = 1;
+
+// Android blanks the app-switcher image only together with screenshots.
+const APP_SWITCHER_PROTECTION = {
+  ios: {
+    enable: () => ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY),
+    disable: () => ScreenCapture.disableAppSwitcherProtectionAsync(),
+  },
+  android: {
+    enable: () => ScreenCapture.preventScreenCaptureAsync(),
+    disable: () => ScreenCapture.allowScreenCaptureAsync(),
+  },
+};
+
+export const device = {
+  /** Returns the model, such as "Pixel 9", or null. The name that the owner gave it stays private. */
+  getName: () => Device.modelName,
+
+  setAppSwitcherProtection(isEnabled) {
+    const protection = APP_SWITCHER_PROTECTION[Platform.OS];
+    return isEnabled ? protection.enable() : protection.disable();
+  },
+
+  shareText: (message) => Share.share({ message }),
+};

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 import { startNetworkMonitor } from "../stores/networkStore";
 import { useSessionStore } from "../stores/sessionStore";
 import { startForegroundSync } from "../sync/foregroundSync";
+import { startLogoutRetries } from "../sync/pendingLogouts";
 import { restoreAppState } from "../sync/sessionLifecycle";
 
 /** Restores stored state and runs the sync while a user is signed in. Returns true once restored. */
@@ -13,6 +14,8 @@ export default function useAppStartup() {
     restoreAppState().finally(() => setIsReady(true));
     return startNetworkMonitor();
   }, []);
+
+  useEffect(() => startLogoutRetries(), []);
 
   useEffect(() => {
     if (userId) return startForegroundSync();

@@ -3,6 +3,7 @@ import { parseStoredJson } from "./jsonStorage";
 
 export const SESSION_TOKEN_KEY = "sessionToken";
 export const PENDING_SIGNUP_KEY = "pendingSignup";
+export const PENDING_LOGOUTS_KEY = "pendingLogouts";
 
 export async function readSecret(key) {
   return parseStoredJson(await getAdapters().secureStorage.getItem(key));

@@ -4,5 +4,5 @@ import { create } from "zustand";
 export const useAppLockStore = create(() => ({
   isEnabled: false,
   isLocked: false,
-  isActive: true,
+  isActive: false,
 }));

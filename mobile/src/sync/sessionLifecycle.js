@@ -1,4 +1,3 @@
-import { requestLogout } from "../services/authService";
 import { fetchProfile } from "../services/profileService";
 import { removeKeys, USER_KEY_PREFIX } from "../storage/jsonStorage";
 import {
@@ -17,6 +16,8 @@ import {
   useSessionStore,
 } from "../stores/sessionStore";
 import { showErrorToast } from "../utils/toasts";
+import { unlockApp } from "./appLock";
+import { addPendingLogout, sendPendingLogouts } from "./pendingLogouts";
 import { SYNC_MODULES } from "./syncModules";
 
 /** Loads everything that the first render needs from storage. Makes no request. */
@@ -29,6 +30,8 @@ export async function restoreAppState() {
     loadPersistedResponses(),
     ...SYNC_MODULES.map((syncModule) => syncModule.loadState?.()),
   ]);
+  // The iOS keychain outlasts an uninstall, so a new install can find a token without its user.
+  if (token && !user) await removeSecret(SESSION_TOKEN_KEY);
   useSessionStore.setState({ user: token ? user : null, pendingSignup });
 }
 
@@ -39,25 +42,31 @@ async function closeSession() {
 }
 
 async function clearUserData() {
-  await Promise.all(SYNC_MODULES.map((syncModule) => syncModule.clearUserData?.()));
+  // One module's failure must not leave the rest of the data on the phone.
+  await Promise.allSettled(SYNC_MODULES.map(async (syncModule) => syncModule.clearUserData?.()));
   await removeKeys(USER_KEY_PREFIX);
 }
 
 /** Signs in with token. Another user's data is removed first, so it is never sent with this token. */
-export async function beginSession(token) {
-  const user = await fetchProfile(token);
+export async function beginSession(token, profile) {
+  const user = profile ?? (await fetchProfile(token));
   const previousUser = await readStoredProfile();
   if (previousUser?.id !== user.id) await clearUserData();
   await writeSecret(SESSION_TOKEN_KEY, token);
+  unlockApp();
   await saveProfile(user);
   await clearPendingSignup();
 }
 
-export async function signOut() {
-  // Signing out must work offline. The server then expires the idle session.
-  await requestLogout().catch(() => {});
+/** Removes the session and the user's data from the phone, without telling the server. */
+export async function eraseLocalSession() {
   await closeSession();
   await clearUserData();
+}
+
+export async function signOut() {
+  await addPendingLogout(useSessionStore.getState().user.logoutKey);
+  await Promise.all([sendPendingLogouts(), eraseLocalSession()]);
 }
 
 /** Handles a 401. An expired session keeps unsent items for the same user's next sign-in. */

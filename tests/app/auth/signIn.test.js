@@ -15,6 +15,25 @@ async function logIn(password) {
   await pressButton("Log In");
 }
 
+async function signOut() {
+  await openTab("More");
+  await pressButton("Sign Out");
+  await pressButton("Yes, sign out");
+  await screen.findByRole("button", { name: "Log In" });
+}
+
+async function signOutOffline() {
+  const member = await app.backend.createMember();
+  await app.launchAs(member);
+  await app.setOnline(false);
+  await signOut();
+  return member;
+}
+
+function expectRevocation({ client }) {
+  return waitFor(() => expect(client.get("/me")).rejects.toMatchObject({ status: 401 }));
+}
+
 test("Log In opens Home", async () => {
   await logIn(TEST_PASSWORD);
   expect(await screen.findByText("Net worth")).toBeOnTheScreen();
@@ -54,9 +73,7 @@ test("editing an onboarding answer returns to the review", async () => {
 
 test("Sign Out leaves no user data in storage", async () => {
   await app.launchAs(await app.backend.createMember());
-  await openTab("More");
-  await pressButton("Sign Out");
-  await pressButton("Yes, sign out");
+  await signOut();
   await waitFor(async () =>
     expect((await AsyncStorage.getAllKeys()).filter((key) => !key.startsWith("device:"))).toEqual(
       [],
@@ -70,4 +87,41 @@ test("a revoked session returns to sign-in", async () => {
   await member.client.post("/auth/logout");
   await app.relaunchApp();
   expect(await screen.findByRole("button", { name: "Log In" })).toBeOnTheScreen();
+});
+
+test("Sign Out revokes the token", async () => {
+  const member = await app.backend.createMember();
+  await app.launchAs(member);
+  await signOut();
+  await expectRevocation(member);
+});
+
+test("Sign Out while offline erases the token from the phone", async () => {
+  const { token } = await signOutOffline();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain(token);
+});
+
+test("Sign Out while offline revokes the token on reconnect", async () => {
+  const member = await signOutOffline();
+  await app.relaunchApp();
+  await app.setOnline(true);
+  await expectRevocation(member);
+});
+
+test("Back from the first onboarding question can sign out", async () => {
+  const email = await startSignup(app);
+  await fillField("6-digit code", await readEmailedCode(app, email));
+  await pressButton("Back");
+  await pressButton("Yes, sign out");
+  expect(await screen.findByRole("button", { name: "Log In" })).toBeOnTheScreen();
+});
+
+test("a sign-up whose confirmation response was lost leads to Log In", async () => {
+  const code = await readEmailedCode(app, await startSignup(app));
+  const { signupToken } = JSON.parse(await app.fakes.secureStorage.getItem("pendingSignup"));
+  await app.backend.createClient().post("/auth/verify", { signupToken, code });
+  await fillField("6-digit code", code);
+  await screen.findByText("That sign-up has ended. Log in, or create your account again.");
+  expect(screen.getByText("Forgot password?")).toBeOnTheScreen();
 });

@@ -29,7 +29,7 @@ export default function AuthLayout({ title, text, children }) {
           <Text color="textSecondary" isCentered>
             {text}
           </Text>
-          <Card style={styles.card}>{children}</Card>
+          {children && <Card style={styles.card}>{children}</Card>}
         </ScrollView>
       </KeyboardAvoidingView>
     </PaletteContext>

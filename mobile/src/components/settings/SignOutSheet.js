@@ -4,17 +4,13 @@ import ConfirmSheet from "../ui/ConfirmSheet";
 
 export default function SignOutSheet({ disclosure }) {
   const { t } = useTranslation();
-  const { unsentItemCount, signOutAction } = useSignOut();
+  const { warningText, signOutAction } = useSignOut();
 
   return (
     <ConfirmSheet
       disclosure={disclosure}
       title={t("settings.signOut.title")}
-      text={
-        unsentItemCount > 0
-          ? t("settings.signOut.unsent", { count: unsentItemCount })
-          : t("settings.signOut.text")
-      }
+      text={warningText}
       confirmLabel={t("settings.signOut.confirm")}
       isDestructive
       isPending={signOutAction.isPending}

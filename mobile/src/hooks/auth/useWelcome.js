@@ -2,15 +2,10 @@ import { newPasswordSchema } from "@bideworth/domain/auth";
 import { useState } from "react";
 import { requestLogin, requestSignup } from "../../services/authService";
 import { savePendingSignup } from "../../stores/sessionStore";
-import { beginSession } from "../../sync/sessionLifecycle";
 import { getNowMs } from "../../utils/dates";
 import { parseEmail } from "../../utils/parseEmail";
 import useAction from "../useAction";
-
-async function logIn(credentials) {
-  const { token } = await requestLogin(credentials);
-  await beginSession(token);
-}
+import useSignInStep from "./useSignInStep";
 
 async function signUp(credentials) {
   const { signupToken } = await requestSignup(credentials);
@@ -21,6 +16,8 @@ export default function useWelcome() {
   const [mode, setMode] = useState("login");
   const [email, setEmail] = useState("");
   const [password, setPassword] = useState("");
+  const continueSignIn = useSignInStep();
+  const logIn = async (credentials) => continueSignIn(await requestLogin(credentials));
   const isSignup = mode === "signup";
   const submitCredentials = isSignup ? signUp : logIn;
   const submitAction = useAction(() => submitCredentials({ email: parseEmail(email), password }), {

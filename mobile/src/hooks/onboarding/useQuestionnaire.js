@@ -1,6 +1,8 @@
 import { saveOnboardingAnswers } from "../../services/profileService";
 import { refreshProfile } from "../../stores/sessionStore";
+import useDisclosure from "../useDisclosure";
 import useStepFlow from "../useStepFlow";
+import { QUESTION_STEPS } from "./questionSteps";
 
 const INITIAL_ANSWERS = {
   citizenships: [],
@@ -11,27 +13,21 @@ const INITIAL_ANSWERS = {
   moveDate: null,
 };
 
-const STEPS = [
-  { id: "citizenships", isAnswered: (answers) => answers.citizenships.length > 0 },
-  { id: "taxResidence", isAnswered: (answers) => answers.taxResidence },
-  { id: "helpTopics", isAnswered: (answers) => answers.helpTopics.length > 0 },
-  { id: "moving", isAnswered: (answers) => answers.moving },
-  {
-    id: "moveCountry",
-    isIncluded: (answers) => answers.moving === "yes",
-    isAnswered: (answers) => answers.moveCountry,
-  },
-  { id: "moveDate", isIncluded: (answers) => answers.moving === "yes" },
-  { id: "review" },
-];
+const STEPS = [...QUESTION_STEPS, { id: "review" }];
 
-async function finishOnboarding({ moveCountry, moveDate, ...answers }) {
-  await saveOnboardingAnswers(
-    answers.moving === "yes" ? { ...answers, moveCountry, moveDate } : answers,
-  );
+async function finishOnboarding(answers) {
+  await saveOnboardingAnswers(answers);
   await refreshProfile();
 }
 
+/** Back from the first question offers to sign out, because no screen comes before it. */
 export default function useQuestionnaire() {
-  return useStepFlow({ steps: STEPS, initialAnswers: INITIAL_ANSWERS, onFinish: finishOnboarding });
+  const signOutDisclosure = useDisclosure();
+  const flow = useStepFlow({
+    steps: STEPS,
+    initialAnswers: INITIAL_ANSWERS,
+    onFinish: finishOnboarding,
+  });
+  const onBack = flow.backGuard.onBack ?? signOutDisclosure.onOpen;
+  return { flow: { ...flow, backGuard: { ...flow.backGuard, onBack } }, signOutDisclosure };
 }

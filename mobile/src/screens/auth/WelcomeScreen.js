@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import AuthLayout from "../../components/auth/AuthLayout";
 import EmailField from "../../components/auth/EmailField";
 import PasswordField from "../../components/auth/PasswordField";
-import Button from "../../components/ui/Button";
-import ErrorText from "../../components/ui/ErrorText";
+import SubmitButton from "../../components/auth/SubmitButton";
+import LinkButton from "../../components/ui/LinkButton";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import useWelcome from "../../hooks/auth/useWelcome";
 
-export default function WelcomeScreen() {
+export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useWelcome();
   const passwordRef = useRef(null);
@@ -36,13 +36,13 @@ export default function WelcomeScreen() {
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <ErrorText text={form.formErrorText} />
-      <Button
-        label={t(`auth.modes.${form.mode}`)}
-        disabled={!form.canSubmit}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label={t(`auth.modes.${form.mode}`)} />
+      {!form.isSignup && (
+        <LinkButton
+          label={t("auth.reset.open")}
+          onPress={() => navigation.navigate("ResetPassword", { email: form.email })}
+        />
+      )}
     </AuthLayout>
   );
 }

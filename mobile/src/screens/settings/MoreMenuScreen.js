@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import AdvisorMenuRow from "../../components/advisor/AdvisorMenuRow";
 import PlanMenuRow from "../../components/plans/PlanMenuRow";
 import MenuGroup from "../../components/settings/MenuGroup";
+import MenuRow from "../../components/settings/MenuRow";
 import ProfileCard from "../../components/settings/ProfileCard";
 import SignOutSheet from "../../components/settings/SignOutSheet";
 import SharingMenuRow from "../../components/sharing/SharingMenuRow";
@@ -47,31 +48,26 @@ export default function MoreMenuScreen({ navigation }) {
         <SharingMenuRow />
       </MenuGroup>
       <MenuGroup title={t("settings.groups.settings")}>
-        <Row
+        <MenuRow
+          routeName="Notifications"
           icon="notifications"
           tone="danger"
           title={t("settings.notifications")}
-          onPress={() => navigation.navigate("Notifications")}
         />
-        <Row
+        <MenuRow
+          routeName="Security"
           icon="finger-print"
           tone="success"
           title={t("settings.security")}
-          onPress={() => navigation.navigate("Security")}
         />
         <PlanMenuRow />
-        <Row
+        <MenuRow
+          routeName="YourData"
           icon="archive"
           tone="warning"
           title={t("settings.yourData")}
-          onPress={() => navigation.navigate("YourData")}
         />
-        <Row
-          icon="help-buoy"
-          tone="info"
-          title={t("settings.help")}
-          onPress={() => navigation.navigate("Help")}
-        />
+        <MenuRow routeName="Help" icon="help-buoy" tone="info" title={t("settings.help")} />
       </MenuGroup>
       <MenuGroup title={t("settings.groups.display")}>
         <Row
