@@ -102,7 +102,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ["mobile/**/*.test.js", "tests/{acceptance,app,support}/**"],
+    files: ["mobile/**/*.test.js", "tests/{acceptance,app,faults,support}/**"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
