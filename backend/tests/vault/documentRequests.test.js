@@ -29,7 +29,7 @@ beforeEach(async () => {
 });
 
 function fulfilRequest(name = "Return.pdf") {
-  const upload = { name, bytes: createSamplePdf() };
+  const upload = { name, bytes: createSamplePdf([name]) };
   return fulfilDocumentRequest(dependencies, { ...request, upload }, () => {});
 }
 
@@ -54,10 +54,16 @@ test("an upload fulfils a request on a plan without the vault", async () => {
   assert.deepEqual(await listStatuses(), ["uploaded"]);
 });
 
+test("repeating an upload stores one file", async () => {
+  await fulfilRequest();
+  await fulfilRequest();
+  assert.equal((await listFiles(dependencies.database, request.userId)).length, 1);
+});
+
 test("a reviewed file cannot be replaced", async () => {
   await fulfilRequest();
   await reviewDocument(dependencies, request);
-  await assert.rejects(fulfilRequest(), STATUS_CONFLICT);
+  await assert.rejects(fulfilRequest("Other.pdf"), STATUS_CONFLICT);
 });
 
 test("a new upload replaces a rejected file", async () => {

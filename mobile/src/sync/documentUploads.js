@@ -43,7 +43,7 @@ export async function sendUpload(upload) {
   } catch (error) {
     if (signal.aborted) return;
     updateUpload(upload, { error });
-    showErrorToast(error);
+    showErrorToast({ code: "upload_failed", details: { name: upload.file.name } });
     return;
   }
   // Loading the list first replaces the progress card with the document in one step.

@@ -11,16 +11,26 @@ import {
 } from "../../repositories/vault/documentRepository.js";
 import { deleteFile } from "../../repositories/vault/fileRepository.js";
 import { getDocument } from "./documentService.js";
-import { prepareAttachment, storeFile } from "./fileService.js";
+import { prepareAttachment, readStoredFile, storeFile } from "./fileService.js";
 
 /** Returns `{ id }` of a new document with status "requested". */
 export async function requestDocument({ database, clock }, { userId, taskId, title }) {
   return insertRequestedDocument(database, { userId, taskId, title, updatedAt: clock.getNow() });
 }
 
+async function assertSameContent(dependencies, { userId, document, bytes }) {
+  const currentFile = await readStoredFile(dependencies, { userId, fileId: document.fileId });
+  if (!currentFile.bytes.equals(bytes)) {
+    throw new AppError(
+      "document_status_conflict",
+      `documentId ${document.id} has status ${document.status} and a different file`,
+    );
+  }
+}
+
 /**
- * Stores upload for a requested or rejected document, on any plan. Returns the result of
- * completeTask(client), which runs in the same transaction.
+ * Stores upload for a requested or rejected document, on any plan, and calls completeTask(client)
+ * in the same transaction. Repeating an upload whose response was lost changes nothing.
  */
 export async function fulfilDocumentRequest(
   dependencies,
@@ -28,19 +38,19 @@ export async function fulfilDocumentRequest(
   completeTask,
 ) {
   const file = await prepareAttachment(upload);
-  return storeFile(dependencies, { userId, file }, async (client, storedFile) => {
+  await storeFile(dependencies, { userId, file }, async (client, storedFile) => {
+    const transactionDependencies = { ...dependencies, database: client };
     await lockDocument(client, { userId, documentId });
-    const document = await getDocument({ database: client }, { userId, documentId });
+    const document = await getDocument(transactionDependencies, { userId, documentId });
     if (!isAwaitingUpload(document)) {
-      throw new AppError(
-        "document_status_conflict",
-        `documentId ${documentId} has status ${document.status}`,
-      );
+      await assertSameContent(transactionDependencies, { userId, document, bytes: file.bytes });
+      await deleteFile(client, storedFile.id);
+      return;
     }
     const updatedAt = dependencies.clock.getNow();
     await attachDocumentFile(client, { documentId, file: storedFile, updatedAt });
     if (document.fileId) await deleteFile(client, document.fileId);
-    return completeTask(client);
+    await completeTask(client);
   });
 }
 

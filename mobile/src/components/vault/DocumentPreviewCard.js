@@ -26,6 +26,9 @@ export default function DocumentPreviewCard({ document }) {
       ) : (
         <IconTile icon={icon} tone={tone} size={110} isRound />
       )}
+      <Text variant="strong" isCentered>
+        {document.name}
+      </Text>
       <Inline>
         <DocumentStatusPill status={document.status} />
         <Text variant="detail">{detail}</Text>

@@ -45,6 +45,8 @@ export default function DocumentScreen({ route }) {
   return (
     <Screen title={t("vault.document.title")} backGuard={detail.backGuard} footer={footer}>
       <ResourceStatus resource={detail.resource} />
+      <RejectionNotice reason={document.rejectionReason} />
+      <DocumentPreviewCard key={document.fileId} document={document} />
       <TextField
         label={t("vault.document.name")}
         icon="pencil"
@@ -56,8 +58,6 @@ export default function DocumentScreen({ route }) {
         onChangeText={detail.setNameText}
         errorText={renameAction.errorText}
       />
-      <RejectionNotice reason={document.rejectionReason} />
-      <DocumentPreviewCard key={document.fileId} document={document} />
       <Button
         variant="outlined"
         icon="share-outline"
