@@ -16,3 +16,6 @@ CREATE TABLE schengen_preferences (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   is_shown boolean NOT NULL
 );
+
+-- A user's latest revision id is the version of their day records.
+CREATE INDEX day_revisions_user_id_index ON day_revisions (user_id, id);

@@ -78,6 +78,16 @@ test("giving the UK ties clears the warning at 14 nights", async () => {
   assert.deepEqual([issueCountBefore, (await getTaxCheckup(member)).issueCount], [1, 0]);
 });
 
+test("the Tax Checkup follows a day that is saved after Home was read", async () => {
+  const member = await createTraveller(["ES", "2026-01-01", "2026-06-13"]);
+  const issueCountBefore = (await getTaxCheckup(member)).issueCount;
+  await member.client
+    .put("/days/2026-06-14")
+    .send({ countryCodes: ["ES"] })
+    .expect(204);
+  assert.deepEqual([issueCountBefore, (await getTaxCheckup(member)).issueCount], [0, 1]);
+});
+
 test("a Schengen overstay is not a Tax Checkup issue", async () => {
   const member = await createTraveller(["AT", "2026-07-01", TEST_DATE]);
   assert.equal((await getTaxCheckup(member)).issueCount, 0);

@@ -1,14 +1,3 @@
-import { queryRows } from "../../database/queries.js";
-
-export async function listLimits(database, userId) {
-  return queryRows(
-    database,
-    `SELECT country_code, max_days, year_start, is_target
-     FROM residency_limits WHERE user_id = $1 ORDER BY country_code`,
-    [userId],
-  );
-}
-
 export async function upsertLimit(database, { userId, countryCode, maxDays, yearStart, isTarget }) {
   await database.query(
     `INSERT INTO residency_limits (user_id, country_code, max_days, year_start, is_target)

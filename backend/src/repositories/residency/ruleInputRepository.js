@@ -1,16 +1,36 @@
-import { queryRow, queryRows } from "../../database/queries.js";
+import { queryRows } from "../../database/queries.js";
 
-/** Returns the user's facts that the rules need. The onboarding answers are null before onboarding. */
-export async function findResidencyProfile(database, userId) {
-  return queryRow(
-    database,
-    `SELECT tracking_start_date, citizenships, tax_residence, is_shown AS is_schengen_shown
-     FROM users
-     LEFT JOIN onboarding_answers ON onboarding_answers.user_id = users.id
-     LEFT JOIN schengen_preferences ON schengen_preferences.user_id = users.id
-     WHERE users.id = $1`,
-    [userId],
-  );
+// Every Home request runs this, so it is one prepared statement.
+const SETTINGS_QUERY = {
+  name: "find_residency_settings",
+  text: `
+    SELECT tracking_start_date AS "trackingStartDate", citizenships,
+      tax_residence AS "taxResidence", is_shown AS "isSchengenShown",
+      (SELECT max(id) FROM day_revisions WHERE user_id = $1) AS "lastRevisionId",
+      (SELECT coalesce(json_agg(json_build_object(
+          'countryCode', country_code, 'maxDays', max_days,
+          'yearStart', year_start, 'isTarget', is_target) ORDER BY country_code), '[]')
+        FROM residency_limits WHERE user_id = $1) AS limits,
+      (SELECT coalesce(json_agg(json_build_object(
+          'startYear', start_year,
+          'wasResidentInPriorThreeYears', was_resident_in_prior_three_years,
+          'hasFamilyTie', has_family_tie, 'hasAccommodationTie', has_accommodation_tie,
+          'hasWorkTie', has_work_tie, 'hasNinetyDayTie', has_ninety_day_tie,
+          'hasCountryTie', has_country_tie) ORDER BY start_year), '[]')
+        FROM uk_ties WHERE user_id = $1) AS "ukTies"
+    FROM users
+    LEFT JOIN onboarding_answers ON onboarding_answers.user_id = users.id
+    LEFT JOIN schengen_preferences ON schengen_preferences.user_id = users.id
+    WHERE users.id = $1`,
+};
+
+/**
+ * Returns every input of the rules but the day records, whose changes raise lastRevisionId.
+ * citizenships and taxResidence are null before onboarding, and isSchengenShown until it is set.
+ */
+export async function findResidencySettings(database, userId) {
+  const { rows } = await database.query({ ...SETTINGS_QUERY, values: [userId] });
+  return rows[0];
 }
 
 /** Returns the records that a getRequiredHistory result names, by ascending date. */
@@ -26,16 +46,6 @@ export async function listRequiredDayRecords(database, { userId, firstDate, coun
          WHERE country_code = ANY(country_codes) AND date >= first_date))
      ORDER BY date`,
     [userId, firstDates.toSorted()[0], firstDate, countryCodes, firstDates],
-  );
-}
-
-export async function listUkTies(database, userId) {
-  return queryRows(
-    database,
-    `SELECT start_year, was_resident_in_prior_three_years, has_family_tie, has_accommodation_tie,
-       has_work_tie, has_ninety_day_tie, has_country_tie
-     FROM uk_ties WHERE user_id = $1 ORDER BY start_year`,
-    [userId],
   );
 }
 

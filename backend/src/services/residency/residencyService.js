@@ -7,58 +7,60 @@ import {
   isSchengenVisitor,
   listResidencyWarnings,
 } from "@bideworth/domain/residency";
+import { LRUCache } from "lru-cache";
 import { listDayRecords } from "../../repositories/residency/dayRepository.js";
+import { deleteLimit, upsertLimit } from "../../repositories/residency/limitRepository.js";
 import {
-  deleteLimit,
-  listLimits,
-  upsertLimit,
-} from "../../repositories/residency/limitRepository.js";
-import {
-  findResidencyProfile,
+  findResidencySettings,
   listRequiredDayRecords,
-  listUkTies,
   upsertSchengenPreference,
   upsertUkTies,
 } from "../../repositories/residency/ruleInputRepository.js";
 import { assertFeature } from "../plans/entitlementService.js";
 
-async function getResidencySettings(database, userId) {
-  const [profile, limits, ukTies] = await Promise.all([
-    findResidencyProfile(database, userId),
-    listLimits(database, userId),
-    listUkTies(database, userId),
-  ]);
-  const { trackingStartDate, taxResidence } = profile;
+const MAX_CACHED_RESULT_COUNT = 20000;
+
+// A key holds every input or its version, so an entry is never stale, whichever process wrote the days.
+const issuesCache = new LRUCache({ max: MAX_CACHED_RESULT_COUNT });
+
+function createResidency(settings, dayRecords) {
+  const { limits, ukTies, trackingStartDate, taxResidence } = settings;
   const isSchengenShown =
-    profile.isSchengenShown ?? (taxResidence !== null && isSchengenVisitor(profile));
-  return { limits, ukTies, trackingStartDate, taxResidence, isSchengenShown };
+    settings.isSchengenShown ?? (taxResidence !== null && isSchengenVisitor(settings));
+  return { dayRecords, limits, ukTies, trackingStartDate, taxResidence, isSchengenShown };
 }
 
 /** Returns every input of the residency rules. The phone evaluates them, so that it works offline. */
 export async function getResidency({ database }, { userId }) {
-  const [dayRecords, settings] = await Promise.all([
+  const [settings, dayRecords] = await Promise.all([
+    findResidencySettings(database, userId),
     listDayRecords(database, { userId }),
-    getResidencySettings(database, userId),
   ]);
-  return { dayRecords, ...settings };
+  return createResidency(settings, dayRecords);
 }
 
 /** Like getResidency, with only the records that decide today's statuses. */
-async function getCurrentResidency({ database }, { userId, today }) {
-  const [dayRecords, settings] = await Promise.all([
-    listRequiredDayRecords(database, { userId, ...getRequiredHistory(today) }),
-    getResidencySettings(database, userId),
-  ]);
-  return { dayRecords, ...settings, today };
+async function getCurrentResidency(database, { userId, today, settings }) {
+  const dayRecords = await listRequiredDayRecords(database, {
+    userId,
+    ...getRequiredHistory(today),
+  });
+  return { ...createResidency(settings, dayRecords), today };
 }
 
-export async function getResidencyIssues(dependencies, { userId, today }) {
-  return listResidencyIssues(await getCurrentResidency(dependencies, { userId, today }));
+export async function getResidencyIssues({ database }, { userId, today }) {
+  const inputs = { userId, today, settings: await findResidencySettings(database, userId) };
+  const cacheKey = JSON.stringify(inputs);
+  const issues =
+    issuesCache.get(cacheKey) ?? listResidencyIssues(await getCurrentResidency(database, inputs));
+  issuesCache.set(cacheKey, issues);
+  return issues;
 }
 
 /** Returns `[{ dedupeKey }]` for the countries and Schengen, with one key per status and period. */
-export async function getResidencyWarnings(dependencies, { userId, today }) {
-  return listResidencyWarnings(await getCurrentResidency(dependencies, { userId, today }));
+export async function getResidencyWarnings({ database }, { userId, today }) {
+  const settings = await findResidencySettings(database, userId);
+  return listResidencyWarnings(await getCurrentResidency(database, { userId, today, settings }));
 }
 
 export async function saveLimit(dependencies, { userId, countryCode, limit }) {
