@@ -20,16 +20,17 @@ const UK_TIE_ANSWERS = {
   hasCountryTie: null,
 };
 
-// A repeating itinerary of [countryCode, dayCount], counted backwards from today.
+// A repeating itinerary of [countryCode, dayCount], counted backwards from today. It stays within
+// the Schengen limit.
 const ITINERARY = [
   ["GB", 7],
-  ["ES", 38],
-  ["AE", 16],
+  ["ES", 24],
+  ["AE", 30],
   ["GB", 24],
   ["FR", 5],
-  ["ES", 27],
+  ["ES", 22],
   ["GB", 19],
-  ["US", 8],
+  ["US", 13],
   ["AE", 9],
 ];
 const DAILY_COUNTRY_CODES = ITINERARY.flatMap(([countryCode, dayCount]) =>

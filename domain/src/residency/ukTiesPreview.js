@@ -2,9 +2,22 @@ import { clampDate } from "../calendar/index.js";
 import { COUNTRY_RULES } from "./rules/countryRules.js";
 import { indexPresence } from "./rules/presence.js";
 import { getRecordedUkTies, getUkTaxYear } from "./rules/ukTies.js";
+import { NINETY_DAY_TIE_TRIGGER } from "./rules/unitedKingdom.js";
 import { evaluateMemberRule } from "./ruleSummary.js";
+import { countEmptyDates } from "./unassignedDays.js";
 
-/** Returns the ties that the records show in a tax year, and the tieCount and maxDays that `answers` give. */
+/** Returns true when the unrecorded days of a prior tax year would be enough for the 90-day tie. */
+function couldGapsHideTie({ dayRecords, startYear, priorYearDayCounts }) {
+  return priorYearDayCounts.some((dayCount, index) => {
+    const gapDayCount = countEmptyDates({ dayRecords, ...getUkTaxYear(startYear - index - 1) });
+    return dayCount + gapDayCount >= NINETY_DAY_TIE_TRIGGER;
+  });
+}
+
+/**
+ * Returns the tieCount and maxDays that `answers` give in a tax year, and the recordedTies. A
+ * recorded tie is undefined when the records are too incomplete to decide it.
+ */
 export function previewUkTies({ dayRecords, today, startYear, answers }) {
   const presence = indexPresence({ dayRecords, today }).observed;
   const asOfDate = clampDate(today, getUkTaxYear(startYear));
@@ -14,9 +27,13 @@ export function previewUkTies({ dayRecords, today, startYear, answers }) {
     asOfDate,
     ukTies,
   });
-  return {
-    recordedTies: getRecordedUkTies(presence, asOfDate),
-    tieCount: ukStatus.tieCount,
-    maxDays: results[0].maxDays,
-  };
+  const [{ maxDays, priorYearDayCounts }] = results;
+  const recordedTies = getRecordedUkTies(presence, asOfDate);
+  if (
+    !recordedTies.hasNinetyDayTie &&
+    couldGapsHideTie({ dayRecords, startYear, priorYearDayCounts })
+  ) {
+    recordedTies.hasNinetyDayTie = undefined;
+  }
+  return { recordedTies, tieCount: ukStatus.tieCount, maxDays };
 }

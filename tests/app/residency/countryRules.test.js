@@ -33,11 +33,11 @@ test("14 UK nights warn, with no days left, until the ties are given", async () 
 test("the UK ties answers set the nights left", async () => {
   await openResidency(UK_STAY);
   await pressButton("Check my UK ties");
-  for (const answer of ["Yes", "Yes", "No", "No"]) {
+  for (const answer of ["Yes", "Yes", "No", "No", "No"]) {
     await pressElement("radio", answer);
     await pressButton("Continue");
   }
-  await pressButtons(["Continue", "Continue", "Save ties"]);
+  await pressButtons(["Continue", "Save ties"]);
   // The family tie and the recorded country tie allow 90 nights.
   expect(await screen.findByText("76 nights left under the UK test")).toBeOnTheScreen();
 });

@@ -57,12 +57,11 @@ export async function captureUkTies({
   await captureScreen("uk-prompt");
   await pressButton("Check my UK ties");
   await captureScreen("uk-question");
-  for (const answer of ["Yes", "No", "Yes", "No"]) {
+  for (const answer of ["Yes", "No", "Yes", "No", "No"]) {
     await pressElement("radio", answer);
     await pressButton("Continue");
   }
   await captureScreen("uk-recorded-tie");
-  await pressButton("Continue");
   await pressButton("Continue");
   await captureScreen("uk-review");
   await pressButton("Save ties");

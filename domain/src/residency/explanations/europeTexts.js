@@ -6,6 +6,7 @@ const SHORT_ABSENCE_TEXT =
 export const EUROPE_TEXTS = {
   CH: {
     testName: "Swiss test",
+    hasNoYearlyCount: true,
     test: "A yearly count doesn’t decide in Switzerland. One stay of 90 days or more meets the test, even across New Year.",
     day: SHORT_ABSENCE_TEXT,
     notes: [
@@ -33,6 +34,7 @@ export const EUROPE_TEXTS = {
   },
   DE: {
     testName: "German test",
+    hasNoYearlyCount: true,
     test: "A yearly count doesn’t decide in Germany. One continuous stay of more than six months meets the test, even across New Year.",
     day: SHORT_ABSENCE_TEXT,
     notes: [
@@ -71,6 +73,7 @@ export const EUROPE_TEXTS = {
   },
   FR: {
     testName: "French test",
+    hasNoYearlyCount: true,
     test: "A yearly count doesn’t decide in France: your home, your work and the centre of your finances do. We use more than 183 days in a calendar year as a guide only.",
     day: "We count any part of a day, and add days in French Guiana, Guadeloupe, Martinique, Mayotte and Réunion.",
     notes: ["Spending clearly more days in France than in any other country can be enough."],
@@ -154,6 +157,7 @@ export const EUROPE_TEXTS = {
     sources: [createGuideSource("mt-non-dom")],
   },
   NL: {
+    hasNoYearlyCount: true,
     test: "A yearly count doesn’t decide in the Netherlands. The law sets no number of days and looks at all of your circumstances.",
     day: "We count any part of a day against your own limit, as a record of your time there.",
     notes: [],

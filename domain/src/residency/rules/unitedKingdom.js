@@ -10,7 +10,7 @@ const ARRIVER_TRIGGERS = [183, 183, 121, 91, 46];
 const MAX_EXCEPTIONAL_DAYS = 60;
 const MIN_DEEMING_TIE_COUNT = 3;
 const UNDEEMED_DAY_COUNT = 30;
-const NINETY_DAY_TIE_TRIGGER = 91;
+export const NINETY_DAY_TIE_TRIGGER = 91;
 
 /** The last allowed count for a leaver with every tie. */
 export const UK_LOWEST_MAX_DAYS = LEAVER_TRIGGERS.at(-1) - 1;

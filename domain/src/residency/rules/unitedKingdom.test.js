@@ -81,3 +81,19 @@ test("an answer overrides a recorded tie", () => {
     0,
   );
 });
+
+for (const [firstDate, expected] of [
+  ["2024-07-05", false],
+  ["2024-07-06", undefined],
+]) {
+  test(`the recorded 90-day tie is ${expected} for records abroad from ${firstDate}`, () => {
+    const dayRecords = createDayRecords("FR", firstDate, 800);
+    const { recordedTies } = previewUkTies({
+      dayRecords,
+      today: asOfDate,
+      startYear: 2026,
+      answers: {},
+    });
+    assert.equal(recordedTies.hasNinetyDayTie, expected);
+  });
+}

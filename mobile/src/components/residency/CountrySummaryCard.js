@@ -18,6 +18,7 @@ export default function CountrySummaryCard({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { countryCode, maxDays, yearStart, isTarget, firstDate } = summary;
+  const explanation = explainResidencyRule(countryCode);
   const periodLabel =
     yearStart === DEFAULT_LIMIT.yearStart
       ? t("residency.country.daysInYear", { year: getYear(firstDate) })
@@ -38,7 +39,7 @@ export default function CountrySummaryCard({ summary }) {
           }
         >
           <View style={styles.limitLabel}>
-            <Icon name="pencil" size={12} color="link" />
+            <Icon name="create-outline" size={14} color="link" />
             <Text variant="detail">{t("residency.country.limit")}</Text>
           </View>
           <Text variant="figure">{maxDays}</Text>
@@ -46,10 +47,13 @@ export default function CountrySummaryCard({ summary }) {
       </Inline>
       <LimitBar {...summary} />
       <Text variant="detail">{describeRemainingDays(t, summary)}</Text>
+      {explanation.hasNoYearlyCount && (
+        <Text variant="detail">{t("residency.country.noYearlyCount")}</Text>
+      )}
       <Inline isSpread>
         <LimitStatusPill status={summary.status} />
         <LinkButton
-          label={explainResidencyRule(countryCode).title}
+          label={explanation.title}
           style={styles.link}
           onPress={() => navigation.navigate("RuleExplanation", { countryCode })}
         />

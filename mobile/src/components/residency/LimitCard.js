@@ -6,14 +6,14 @@ import Card from "../ui/Card";
 import Inline from "../ui/Inline";
 import Pill from "../ui/Pill";
 import Text from "../ui/Text";
-import CountHeading from "./CountHeading";
+import CardHeading from "./CardHeading";
 import LimitBar from "./LimitBar";
 import LimitStatusPill from "./LimitStatusPill";
 import { describeRemainingDays, describeRuleCount } from "./limitText";
 
 export default function LimitCard({ summary, onPress }) {
   const { t } = useTranslation();
-  const { countryCode, dayCount, plannedDayCount, maxDays, status, rule } = summary;
+  const { countryCode, plannedDayCount, status, rule } = summary;
   const notes = [
     summary.yearStart !== DEFAULT_LIMIT.yearStart &&
       t("residency.countedFrom", { date: formatDate(summary.firstDate) }),
@@ -22,12 +22,11 @@ export default function LimitCard({ summary, onPress }) {
 
   return (
     <Card onPress={onPress}>
-      <CountHeading
+      <CardHeading
         emoji={getCountryFlag(countryCode)}
         title={getCountryName(countryCode)}
         detail={describeRemainingDays(t, summary)}
-        dayCount={dayCount}
-        maxDays={maxDays}
+        counts={summary}
       />
       <LimitBar {...summary} />
       {(status !== "within" || notes.length > 0) && (

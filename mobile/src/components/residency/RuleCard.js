@@ -2,7 +2,7 @@ import { formatWeightedDays, getTestName } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
-import CountHeading from "./CountHeading";
+import CardHeading from "./CardHeading";
 import LimitBar from "./LimitBar";
 import { describeRuleCount } from "./limitText";
 
@@ -13,13 +13,11 @@ export default function RuleCard({ summary: { countryCode, rule, isTarget } }) {
 
   return (
     <Card>
-      <CountHeading
+      <CardHeading
         icon="library"
         tone="info"
         title={getTestName(countryCode)}
         detail={describeRuleCount(t, rule)}
-        dayCount={rule.dayCount}
-        maxDays={hasLimit ? rule.maxDays : null}
       />
       {hasLimit && <LimitBar {...rule} status={isTarget ? "target" : rule.status} />}
       {rule.weightedSixths !== undefined && (

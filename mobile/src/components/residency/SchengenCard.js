@@ -3,7 +3,7 @@ import { formatShortDate } from "../../utils/dates";
 import Card from "../ui/Card";
 import Inline from "../ui/Inline";
 import Text from "../ui/Text";
-import CountHeading from "./CountHeading";
+import CardHeading from "./CardHeading";
 import LimitBar from "./LimitBar";
 import LimitStatusPill from "./LimitStatusPill";
 
@@ -21,11 +21,11 @@ function describeAllowance(t, { status, overstayDate, isPresent, maxStayDays, la
 
 export default function SchengenCard({ summary, onPress }) {
   const { t } = useTranslation();
-  const { dayCount, maxDays, status, isCurrent, asOfDate } = summary;
+  const { status, isCurrent, asOfDate } = summary;
 
   return (
     <Card onPress={onPress}>
-      <CountHeading
+      <CardHeading
         emoji={EUROPEAN_FLAG}
         title={t("residency.schengen.title")}
         detail={
@@ -33,8 +33,7 @@ export default function SchengenCard({ summary, onPress }) {
             ? t("residency.schengen.window")
             : t("residency.schengen.windowTo", { date: formatShortDate(asOfDate) })
         }
-        dayCount={dayCount}
-        maxDays={maxDays}
+        counts={summary}
       />
       <LimitBar {...summary} />
       {(status !== "within" || isCurrent) && (

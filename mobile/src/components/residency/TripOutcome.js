@@ -30,7 +30,11 @@ function UnknownTiesNotice({ date }) {
   );
 }
 
-function ExcessNotice({ excess: { kind, countryCode, date, timing, leaveByDate }, onShorten }) {
+function ExcessNotice({
+  excess: { kind, countryCode, date, timing, leaveByDate },
+  isEarliest,
+  onShorten,
+}) {
   const { t } = useTranslation();
   if (kind === "unknownTies") return <UnknownTiesNotice date={date} />;
 
@@ -39,7 +43,8 @@ function ExcessNotice({ excess: { kind, countryCode, date, timing, leaveByDate }
     test: getTestName(countryCode),
   });
   const excessText = t(`residency.trip.excesses.${timing}`, { limit, date: formatLongDate(date) });
-  if (!leaveByDate) return <Notice tone="danger" icon="alert-circle" title={excessText} />;
+  if (!leaveByDate || !isEarliest)
+    return <Notice tone="danger" icon="alert-circle" title={excessText} />;
 
   const leaveBy = { date: formatLongDate(leaveByDate) };
   return (
@@ -61,10 +66,13 @@ export default function TripOutcome({
 }) {
   const { t } = useTranslation();
   if (excesses.length > 0) {
+    // Leaving before a later limit would still pass the earliest one.
+    const earliestExcess = excesses.find((excess) => excess.kind !== "unknownTies");
     return excesses.map((excess) => (
       <ExcessNotice
         key={`${excess.kind}:${excess.countryCode}`}
         excess={excess}
+        isEarliest={excess === earliestExcess}
         onShorten={onShorten}
       />
     ));

@@ -1,5 +1,5 @@
 import { getTestName, UK_LOWEST_MAX_DAYS } from "@bideworth/domain/residency";
-import { formatShortDate } from "../../utils/dates";
+import { formatShortDate, getToday } from "../../utils/dates";
 
 /** Returns "18 days left", "3 days over" or the like for a country's summary. */
 export function describeRemainingDays(t, summary) {
@@ -21,11 +21,12 @@ export function describeRemainingDays(t, summary) {
   return t("residency.rule.left", { days, test });
 }
 
-function getCountTextKey({ type, isLimitUnknown, isReachable, dayCount, priorYearDayCounts }) {
+function getCountTextKey(rule) {
+  const { type, isLimitUnknown, isReachable, dayCount, priorYearDayCounts, asOfDate } = rule;
   if (isLimitUnknown) return "noLimit";
   if (!isReachable) return "unreachable";
   if (type === "continuousStay") return dayCount > 0 ? "stay" : "noStay";
-  if (type === "rollingWindow") return "window";
+  if (type === "rollingWindow") return asOfDate === getToday() ? "window" : "datedWindow";
   const addsPriorYears = type !== "sufficientTies" && priorYearDayCounts?.some(Boolean);
   return addsPriorYears ? "severalYears" : "year";
 }

@@ -1,31 +1,35 @@
-import { previewUkTies } from "@bideworth/domain/residency";
+import { previewUkTies, UK_TIE_NAMES } from "@bideworth/domain/residency";
 import { useNavigation } from "@react-navigation/native";
+import { useMemo } from "react";
 import { saveUkTies } from "../../services/residencyService";
 import useStepFlow from "../useStepFlow";
 import useResidencyData from "./useResidencyData";
 
-const ASKED_NAMES = [
-  "wasResidentInPriorThreeYears",
-  "hasFamilyTie",
-  "hasAccommodationTie",
-  "hasWorkTie",
-];
+const QUESTION_NAMES = ["wasResidentInPriorThreeYears", ...UK_TIE_NAMES];
 
-const QUESTION_STEPS = [
-  ...ASKED_NAMES.map((id) => ({ id, isAnswered: (answers) => answers[id] !== undefined })),
-  { id: "hasNinetyDayTie" },
-  { id: "hasCountryTie", isIncluded: (answers) => answers.wasResidentInPriorThreeYears !== false },
-];
+function isAsked(name, answers) {
+  return name !== "hasCountryTie" || answers.wasResidentInPriorThreeYears !== false;
+}
 
+/** Each answer is true, false or null. Null is enough only for a tie that the day records decide. */
 export default function useUkTiesFlow({ startYear }) {
   const navigation = useNavigation();
   const resource = useResidencyData();
   const residency = resource.data;
   const savedAnswers = residency?.ukTies.find((answers) => answers.startYear === startYear);
+  const recordedTies = useMemo(
+    () => (residency ? previewUkTies({ ...residency, startYear, answers: {} }).recordedTies : {}),
+    [residency, startYear],
+  );
 
+  const questionSteps = QUESTION_NAMES.map((name) => ({
+    id: name,
+    isIncluded: (answers) => isAsked(name, answers),
+    isAnswered: (answers) => (answers[name] ?? recordedTies[name]) !== undefined,
+  }));
   const flow = useStepFlow({
-    steps: [...QUESTION_STEPS, { id: "review" }],
-    initialAnswers: savedAnswers ?? { hasNinetyDayTie: null, hasCountryTie: null },
+    steps: [...questionSteps, { id: "review" }],
+    initialAnswers: savedAnswers ?? Object.fromEntries(QUESTION_NAMES.map((name) => [name, null])),
     async onFinish(answers) {
       await saveUkTies(startYear, answers);
       navigation.goBack();
@@ -35,9 +39,8 @@ export default function useUkTiesFlow({ startYear }) {
 
   return {
     flow,
-    questionNames: QUESTION_STEPS.filter((step) => step.isIncluded?.(answers) ?? true).map(
-      (step) => step.id,
-    ),
+    recordedTies,
+    questionNames: QUESTION_NAMES.filter((name) => isAsked(name, answers)),
     previewResource: {
       ...resource,
       data: residency && previewUkTies({ ...residency, startYear, answers }),

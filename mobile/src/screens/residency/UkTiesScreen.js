@@ -15,7 +15,7 @@ const ICONS_BY_QUESTION = {
 };
 
 export default function UkTiesScreen({ route }) {
-  const { flow, questionNames, previewResource } = useUkTiesFlow(route.params);
+  const { flow, recordedTies, questionNames, previewResource } = useUkTiesFlow(route.params);
   const { answers, updateAnswers } = flow;
   const year = formatYearPeriod(getUkTaxYear(route.params.startYear));
 
@@ -24,7 +24,7 @@ export default function UkTiesScreen({ route }) {
     content: (
       <UkTieOptions
         value={answers[name]}
-        recordedValue={previewResource.data?.recordedTies[name]}
+        recordedValue={recordedTies[name]}
         onChange={(value) => updateAnswers({ [name]: value })}
       />
     ),

@@ -3,18 +3,20 @@ import { StyleSheet } from "react-native";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
-/** A card's first row, which ends in "165 / 183". Takes Row's props. */
-export default function CountHeading({ dayCount, maxDays, ...rowProps }) {
+/** A card's first row, with Row's props. Given `counts`, it ends in "165 / 183". */
+export default function CardHeading({ counts, ...rowProps }) {
   const { t } = useTranslation();
   return (
     <Row
       {...rowProps}
       style={styles.heading}
       trailing={
-        <Text variant="amount">
-          {dayCount}
-          {maxDays !== null && <Text variant="detail">{t("residency.ofLimit", { maxDays })}</Text>}
-        </Text>
+        counts && (
+          <Text variant="amount">
+            {counts.dayCount}
+            <Text variant="detail">{t("residency.ofLimit", { maxDays: counts.maxDays })}</Text>
+          </Text>
+        )
       }
     />
   );
