@@ -1,5 +1,6 @@
 import Big from "big.js";
 import { AppError } from "../errors/index.js";
+import { isDebtType } from "./accounts.js";
 import { getCurrencyDecimals, getCurrencySymbols, isCurrencyCode } from "./currencies.js";
 
 const MAX_INTEGER_DIGITS = 13;
@@ -73,6 +74,14 @@ export function parseAmount(text, currency) {
   const value = parseUnsignedNumber(numberText.trim(), decimals);
   assertCurrencyLabel(affixes.replace(/[-+]/, "").trim().toUpperCase(), currency);
   return (affixes.includes("-") ? value.neg() : value).toFixed(decimals);
+}
+
+/** Returns the signed balance. For a debt, "owed" or "credit" decides the sign, not the typed text. */
+export function parseBalance({ balanceText, currency, type, direction }) {
+  const amount = parseAmount(balanceText, currency);
+  if (!isDebtType(type)) return amount;
+  const magnitude = amount.replace("-", "");
+  return direction === "owed" ? `-${magnitude}` : magnitude;
 }
 
 /** Like parseAmount, for a value that must be above zero. */

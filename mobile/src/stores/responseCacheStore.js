@@ -1,5 +1,6 @@
-// resource: { name, fetchData(params), isPersisted? }. One entry is cached per name and params.
-// entry: { data, updatedAtMs, error, requestId }. requestId is set while a request is in flight.
+// resource: { name, fetchData(params, cachedData), isPersisted? }. One entry is cached per name and
+// params. params.ownerId marks a partner's data, which is never persisted.
+// entry: { data, updatedAtMs, error, requestId, ownerId }. requestId is set during a request.
 import { create } from "zustand";
 import { listKeys, readJson, removeKeys, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
 import { getNowMs } from "../utils/dates";
@@ -26,9 +27,11 @@ function updateEntry(key, changes) {
   }));
 }
 
-async function storeData(resource, key, { data, updatedAtMs }) {
+async function storeData(resource, params, { data, updatedAtMs }) {
+  const key = getCacheKey(resource, params);
   updateEntry(key, { data, updatedAtMs, error: null, requestId: null });
-  if (resource.isPersisted) await writeJson(STORAGE_PREFIX + key, { data, updatedAtMs });
+  if (resource.isPersisted && !params?.ownerId)
+    await writeJson(STORAGE_PREFIX + key, { data, updatedAtMs });
 }
 
 /** Fetches the resource into the cache. The result is dropped if the entry has since been replaced. */
@@ -36,10 +39,10 @@ export async function loadResource(resource, params) {
   const key = getCacheKey(resource, params);
   const requestId = ++lastRequestId;
   const isCurrentRequest = () => getEntry(key)?.requestId === requestId;
-  updateEntry(key, { requestId });
+  updateEntry(key, { requestId, ownerId: params?.ownerId });
   try {
-    const data = await resource.fetchData(params);
-    if (isCurrentRequest()) await storeData(resource, key, { data, updatedAtMs: getNowMs() });
+    const data = await resource.fetchData(params, getEntry(key).data);
+    if (isCurrentRequest()) await storeData(resource, params, { data, updatedAtMs: getNowMs() });
   } catch (error) {
     if (isCurrentRequest()) updateEntry(key, { error, requestId: null });
   }
@@ -49,12 +52,21 @@ export async function loadResource(resource, params) {
 export async function updateCachedData(resource, params, updateData) {
   const key = getCacheKey(resource, params);
   const entry = getEntry(key);
-  if (entry?.data) await storeData(resource, key, { ...entry, data: updateData(entry.data) });
+  if (entry?.data) await storeData(resource, params, { ...entry, data: updateData(entry.data) });
 }
 
 /** Makes the screens in view refetch. The others refetch when they gain focus. */
 export function invalidateResources() {
   useResponseCacheStore.setState(({ revision }) => ({ revision: revision + 1 }));
+}
+
+/** Removes a partner's responses, and drops the ones still in flight. */
+export function removePartnerResponses(ownerId) {
+  useResponseCacheStore.setState(({ entries }) => ({
+    entries: Object.fromEntries(
+      Object.entries(entries).filter(([, entry]) => entry.ownerId !== ownerId),
+    ),
+  }));
 }
 
 export async function loadPersistedResponses() {

@@ -1,6 +1,6 @@
-import { act, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { screen } from "@testing-library/react-native";
 import { fillField, openTab, pressButton, pressElement } from "../../support/interactions";
+import { pullToRefresh } from "../../support/moneySteps";
 import { setUpTestApp } from "../../support/testApp";
 
 const app = setUpTestApp();
@@ -67,6 +67,6 @@ test("pull to refresh shows an account added elsewhere", async () => {
     currency: "GBP",
     balance: "5",
   });
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await pullToRefresh();
   expect(await screen.findByText("Pension")).toBeOnTheScreen();
 });

@@ -1,13 +1,46 @@
 import { TEST_LOGINS } from "@bideworth/dev-backend/seed/testLogins.js";
 
-export async function captureMoney({ captureScreen, logIn, pressButton, pressElement }) {
+function scrollToText(page, text) {
+  return page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+export async function captureHome({ page, captureScreen, logIn, pressButton, waitForText }) {
   await logIn(TEST_LOGINS.member);
   await captureScreen("home");
-  await pressButton(/Tax Checkup/);
+  await scrollToText(page, "Accounts");
+  await captureScreen("home-accounts");
+  await pressButton(/^Tax Checkup/);
   await captureScreen("tax-checkup");
   await pressButton("Back");
+  await pressButton(/^Net worth/);
+  await waitForText("By currency");
+  await captureScreen("net-worth");
+  await scrollToText(page, "By account type");
+  await captureScreen("net-worth-split");
+}
+
+export async function captureAccounts({
+  page,
+  captureScreen,
+  logIn,
+  pressButton,
+  pressElement,
+  waitForText,
+}) {
+  await logIn(TEST_LOGINS.member);
   await pressButton("See all accounts");
+  await waitForText("These are different");
   await captureScreen("accounts");
+  await pressButton(/^Everyday/);
+  await waitForText("Tesco");
+  await captureScreen("account");
+  await pressButton("Back");
+  await scrollToText(page, "Banks");
+  await captureScreen("banks");
   await pressButton("Connect a bank");
   await captureScreen("connect-bank");
   await pressButton(/Thames Bank/);
@@ -16,4 +49,47 @@ export async function captureMoney({ captureScreen, logIn, pressButton, pressEle
   await pressButton("Add an account or debt by hand");
   await pressElement("radio", "Credit card");
   await captureScreen("manual-account");
+}
+
+export async function captureTransactions({ captureScreen, logIn, pressButton, waitForText }) {
+  await logIn(TEST_LOGINS.member);
+  await pressButton("See all transactions");
+  await waitForText("Yesterday");
+  await captureScreen("transactions");
+  await pressButton("Not Me");
+  await pressButton("Back");
+  await waitForText("Contact your bank about");
+  await captureScreen("not-me");
+  await pressButton(/^Streamly/);
+  await waitForText("On your statement");
+  await captureScreen("transaction");
+}
+
+export async function captureProperty({
+  captureScreen,
+  logIn,
+  pressButton,
+  pressElement,
+  pickCountry,
+  fillField,
+}) {
+  await logIn(TEST_LOGINS.newcomer);
+  await captureScreen("home-empty");
+  await pressButton("Add a property");
+  await pressElement("radio", "Home");
+  await captureScreen("property-type");
+  await pressButton("Continue");
+  await pickCountry("Portugal");
+  await pressButton("Continue");
+  await fillField("Estimated value in EUR", "350.000,50");
+  await captureScreen("property-value");
+  await pressButton("Continue");
+  await fillField("Your share (%)", "50");
+  await pressButton("Continue");
+  await pressElement("radio", "Yes");
+  await pressButton("Continue");
+  await fillField("Amount owed in EUR", "€ 120 000");
+  await captureScreen("property-mortgage");
+  await pressButton("Continue");
+  await captureScreen("property-review");
 }

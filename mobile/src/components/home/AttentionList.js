@@ -1,5 +1,7 @@
 import TaskRow from "../advisor/TaskRow";
 import UnreadMessagesRow from "../advisor/UnreadMessagesRow";
+import DuplicateAccountsRow from "../money/DuplicateAccountsRow";
+import NotMeRow from "../money/NotMeRow";
 import ReconnectRow from "../money/ReconnectRow";
 import LimitIssueRow from "../residency/LimitIssueRow";
 import UnassignedDaysRow from "../residency/UnassignedDaysRow";
@@ -7,6 +9,8 @@ import Card from "../ui/Card";
 
 const ROWS_BY_TYPE = {
   advisor_message: UnreadMessagesRow,
+  duplicate_accounts: DuplicateAccountsRow,
+  not_me: NotMeRow,
   reconnect: ReconnectRow,
   residency_limit: LimitIssueRow,
   task: TaskRow,

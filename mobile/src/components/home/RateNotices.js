@@ -4,17 +4,17 @@ import { formatShortDate } from "../../utils/dates";
 import Notice from "../ui/Notice";
 
 /** Names the accounts that net worth leaves out for lack of a rate, and the rates that the user typed. */
-export default function RateNotices({ netWorth, accounts }) {
+export default function RateNotices({ netWorth, accounts, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const excludedNames = accounts
     .filter(({ id }) => netWorth.excludedAccountIds.includes(id))
     .map(({ name }) => name)
     .join(", ");
-  const createLink = (labelKey, rate) => ({
-    label: t(labelKey),
-    onPress: () => navigation.navigate("CustomRate", rate),
-  });
+  const createLink = (labelKey, rate) =>
+    isReadOnly
+      ? undefined
+      : { label: t(labelKey), onPress: () => navigation.navigate("CustomRate", rate) };
 
   return (
     <>

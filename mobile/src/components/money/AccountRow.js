@@ -1,31 +1,25 @@
 import { getOwnedBalance } from "@bideworth/domain/money";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Money from "../ui/Money";
 import Row from "../ui/Row";
+import { ACCOUNT_TILES, describeAccountSource } from "./accountAppearance";
 
-const TILES_BY_TYPE = {
-  current: { icon: "wallet", tone: "secondary" },
-  savings: { icon: "cash", tone: "info" },
-  investment: { icon: "trending-up", tone: "success" },
-  property: { icon: "home", tone: "success" },
-  card: { icon: "card", tone: "primary" },
-  loan: { icon: "document-text", tone: "warning" },
-};
-
-export default function AccountRow({ account, onPress }) {
+export default function AccountRow({ account, scope, note }) {
   const { t } = useTranslation();
-  const details = [
-    account.institutionName ?? t(`money.types.${account.type}`),
-    account.lastFour,
-    account.owner !== "me" && t(`money.owners.${account.owner}`),
-  ];
+  const navigation = useNavigation();
+  const { id, sharePct } = account;
+  const description =
+    sharePct < 100
+      ? t(scope.partner ? "money.accounts.share" : "money.accounts.yourShare", { sharePct })
+      : describeAccountSource(t, account);
   return (
     <Row
-      {...TILES_BY_TYPE[account.type]}
+      {...ACCOUNT_TILES[account.type]}
       title={account.name}
-      detail={details.filter(Boolean).join(" · ")}
+      detail={note ? `${description} · ${note}` : description}
       trailing={<Money amount={getOwnedBalance(account)} currency={account.currency} />}
-      onPress={onPress}
+      onPress={() => navigation.navigate("Account", { accountId: id, ownerId: scope.ownerId })}
     />
   );
 }

@@ -1,12 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import Card from "../ui/Card";
 import LinkButton from "../ui/LinkButton";
 import StateMessage from "../ui/StateMessage";
 
-export default function NoAccountsMessage() {
+export default function NoAccountsMessage({ partner }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (partner)
+    return (
+      <StateMessage
+        icon="people"
+        tone="info"
+        title={t("home.noSharedAccounts", { name: partner.name })}
+      />
+    );
+
   return (
     <Card isGroup>
       <StateMessage
@@ -18,10 +28,16 @@ export default function NoAccountsMessage() {
           onPress: () => navigation.navigate("ConnectBank"),
         }}
       >
-        <LinkButton
-          label={t("money.manual.open")}
-          onPress={() => navigation.navigate("ManualAccount")}
-        />
+        <View>
+          <LinkButton
+            label={t("money.manual.open")}
+            onPress={() => navigation.navigate("ManualAccount")}
+          />
+          <LinkButton
+            label={t("money.accounts.addProperty")}
+            onPress={() => navigation.navigate("Property")}
+          />
+        </View>
       </StateMessage>
     </Card>
   );

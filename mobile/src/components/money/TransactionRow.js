@@ -1,15 +1,22 @@
+import { useTranslation } from "react-i18next";
 import { formatShortDate } from "../../utils/dates";
 import Money from "../ui/Money";
 import Row from "../ui/Row";
 
-export default function TransactionRow({ transaction }) {
+/** `detail` replaces the date. */
+export default function TransactionRow({ transaction, detail, onPress }) {
+  const { t } = useTranslation();
   const isCredit = Number(transaction.amount) > 0;
+  const details = [
+    transaction.status === "pending" && t("money.transactions.statuses.pending"),
+    detail ?? formatShortDate(transaction.date),
+  ];
   return (
     <Row
       icon={isCredit ? "arrow-down" : "arrow-up"}
       tone={isCredit ? "success" : "primary"}
-      title={transaction.merchant}
-      detail={formatShortDate(transaction.date)}
+      title={transaction.merchant || t("money.transactions.unnamed")}
+      detail={details.filter(Boolean).join(" · ")}
       trailing={
         <Money
           amount={transaction.amount}
@@ -17,6 +24,7 @@ export default function TransactionRow({ transaction }) {
           color={isCredit ? "success" : "text"}
         />
       }
+      onPress={onPress}
     />
   );
 }

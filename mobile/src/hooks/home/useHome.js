@@ -1,11 +1,23 @@
-import { useState } from "react";
+import { NET_WORTH_RESOURCE } from "../../services/accountService";
 import { HOME_RESOURCE } from "../../services/homeService";
-import useCurrentUser from "../useCurrentUser";
-import useResource from "../useResource";
+import { selectPartner, useMoneyScopeStore } from "../../stores/moneyScopeStore";
+import useBankRefresh from "../money/useBankRefresh";
+import useMoneyResource from "../money/useMoneyResource";
+import useMoneyScope from "../money/useMoneyScope";
+import useShares from "../sharing/useShares";
 
 export default function useHome() {
-  const user = useCurrentUser();
-  const [ownerFilter, setOwnerFilter] = useState(undefined);
-  const resource = useResource(HOME_RESOURCE, { owner: ownerFilter });
-  return { resource, ownerName: user.displayName, ownerFilter, setOwnerFilter };
+  const scope = useMoneyScope(useMoneyScopeStore((state) => state.partner?.id));
+  const resource = useMoneyResource(HOME_RESOURCE, scope);
+  const reportResource = useMoneyResource(NET_WORTH_RESOURCE, scope, { range: "quarter" });
+  const { invites, partnerShares } = useShares();
+  return {
+    scope,
+    resource,
+    refreshable: useBankRefresh(resource, scope),
+    history: reportResource.data?.history ?? [],
+    partnerInvites: invites,
+    partners: partnerShares.map(({ ownerId, ownerName }) => ({ id: ownerId, name: ownerName })),
+    selectPartner,
+  };
 }

@@ -1,9 +1,16 @@
 import { ACCOUNTS_RESOURCE } from "../../services/accountService";
-import useResource from "../useResource";
+import useDisclosure from "../useDisclosure";
+import useBankRefresh from "./useBankRefresh";
+import useMoneyResource from "./useMoneyResource";
+import useMoneyScope from "./useMoneyScope";
 
-export default function useAccounts() {
-  const resource = useResource(ACCOUNTS_RESOURCE);
-  const expiredConnections =
-    resource.data?.connections.filter(({ status }) => status === "needs_reconnect") ?? [];
-  return { resource, expiredConnections };
+export default function useAccounts({ ownerId } = {}) {
+  const scope = useMoneyScope(ownerId);
+  const resource = useMoneyResource(ACCOUNTS_RESOURCE, scope);
+  return {
+    scope,
+    resource,
+    refreshable: useBankRefresh(resource, scope),
+    addDisclosure: useDisclosure(),
+  };
 }

@@ -3,9 +3,11 @@ import { CONSENT_RETURN_URL } from "@bideworth/domain/money";
 import { useEffect, useState } from "react";
 import {
   completeConnection,
+  deleteConnection,
   fetchConnectionStatus,
   startConnection,
 } from "../../services/connectionService";
+import { invalidateResources } from "../../stores/responseCacheStore";
 import { getAdapters } from "../../utils/adapterRegistry";
 import { getErrorText } from "../../utils/errorText";
 
@@ -25,14 +27,18 @@ async function waitForFirstSync(connectionId, signal) {
 
 async function linkBank(target, { signal, onProgress }) {
   const { connectionId, consentUrl } = await startConnection(target);
-  if (signal.aborted) return;
-  const callbackUrl = await getAdapters().browser.openAuthSession(consentUrl, CONSENT_RETURN_URL);
-  if (!callbackUrl)
+  const callbackUrl = signal.aborted
+    ? null
+    : await getAdapters().browser.openAuthSession(consentUrl, CONSENT_RETURN_URL);
+  if (!callbackUrl) {
+    if (!target.connectionId) await deleteConnection(connectionId);
     throw new AppError("consent_cancelled", "The browser closed before the consent callback");
+  }
   await completeConnection(connectionId, callbackUrl);
 
   onProgress({ stage: "fetching" });
   const { accountCount } = await waitForFirstSync(connectionId, signal);
+  invalidateResources();
   onProgress({ stage: "done", accountCount });
 }
 

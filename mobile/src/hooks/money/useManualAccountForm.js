@@ -1,19 +1,10 @@
-import { isDebtType, parseAmount } from "@bideworth/domain/money";
+import { parseBalance } from "@bideworth/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { createAccount, deleteAccount, saveAccountChanges } from "../../services/accountService";
+import { createAccount, saveAccountChanges } from "../../services/accountService";
 import useAction from "../useAction";
 import useBackGuard from "../useBackGuard";
 import useCurrentUser from "../useCurrentUser";
-import useDisclosure from "../useDisclosure";
-
-/** Returns the signed balance. For a debt, "owed" or "credit" decides the sign, not the typed text. */
-function parseBalance({ balanceText, currency, type, direction }) {
-  const amount = parseAmount(balanceText, currency);
-  if (!isDebtType(type)) return amount;
-  const magnitude = amount.replace("-", "");
-  return direction === "owed" ? `-${magnitude}` : magnitude;
-}
 
 /** Adds an account by hand, or edits `account`. An empty balance leaves an existing one unchanged. */
 export default function useManualAccountForm(account) {
@@ -26,7 +17,7 @@ export default function useManualAccountForm(account) {
     currency: baseCurrency,
     owner: "me",
     balanceText: "",
-    direction: "owed",
+    direction: Number(account?.balance) > 0 ? "credit" : "owed",
     ...account,
     ...changes,
   };
@@ -39,19 +30,11 @@ export default function useManualAccountForm(account) {
     navigation.goBack();
   }
 
-  async function removeAccount() {
-    await deleteAccount(account.id);
-    navigation.goBack();
-  }
-
   return {
     fields,
     updateFields: (nextChanges) => setChanges({ ...changes, ...nextChanges }),
     canSave: fields.name.trim() !== "" && (Boolean(account) || fields.balanceText.trim() !== ""),
     saveAction: useAction(saveAccount, { hasInlineError: true }),
-    deleteAction: useAction(removeAccount),
     backGuard: useBackGuard({ isDirty: changes !== null }),
-    currencyDisclosure: useDisclosure(),
-    deleteDisclosure: useDisclosure(),
   };
 }

@@ -1,62 +1,63 @@
 import { useTranslation } from "react-i18next";
-import AdvisorInvites from "../../components/advisor/AdvisorInvites";
 import AccountsSection from "../../components/home/AccountsSection";
-import AttentionList from "../../components/home/AttentionList";
+import AttentionSection from "../../components/home/AttentionSection";
 import HomeHeader from "../../components/home/HomeHeader";
 import NetWorthCard from "../../components/home/NetWorthCard";
 import RateNotices from "../../components/home/RateNotices";
-import TaxCheckupCard from "../../components/home/TaxCheckupCard";
-import TransactionRow from "../../components/money/TransactionRow";
-import Card from "../../components/ui/Card";
+import OwnerFilter from "../../components/money/OwnerFilter";
+import RecentTransactions from "../../components/money/RecentTransactions";
+import Notice from "../../components/ui/Notice";
 import ResourceView from "../../components/ui/ResourceView";
 import Screen from "../../components/ui/Screen";
-import SectionTitle from "../../components/ui/SectionTitle";
+import Touchable from "../../components/ui/Touchable";
 import useHome from "../../hooks/home/useHome";
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { resource, ownerName, ownerFilter, setOwnerFilter } = useHome();
+  const { scope, resource, refreshable, history, partnerInvites, partners, selectPartner } =
+    useHome();
+  const { ownerId, partner } = scope;
 
   return (
-    <Screen header={<HomeHeader ownerName={ownerName} />} refreshable={resource}>
+    <Screen
+      header={<HomeHeader scope={scope} partners={partners} onSelectPartner={selectPartner} />}
+      refreshable={refreshable}
+    >
       <ResourceView resource={resource}>
-        {({
-          netWorth,
-          taxCheckup,
-          priorityActions,
-          accounts,
-          recentTransactions,
-          advisorInvites,
-        }) => (
+        {(home) => (
           <>
-            <NetWorthCard netWorth={netWorth} />
-            <RateNotices netWorth={netWorth} accounts={accounts} />
-            <TaxCheckupCard taxCheckup={taxCheckup} />
-            <AdvisorInvites invites={advisorInvites} />
-            {priorityActions.length > 0 && (
-              <>
-                <SectionTitle title={t("home.priorityActions")} />
-                <AttentionList items={priorityActions} />
-              </>
+            <Touchable
+              accessibilityHint={t("home.netWorthHint")}
+              onPress={() => navigation.navigate("NetWorth", { ownerId })}
+            >
+              <NetWorthCard
+                netWorth={home.netWorth}
+                scope={scope}
+                history={history}
+                isDimmed={resource.isPlaceholder}
+              />
+            </Touchable>
+            <RateNotices
+              netWorth={home.netWorth}
+              accounts={home.accounts}
+              isReadOnly={Boolean(partner)}
+            />
+            {partner ? (
+              <Notice icon="eye" title={t("home.viewOnly")} />
+            ) : (
+              <AttentionSection home={home} partnerInvites={partnerInvites} />
             )}
             <AccountsSection
-              accounts={accounts}
-              ownerFilter={ownerFilter}
-              onOwnerFilterChange={setOwnerFilter}
+              accounts={home.accounts}
+              hiddenAccountCount={home.hiddenAccountCount}
+              scope={scope}
             />
-            {recentTransactions.length > 0 && (
-              <>
-                <SectionTitle title={t("home.recentTransactions")} />
-                <Card isGroup>
-                  {recentTransactions.map((transaction) => (
-                    <TransactionRow key={transaction.id} transaction={transaction} />
-                  ))}
-                </Card>
-              </>
-            )}
+            <RecentTransactions transactions={home.recentTransactions} listParams={{ ownerId }} />
           </>
         )}
       </ResourceView>
+      {/* Offline, a filter may have no cached data, so it must stay changeable. */}
+      {!resource.data && scope.ownerFilter && <OwnerFilter scope={scope} />}
     </Screen>
   );
 }

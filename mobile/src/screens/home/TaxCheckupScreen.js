@@ -5,11 +5,11 @@ import Screen from "../../components/ui/Screen";
 import SectionTitle from "../../components/ui/SectionTitle";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
-import useHome from "../../hooks/home/useHome";
+import useTaxCheckup from "../../hooks/home/useTaxCheckup";
 
 export default function TaxCheckupScreen() {
   const { t } = useTranslation();
-  const { resource } = useHome();
+  const { resource } = useTaxCheckup();
 
   return (
     <Screen title={t("home.checkup.title")} refreshable={resource}>

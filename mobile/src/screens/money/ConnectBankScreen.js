@@ -43,6 +43,10 @@ export default function ConnectBankScreen({ navigation }) {
             title={t("money.connect.notListed")}
             text={t("money.connect.notListedText")}
             links={[
+              {
+                label: t("money.accounts.importStatement"),
+                onPress: () => navigation.replace("StatementImport"),
+              },
               { label: t("money.manual.open"), onPress: () => navigation.replace("ManualAccount") },
             ]}
           />

@@ -1,0 +1,15 @@
+import { useState } from "react";
+import { NET_WORTH_RESOURCE } from "../../services/accountService";
+import useMoneyResource from "./useMoneyResource";
+import useMoneyScope from "./useMoneyScope";
+
+export default function useNetWorthReport({ ownerId } = {}) {
+  const scope = useMoneyScope(ownerId);
+  const [range, setRange] = useState("quarter");
+  return {
+    scope,
+    range,
+    setRange,
+    resource: useMoneyResource(NET_WORTH_RESOURCE, scope, { range }),
+  };
+}

@@ -1,0 +1,32 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressButton, pressElement } from "../support/interactions";
+import { linkBank } from "../support/moneySteps";
+import { setUpTestApp } from "../support/testApp";
+
+const app = setUpTestApp();
+const ACTION_TITLE = "Contact your bank about Gadget Depot";
+
+beforeAll(() =>
+  app.backend
+    .createClient()
+    .post("/dev/banks/charges", { institutionId: "norte", merchant: "Gadget Depot", amount: "89" }),
+);
+
+beforeEach(async () => {
+  const member = await app.backend.createMember();
+  await linkBank(app, member, "norte");
+  await app.launchAs(member);
+  await screen.findByText("New merchant");
+  await pressButton("Not Me");
+});
+
+test("Not Me clears the flag and adds a Priority Action", async () => {
+  expect(await screen.findByText(ACTION_TITLE)).toBeOnTheScreen();
+  expect(screen.getByText(/Bideworth has not contacted Banco Norte/)).toBeOnTheScreen();
+  expect(screen.queryByText("New merchant")).not.toBeOnTheScreen();
+});
+
+test("ticking the Priority Action removes it", async () => {
+  await pressElement("checkbox", ACTION_TITLE);
+  await waitFor(() => expect(screen.queryByText(ACTION_TITLE)).not.toBeOnTheScreen());
+});
