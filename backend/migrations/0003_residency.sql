@@ -15,7 +15,7 @@ CREATE TABLE day_records (
 CREATE TABLE day_notes (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   date date NOT NULL,
-  note text CHECK (length(note) BETWEEN 1 AND 500),
+  note text NOT NULL CHECK (length(note) BETWEEN 1 AND 500),
   PRIMARY KEY (user_id, date)
 );
 
@@ -39,6 +39,24 @@ CREATE TABLE day_uploads (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   upload_id uuid NOT NULL,
   PRIMARY KEY (user_id, upload_id)
+);
+
+-- The one phone whose location uploads are accepted from start_date on.
+CREATE TABLE tracking_devices (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  device_id uuid NOT NULL,
+  -- Signing out stops tracking on that phone, and removes this row.
+  session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
+  start_date date NOT NULL
+);
+
+-- What tracking saw on a manual day that lacks one of those countries.
+CREATE TABLE day_conflicts (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  date date NOT NULL,
+  country_codes country_code_list NOT NULL,
+  is_dismissed boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (user_id, date)
 );
 
 CREATE TABLE residency_limits (

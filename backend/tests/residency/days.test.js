@@ -60,6 +60,46 @@ test("each change appends a revision", async () => {
   ]);
 });
 
+test("an exemption leaves a tracked day's source as it is", async () => {
+  const { client } = await server.createMember();
+  const trackedDay = { ...DAY_WRITE, source: "location" };
+  await uploadDays(client, [trackedDay, { date: DAY_WRITE.date, exemption: "transit" }]).expect(
+    204,
+  );
+  assert.deepEqual((await client.get("/residency")).body.dayRecords, [
+    { ...trackedDay, exemption: "transit" },
+  ]);
+});
+
+test("concurrent automatic uploads and their replays leave a manual day unchanged", async () => {
+  const { client } = await server.createMember();
+  const automaticWrites = ["planned", "photo", "location"].flatMap((source) =>
+    [["IT"], null].map((countryCodes) => ({ ...DAY_WRITE, countryCodes, source })),
+  );
+  const uploads = [DAY_WRITE, ...automaticWrites].map((dayWrite) => [[dayWrite], randomUUID()]);
+  await Promise.all(
+    [...uploads, ...uploads].map((upload) => uploadDays(client, ...upload).expect(204)),
+  );
+  assert.deepEqual(await getDayRecords(client), [DAY_WRITE]);
+});
+
+const INVALID_DAY_CASES = [
+  ["2026-02-30", { countryCodes: ["ES"] }, "date_invalid"],
+  ["12-10-2026", { countryCodes: ["ES"] }, "date_invalid"],
+  ["2006-10-11", { countryCodes: ["ES"] }, "date_too_early"],
+  ["2028-10-13", { countryCodes: ["ES"] }, "date_too_late"],
+  ["2026-01-01", { countryCodes: ["ES", "ZZ"] }, "country_unknown"],
+  ["2026-01-01", { countryCodes: ["ES"], exemption: "holiday" }, "invalid_request"],
+];
+
+for (const [date, body, expectedCode] of INVALID_DAY_CASES) {
+  test(`PUT /days/${date} with ${JSON.stringify(body)} fails with ${expectedCode}`, async () => {
+    const { client } = await server.createMember();
+    const response = await client.put(`/days/${date}`).send(body).expect(400);
+    assert.equal(response.body.code, expectedCode);
+  });
+}
+
 const LOCAL_DATE_CASES = [
   ["2026-10-13", "manual"],
   ["2026-10-14", "planned"],

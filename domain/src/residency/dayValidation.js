@@ -6,6 +6,7 @@ export const MAX_YEARS_BACK = 20;
 export const MAX_YEARS_AHEAD = 2;
 export const MAX_COUNTRIES_PER_DAY = 24;
 export const MAX_DAY_WRITES_PER_UPLOAD = 10000;
+export const MAX_DAY_NOTE_LENGTH = 500;
 
 export function assertRecordableDate(date, today) {
   if (!isCalendarDate(date)) {

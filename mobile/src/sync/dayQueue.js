@@ -1,13 +1,15 @@
 import { ERROR_STATUSES } from "@bideworth/domain/errors";
 import { applyDayWrites } from "@bideworth/domain/residency";
-import { RESIDENCY_RESOURCE, uploadDayWrites } from "../services/residencyService";
+import { uploadDayWrites } from "../services/dayService";
+import { RESIDENCY_RESOURCE } from "../services/residencyService";
 import { invalidateResources, updateCachedData } from "../stores/responseCacheStore";
 import { getAdapters } from "../utils/adapterRegistry";
 import { getToday } from "../utils/dates";
 import { showErrorToast } from "../utils/toasts";
 import { createDurableQueue } from "./durableQueue";
+import { handleTrackingMoved } from "./trackingControl";
 
-// Each item is one upload: { uploadId, dayWrites }.
+// Each item is one upload: { uploadId, dayWrites }. One from tracking has a deviceId and one write.
 const queue = createDurableQueue("days");
 let activeFlush = null;
 
@@ -18,6 +20,10 @@ async function sendUpload(upload) {
   try {
     await uploadDayWrites(upload);
   } catch (error) {
+    if (error.code === "tracking_moved") {
+      await handleTrackingMoved();
+      return true;
+    }
     const isRejected = ERROR_STATUSES[error.code] === 400;
     if (isRejected) showErrorToast(error);
     return isRejected;
@@ -45,18 +51,35 @@ async function sendQueuedUploads() {
 }
 
 /** Sends the queued uploads in order, and stops at the first that cannot be delivered. */
-function flushDayQueue() {
+export function flushDayQueue() {
   activeFlush ??= sendQueuedUploads().finally(() => {
     activeFlush = null;
   });
   return activeFlush;
 }
 
+function createUpload(dayWrites) {
+  return { uploadId: getAdapters().ids.createUuid(), dayWrites };
+}
+
 /** Resolves once dayWrites are stored on the phone. The upload continues in the background. */
 export async function enqueueDayWrites(dayWrites) {
-  const upload = { uploadId: getAdapters().ids.createUuid(), dayWrites };
-  await queue.updateItems((uploads) => [...uploads, upload]);
+  await queue.updateItems((uploads) => [...uploads, createUpload(dayWrites)]);
   flushDayQueue();
+}
+
+/**
+ * Stores tracking's dayWrites in place of its queued writes for the same dates, so that the queue
+ * grows by one upload a day while offline. The first upload always stays, as it may be in flight.
+ */
+export function enqueueTrackedDays(dayWrites, deviceId) {
+  const dates = dayWrites.map((dayWrite) => dayWrite.date);
+  const isSuperseded = (upload) =>
+    upload.deviceId === deviceId && dates.includes(upload.dayWrites[0].date);
+  return queue.updateItems((uploads) => [
+    ...uploads.filter((upload, index) => index === 0 || !isSuperseded(upload)),
+    ...dayWrites.map((dayWrite) => ({ ...createUpload([dayWrite]), deviceId })),
+  ]);
 }
 
 export const dayQueueModule = {

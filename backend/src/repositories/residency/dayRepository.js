@@ -32,18 +32,20 @@ export async function listDayNotes(database, { userId, firstDate, lastDate }) {
   return queryRows(
     database,
     `SELECT date, note FROM day_notes
-     WHERE user_id = $1 AND date BETWEEN $2 AND $3 AND note IS NOT NULL ORDER BY date`,
+     WHERE user_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date`,
     [userId, firstDate, lastDate],
   );
 }
 
 export async function upsertDayRecords(database, { userId, dayRecords }) {
   await database.query(
-    `INSERT INTO day_records (user_id, date, country_codes, source)
-     SELECT $1, date, "countryCodes", source
-     FROM json_to_recordset($2) AS record (date date, "countryCodes" text[], source text)
+    `INSERT INTO day_records (user_id, date, country_codes, source, exemption)
+     SELECT $1, date, "countryCodes", source, exemption
+     FROM json_to_recordset($2)
+       AS record (date date, "countryCodes" text[], source text, exemption text)
      ON CONFLICT (user_id, date) DO UPDATE
-     SET country_codes = excluded.country_codes, source = excluded.source`,
+     SET country_codes = excluded.country_codes, source = excluded.source,
+       exemption = excluded.exemption`,
     [userId, JSON.stringify(dayRecords)],
   );
 }
@@ -60,15 +62,17 @@ export async function insertDayRevisions(database, { userId, revisions, createdA
     date,
     old_codes: oldRecord?.countryCodes,
     old_source: oldRecord?.source,
+    old_exemption: oldRecord?.exemption,
     new_codes: newRecord?.countryCodes,
     new_source: newRecord?.source,
+    new_exemption: newRecord?.exemption,
   }));
   await database.query(
-    `INSERT INTO day_revisions
-       (user_id, date, old_country_codes, old_source, new_country_codes, new_source, created_at)
-     SELECT $1, date, old_codes, old_source, new_codes, new_source, $3
-     FROM json_to_recordset($2)
-       AS revision (date date, old_codes text[], old_source text, new_codes text[], new_source text)`,
+    `INSERT INTO day_revisions (user_id, date, old_country_codes, old_source, old_exemption,
+       new_country_codes, new_source, new_exemption, created_at)
+     SELECT $1, date, old_codes, old_source, old_exemption, new_codes, new_source, new_exemption, $3
+     FROM json_to_recordset($2) AS revision (date date, old_codes text[], old_source text,
+       old_exemption text, new_codes text[], new_source text, new_exemption text)`,
     [userId, JSON.stringify(rows), createdAt],
   );
 }
@@ -80,4 +84,16 @@ export async function insertDayUpload(database, { userId, uploadId }) {
     [userId, uploadId],
   );
   return rowCount === 1;
+}
+
+export async function upsertDayNote(database, { userId, date, note }) {
+  await database.query(
+    `INSERT INTO day_notes (user_id, date, note) VALUES ($1, $2, $3)
+     ON CONFLICT (user_id, date) DO UPDATE SET note = excluded.note`,
+    [userId, date, note],
+  );
+}
+
+export async function deleteDayNote(database, { userId, date }) {
+  await database.query("DELETE FROM day_notes WHERE user_id = $1 AND date = $2", [userId, date]);
 }

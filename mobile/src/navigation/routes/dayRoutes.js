@@ -1,2 +1,7 @@
-// SLOT
-export const DAY_ROUTES = {};
+import PhotoImportScreen from "../../screens/residency/PhotoImportScreen";
+import TrackingSetupScreen from "../../screens/residency/TrackingSetupScreen";
+
+export const DAY_ROUTES = {
+  PhotoImport: PhotoImportScreen,
+  TrackingSetup: TrackingSetupScreen,
+};

@@ -1,0 +1,28 @@
+import { queryRow } from "../../database/queries.js";
+
+export async function findDayDocumentId(database, { userId, date }) {
+  const row = await queryRow(
+    database,
+    "SELECT document_id FROM day_documents WHERE user_id = $1 AND date = $2",
+    [userId, date],
+  );
+  return row?.documentId ?? null;
+}
+
+/** Returns false when documentId is not one of the user's documents. */
+export async function upsertDayDocument(database, { userId, date, documentId }) {
+  const { rowCount } = await database.query(
+    `INSERT INTO day_documents (user_id, date, document_id)
+     SELECT user_id, $2, id FROM documents WHERE user_id = $1 AND id = $3
+     ON CONFLICT (user_id, date) DO UPDATE SET document_id = excluded.document_id`,
+    [userId, date, documentId],
+  );
+  return rowCount === 1;
+}
+
+export async function deleteDayDocument(database, { userId, date }) {
+  await database.query("DELETE FROM day_documents WHERE user_id = $1 AND date = $2", [
+    userId,
+    date,
+  ]);
+}
