@@ -1,16 +1,12 @@
+import { groupItems } from "@bideworth/domain/money";
+
 export function countItems(items, predicate) {
   return items.reduce((count, item, index) => count + (predicate(item, index) ? 1 : 0), 0);
 }
 
 /** Returns the groups of items that share a key, in order of first appearance. */
-export function groupItems(items, getKey) {
-  const groupsByKey = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groupsByKey.has(key)) groupsByKey.set(key, []);
-    groupsByKey.get(key).push(item);
-  }
-  return [...groupsByKey.values()];
+export function listGroups(items, getKey) {
+  return [...groupItems(items, getKey).values()];
 }
 
 /** Returns the item with the highest score. The first one wins a tie. */

@@ -1,14 +1,15 @@
 // Every format's parser returns statements of this shape:
-// { identifier, accountType, currency, opening, closing, transactions }
-// `opening` and `closing` are balances, `{ amount, date }`. Only `transactions` is required.
+// { identifier, accountType, currency, opening, closing, isBalanceSignOpen, transactions }
+// `opening` and `closing` are balances, `{ amount, date }`. `isBalanceSignOpen` says that a positive
+// balance could be a debt. Only `transactions` is required.
 import { AppError } from "@bideworth/domain/errors";
 import { MAX_STATEMENT_ACCOUNTS } from "@bideworth/domain/statements";
-import { groupItems, sortByDate } from "./collections.js";
+import { listGroups, sortByDate } from "./collections.js";
 import { assertRowCount } from "./statementErrors.js";
 import { formatAmount, sumAmounts } from "./statementValues.js";
 
 function createAccount(statements) {
-  const [{ identifier, accountType, currency }] = statements;
+  const [{ identifier, accountType, currency, isBalanceSignOpen = false }] = statements;
   const listBalances = (key) => statements.map((statement) => statement[key]).filter(Boolean);
   const opening = sortByDate(listBalances("opening")).at(0);
   const closing = sortByDate(listBalances("closing")).at(-1);
@@ -28,6 +29,7 @@ function createAccount(statements) {
     calculatedBalance: opening
       ? formatAmount(sumAmounts(bookedTransactions).plus(opening.amount))
       : null,
+    isBalanceSignOpen,
     transactions,
   };
 }
@@ -38,7 +40,7 @@ function createAccount(statements) {
  */
 export function combineStatements(statements) {
   assertRowCount(statements.reduce((count, { transactions }) => count + transactions.length, 0));
-  const groups = groupItems(
+  const groups = listGroups(
     statements.filter(({ transactions, closing }) => transactions.length > 0 || closing?.date),
     ({ identifier, currency }) => `${identifier}|${currency}`,
   );

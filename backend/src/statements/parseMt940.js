@@ -49,9 +49,9 @@ function getEntryYear(valueYear, valueMonth, entryMonth) {
   return String((Number(valueYear) + yearOffset + 100) % 100).padStart(2, "0");
 }
 
-/** German and Polish banks number the subfields: ?00 type, ?20 to ?29 purpose, ?32 and ?33 name. */
+/** Many banks number the subfields: ?00 type, ?20 to ?29 purpose, ?32 and ?33 name. */
 function listNumberedTexts(details) {
-  const subfields = [...details.matchAll(/[?~](\d{2})([^?~]*)/g)];
+  const subfields = [...details.matchAll(/[?~>](\d{2})([^?~>]*)/g)];
   const joinSubfields = (keyPattern) =>
     subfields.map(([, key, value]) => (keyPattern.test(key) ? value : "")).join("");
   const purpose = joinSubfields(/2\d|6[0-3]/)
@@ -71,7 +71,7 @@ function listNamedTexts(details) {
 function listDetailTexts(value) {
   // Lines of structured details wrap in the middle of a word.
   const details = value.replaceAll("\n", "");
-  if (/^\d{0,3}[?~]\d{2}/.test(details)) return listNumberedTexts(details);
+  if (/^\d{0,3}[?~>]\d{2}/.test(details)) return listNumberedTexts(details);
   if (/\/(NAME|CNTP|REMI)\//.test(details)) return listNamedTexts(details);
   return [value.replace(/^999/, "")];
 }

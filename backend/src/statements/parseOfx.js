@@ -1,5 +1,6 @@
 // OFX 1 is SGML, where only aggregates have end tags, and OFX 2 is XML. Banks mix the two, so this
 // finds aggregates by their tags and reads a value up to the next tag, which suits both.
+import { AppError } from "@bideworth/domain/errors";
 import { decodeXML } from "entities";
 import { createRowError, createTruncationError } from "./statementErrors.js";
 import {
@@ -99,5 +100,8 @@ export function parseOfx(text) {
   if (!/<\/OFX>/i.test(text)) throw createTruncationError("</OFX>");
   const document = { text: escapeCdata(text).replace(/<!--.*?(?:-->|$)/gs, ""), offset: 0 };
   const aggregates = listAggregates(document, "STMTRS|CCSTMTRS");
+  if (aggregates.length === 0 && /<INVSTMTRS>/i.test(text)) {
+    throw new AppError("statement_is_investment", "INVSTMTRS aggregates are not supported");
+  }
   return { statements: aggregates.map((aggregate) => readStatement(document, aggregate)) };
 }

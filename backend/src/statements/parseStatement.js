@@ -63,3 +63,8 @@ export function parseStatement(bytes, answers = {}) {
   const { statements, openQuestions = [], layoutKey = format } = parseText(text, answers);
   return { format, layoutKey, openQuestions, accounts: combineStatements(statements) };
 }
+
+/** The entry point for runInWorker, which passes one argument. */
+export function runParseTask({ bytes, options }) {
+  return parseStatement(bytes, options);
+}

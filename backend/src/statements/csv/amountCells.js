@@ -24,7 +24,7 @@ const CURRENCY_TOKEN_PATTERN =
 const WORD_LIKE_CODES = ["ALL", "BOB", "CHE", "CUP", "MAD", "PEN", "SOS", "TOP"];
 
 const CELL_PATTERN = /^(\D*?)((?:\d|(?<!\p{L})[.,](?=\d))[\d.,'’\s]*)(\D*)$/u;
-const DIRECTION_PATTERN = /(?<![A-Z])(?:(DR|DB|D|S)|CR|C|H)(?![A-Z$])\.?/;
+const DIRECTION_PATTERN = /(?<![A-Z])(?:(DR|DB|D|S)|CR|C|H)(?![A-Z$])\.?|\+/;
 const MINUS_PATTERN = /[-−–(]/;
 // Each captures the integer part and the fraction. Groups of two are Indian lakhs.
 const NUMBER_PATTERNS = {
@@ -54,7 +54,7 @@ export function isBlankAmount(cell) {
 
 /**
  * Returns `{ digits, isNegative, mark, currency }` for a cell such as "-£1,020.50", "(45,00)" or
- * "12.00 CR", or null. `mark` is "debit" or "credit" when the cell spells its direction out.
+ * "12.00 CR", or null. `mark` is "debit" or "credit" when the cell has DR, CR or a plus sign.
  */
 export function splitAmountCell(cell) {
   const match =

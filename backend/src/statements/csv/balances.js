@@ -1,15 +1,16 @@
 import Big from "big.js";
 import { countItems, findMaxItem, sortByDate } from "../collections.js";
-import { formatAmount, sumAmounts } from "../statementValues.js";
+import { formatAmount, negateAmount, sumAmounts } from "../statementValues.js";
 
 // Floating point is exact enough to compare readings of a file. No amount is calculated with it.
 const TOLERANCE = 0.0005;
 
-function countForwardSteps(rows) {
+function countForwardSteps(rows, sign = 1) {
   return countItems(rows, ({ amount, balance }, index) => {
     const previousBalance = rows[index - 1]?.balance ?? null;
     if (balance === null || previousBalance === null || Number(amount) === 0) return false;
-    return Math.abs(Number(previousBalance) + Number(amount) - Number(balance)) < TOLERANCE;
+    const change = Number(balance) - Number(previousBalance);
+    return Math.abs(change - sign * Number(amount)) < TOLERANCE;
   });
 }
 
@@ -18,18 +19,17 @@ export function countBalanceSteps(rows) {
   return Math.max(countForwardSteps(rows), countForwardSteps(rows.toReversed()));
 }
 
-/** Dates order the days. Within a day, the running balance shows which way the file runs. */
-function sortOldestFirst(rows) {
-  const isNewestFirst = rows[0].date > rows.at(-1).date;
-  const orders = isNewestFirst ? [rows.toReversed(), rows] : [rows, rows.toReversed()];
-  return findMaxItem(orders.map(sortByDate), countForwardSteps);
+/** Dates order the days, but a day's rows can run either way. The likelier order comes first. */
+function listChronologicalOrders(rows) {
+  const isNewestFirst = rows.at(0)?.date > rows.at(-1)?.date;
+  return (isNewestFirst ? [rows.toReversed(), rows] : [rows, rows.toReversed()]).map(sortByDate);
 }
 
-/** Returns `{ opening, closing }` from booked rows, or null. Some banks give one balance a day. */
-export function getRunningBalances(rows) {
+/** Some banks give a balance only on the last row of each day. */
+function getRunningBalances(rows) {
   const hasBalance = ({ balance }) => balance !== null;
-  if (!rows.some(hasBalance)) return null;
-  const sortedRows = sortOldestFirst(rows);
+  if (!rows.some(hasBalance)) return {};
+  const sortedRows = findMaxItem(listChronologicalOrders(rows), (order) => countForwardSteps(order));
   const firstIndex = sortedRows.findIndex(hasBalance);
   const lastIndex = sortedRows.findLastIndex(hasBalance);
   const opening = Big(sortedRows[firstIndex].balance).minus(
@@ -37,4 +37,31 @@ export function getRunningBalances(rows) {
   );
   const closing = sumAmounts(sortedRows.slice(lastIndex + 1)).plus(sortedRows[lastIndex].balance);
   return { opening: { amount: formatAmount(opening) }, closing: { amount: formatAmount(closing) } };
+}
+
+/**
+ * Returns what a positive balance means: "owed" when purchases raise the running balance, "credit"
+ * when they lower it, or null when rows do not show it.
+ */
+export function inferBalanceSign(rows) {
+  const orders = listChronologicalOrders(rows);
+  const countSteps = (sign) => Math.max(...orders.map((order) => countForwardSteps(order, sign)));
+  const stepDifference = countSteps(1) - countSteps(-1);
+  if (stepDifference === 0) return null;
+  return stepDifference > 0 ? "credit" : "owed";
+}
+
+/** Returns `{ opening, closing }` for one account's booked rows, with a debt negative. */
+export function getBalances(rows, noteBalances, balanceSign) {
+  const isOwed = balanceSign === "owed";
+  const applySign = (amount) => (isOwed && amount ? negateAmount(amount) : amount);
+  const readNote = (balance) => balance && { date: balance.date, amount: applySign(balance.amount) };
+  const running = getRunningBalances(
+    isOwed ? rows.map((row) => ({ ...row, balance: applySign(row.balance) })) : rows,
+  );
+  return {
+    opening: readNote(noteBalances.opening) ?? running.opening,
+    // A balance in the preamble can be that of the day of the download, not of the last row.
+    closing: running.closing ?? readNote(noteBalances.closing),
+  };
 }

@@ -42,11 +42,15 @@ function isUnbookedDate(cell) {
   return !/\d/.test(cell) && (isBlankAmount(cell) || parseStatus(cell) === "pending");
 }
 
-function resemblesTransaction(row, { date, amount, debit, credit }) {
+/** A footer can have words in the date and amount columns. A row between transactions cannot. */
+function resemblesTransaction(row, { date, amount, debit, credit }, isBetweenTransactions) {
+  const dateCell = row.cells[date] ?? "";
+  const moneyCells = [amount, debit, credit].map((index) => row.cells[index] ?? "");
   return (
-    [amount, debit, credit].some((index) => isAmountCell(row.cells[index] ?? "")) ||
-    /^\d+[-/.]\d/.test(row.cells[date] ?? "") ||
-    hasDateAndAmount(row)
+    moneyCells.some(isAmountCell) ||
+    /^\d+[-/.]\d/.test(dateCell) ||
+    hasDateAndAmount(row) ||
+    (isBetweenTransactions && dateCell !== "" && moneyCells.some(Boolean))
   );
 }
 
@@ -80,10 +84,11 @@ export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
   const getDateCell = ({ cells }) => {
     const cell = cells[indexes.date] ?? "";
     if (!isUnbookedDate(cell)) return cell;
-    return otherDateIndexes.map((index) => cells[index] ?? "").find(isDateCell) ?? cell;
+    return otherDateIndexes.map((index) => cells[index] ?? "").find((text) => /\d/.test(text)) ?? cell;
   };
   const { dateOrder, datesByCell } = parseDateCells(rows.map(getDateCell), dateOrderAnswer);
   const lastDate = [...new Set(datesByCell.values())].filter(Boolean).sort().at(-1);
+  const lastDatedRow = rows.findLast((row) => datesByCell.get(getDateCell(row)));
 
   const transactionRows = [];
   const noteRows = [...preambleRows];
@@ -92,6 +97,7 @@ export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
     const dateCell = cells[indexes.date] ?? "";
     const status = parseStatus(cells[indexes.status]);
     const date = datesByCell.get(getDateCell(row));
+    const isBetweenTransactions = transactionRows.length > 0 && rowNumber < lastDatedRow.rowNumber;
     if (status === "void") continue;
 
     if (hasBalanceLabel(row) || (!date && isSummaryRow(row))) {
@@ -100,7 +106,7 @@ export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
       assertColumnCount(row, layout);
       const isPending = status === "pending" || isUnbookedDate(dateCell);
       transactionRows.push({ cells, rowNumber, date, status: isPending ? "pending" : "booked" });
-    } else if (!resemblesTransaction(row, indexes)) {
+    } else if (!resemblesTransaction(row, indexes, isBetweenTransactions)) {
       noteRows.push(row);
     } else if (lastDate && isUnbookedDate(dateCell) && cells.map(parseStatus).includes("pending")) {
       transactionRows.push({ cells, rowNumber, date: lastDate, status: "pending" });

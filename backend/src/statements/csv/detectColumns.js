@@ -1,9 +1,9 @@
 import { AppError } from "@bideworth/domain/errors";
-import { countItems, findMaxItem, groupItems } from "../collections.js";
+import { countItems, findMaxItem, listGroups } from "../collections.js";
 import { isAmountCell, isBlankAmount, parseCurrency, splitCurrency } from "./amountCells.js";
 import { chooseAmountColumns, chooseDateColumn } from "./chooseColumns.js";
 import { isDateCell, isSerialDateCell } from "./dateCells.js";
-import { getHeaderRank } from "./headerVocabulary.js";
+import { getHeaderRank, isDateHeader } from "./headerVocabulary.js";
 import { getHeaderWords, hasDateAndAmount } from "./readTable.js";
 import { parseDirection } from "./signs.js";
 
@@ -19,12 +19,13 @@ function sampleRows(rows) {
 }
 
 /** Returns what most of the values are. A few bad cells do not change a column's kind. */
-function getColumnKind(values) {
+function getColumnKind(values, words) {
   const isMostly = (predicate) => countItems(values, predicate) * 2 >= values.length;
   if (values.length === 0) return "empty";
   if (isMostly(isDateCell)) return "date";
+  if (isDateHeader(words) && isMostly(isSerialDateCell)) return "date";
   if (isMostly(isAmountCell)) return "number";
-  return values.every(parseCurrency) ? "currency" : "text";
+  return isMostly(parseCurrency) ? "currency" : "text";
 }
 
 function describeColumns(header, sample) {
@@ -39,7 +40,7 @@ function describeColumns(header, sample) {
       words: getHeaderWords(label),
       cells,
       values,
-      kind: getColumnKind(values),
+      kind: getColumnKind(values, getHeaderWords(label)),
     };
   });
 }
@@ -53,14 +54,10 @@ function findColumns(columns, role, kinds) {
 }
 
 function detectDateColumn(columns, answer) {
-  const findNamedColumns = (kinds) =>
-    ["bookingDate", "date"].map((role) => findColumns(columns, role, kinds));
   const candidates = [
-    ...findNamedColumns(["date"]),
+    findColumns(columns, "bookingDate", ["date"]),
+    findColumns(columns, "date", ["date"]),
     columns.filter(({ kind }) => kind === "date"),
-    ...findNamedColumns(["number"]).map((named) =>
-      named.filter(({ values }) => values.some(isSerialDateCell)),
-    ),
     // With no readable date at all, the header still says which cells to name in the error.
     findColumns(columns, "date", ["number", "text", "empty"]).slice(0, 1),
   ].find((list) => list.length > 0);
@@ -109,19 +106,29 @@ function detectCurrencyColumn(columns, amountColumn) {
   );
 }
 
+/** A dash alone fills empty cells of any column. It is a direction only beside plus signs. */
+function isDirectionColumn({ cells }) {
+  const marks = cells.includes("+") ? cells : cells.filter((cell) => cell !== "-");
+  const marksOnlyCredits = cells.some(Boolean) && cells.every((cell) => /^(CR)?$/i.test(cell));
+  return marksOnlyCredits || countItems(marks, parseDirection) * 2 > cells.length;
+}
+
 function detectDirectionColumn(columns) {
-  const countDirections = ({ cells }) => countItems(cells, parseDirection);
-  const candidates = columns.filter(
-    (column) => column.kind !== "number" && countDirections(column) * 2 > column.cells.length,
-  );
-  return findMaxItem(candidates, countDirections);
+  return findMaxItem(columns.filter(isDirectionColumn), ({ cells }) => countItems(cells, parseDirection));
+}
+
+/** The header alone decides, so that a row has one description in every file that holds it. */
+function findTextColumn(columns, role) {
+  const matches = findColumns(columns, role, ["text", "number", "currency", "empty"]);
+  // Beside "Description 1", a plain "Description" is the name of the account.
+  return matches.find(({ label }) => label.endsWith("1")) ?? matches[0];
 }
 
 function detectTextColumns(columns) {
   const textColumns = Object.fromEntries(
-    TEXT_ROLES.map((role) => [role, findColumns(columns, role, ["text", "number", "currency"])[0]]),
+    TEXT_ROLES.map((role) => [role, findTextColumn(columns, role)]),
   );
-  if (Object.values(textColumns).some((column) => column?.kind === "text")) return textColumns;
+  if (Object.values(textColumns).some((column) => column?.values.length > 0)) return textColumns;
   // No header says which column describes the row, so take the one with the most varied text.
   const description = findMaxItem(
     columns.filter(({ kind }) => kind === "text"),
@@ -157,7 +164,7 @@ export function detectColumns({ header, rows }, answers) {
     ),
     ...detectTextColumns(freeColumns),
   };
-  const widthGroups = groupItems(
+  const widthGroups = listGroups(
     sample.map(({ cells }) => cells.length).sort((first, second) => first - second),
     (width) => width,
   );

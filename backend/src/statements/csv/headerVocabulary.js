@@ -4,7 +4,7 @@ import { createContainsPattern, createEqualsPattern } from "./words.js";
 
 const DATE_TERMS = `date, dates, *datum*, *dato, data, fecha, *paiva, *paev, dagsetning, tarih*,
   dag, dia, day, timestamp, datetime, created, ημερομηνια, ημ νια, дата, التاريخ, تاريخ`;
-const SECONDARY_DATE_TERMS = `value, valeur, valor, valuta*, waluty, wert*, rente*, arvo*, interest,
+const SECONDARY_DATE_TERMS = `value, val, valeur, valor, valuta*, waluty, wert*, rente*, arvo*, interest,
   started, debut, inicio, inizio, beginns, rozpoczecia, statement, due, αξιας`;
 // Amounts and currencies that are not what was booked on the account.
 const FOREIGN_TERMS = `orig*, local, foreign, exchange, instructed, fx, rate, ursprung*, fremd*,
@@ -35,7 +35,7 @@ const HEADER_VOCABULARY = {
         `running, closing, ledger, saldo na, saldo nach, saldo po, contabil*, eindsaldo`,
       ),
       createEqualsPattern("balance, saldo, solde"),
-      createContainsPattern(`balance, bal, *saldo*, solde, kontostand, disponible, zustatek, zostatok, sold,
+      createContainsPattern(`*balance, bal, *saldo*, solde, kontostand, disponible, zustatek, zostatok, sold,
         *egyenleg, bakiye, stanje, likutis, atlikums, jaak, stada, υπολοιπο, салдо, الرصيد`),
     ],
     exclude: createContainsPattern("opening, previous, begin*, anfang*"),
@@ -81,7 +81,7 @@ const HEADER_VOCABULARY = {
   currency: {
     patterns: [
       createContainsPattern("billing currency, account currency, kontowahrung"),
-      createContainsPattern(`currency, ccy, cur, curr, *wahrung, *waehrung, devise, monnaie, divisa, moneda,
+      createContainsPattern(`currency, ccy, cur, curr, *wahrung, *waehrung, devise, monn*, divisa, moneda,
         moeda, valuta*, valuutta, valuuta, valiuta, munt*, waluta, mena, deviza*, penznem,
         para birimi, νομισμα, валута, العملة`),
     ],
@@ -132,12 +132,14 @@ const HEADER_VOCABULARY = {
       createContainsPattern(`detail*, detalle*, dettagli*, detalii, *text, *tekst, texte, testo, titel, tittel,
         title, opis*, causale, intitule, label, paskirtis, αιτιολογια`),
       createEqualsPattern("transaction, operation, operazione, movimiento, movimento, transaktion"),
+      createContainsPattern("remark*, observaciones"),
     ],
   },
+  // Notes and comments are missing on purpose: a note added later would make a known row look new.
   memo: {
     patterns: [
       createContainsPattern(`memo, payment reference, mededeling*, communication*, message, melding, viesti,
-        meddelande, zprava*, remark*, observaciones, dettagli`),
+        meddelande, zprava*, dettagli`),
       createEqualsPattern("reference"),
     ],
   },
@@ -147,4 +149,10 @@ const HEADER_VOCABULARY = {
 export function getHeaderRank(role, words) {
   const { patterns, exclude } = HEADER_VOCABULARY[role];
   return exclude?.test(words) ? -1 : patterns.findIndex((pattern) => pattern.test(words));
+}
+
+const DATE_PATTERN = createContainsPattern(`${DATE_TERMS}, *dag, *tag, buchung, wertstellung`);
+
+export function isDateHeader(words) {
+  return DATE_PATTERN.test(words);
 }

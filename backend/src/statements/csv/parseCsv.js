@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
-import { describeTransaction, negateAmount } from "../statementValues.js";
-import { createRowError } from "../statementErrors.js";
+import { describeTransaction } from "../statementValues.js";
+import { assertRowCount, createRowError } from "../statementErrors.js";
 import { parseCurrency } from "./amountCells.js";
-import { getRunningBalances } from "./balances.js";
+import { getBalances, inferBalanceSign } from "./balances.js";
 import { classifyRows } from "./classifyRows.js";
 import { detectColumns } from "./detectColumns.js";
 import { expandTransfers } from "./expandTransfers.js";
@@ -33,6 +33,7 @@ function readRows(table, answers) {
   const layout = detectColumns(table, answers);
   const { indexes } = layout;
   const { transactionRows, noteRows, dateOrder } = classifyRows(table, layout, answers.dateOrder);
+  assertRowCount(transactionRows.length);
   const currencies = transactionRows.map((row) => readCurrencyCell(row, indexes));
   const statedCurrency = currencies.find(Boolean) ?? layout.headerCurrency;
   const noteCurrency = findNoteCurrency(table.preambleRows);
@@ -63,14 +64,14 @@ function readRows(table, answers) {
   return { rows, noteBalances, hasExplicitDirection };
 }
 
-function createStatement(rows, noteBalances) {
-  const runningBalances = getRunningBalances(rows.filter(({ status }) => status === "booked"));
+function createStatement(rows, { noteBalances, defaultBalanceSign }) {
+  const bookedRows = rows.filter(({ status }) => status === "booked");
+  const balanceSign = inferBalanceSign(bookedRows) ?? defaultBalanceSign;
   return {
     identifier: rows[0].identifier,
     currency: rows[0].currency,
-    opening: noteBalances.opening ?? runningBalances?.opening,
-    // A balance in the preamble can be that of the day of the download, not of the last row.
-    closing: runningBalances?.closing ?? noteBalances.closing,
+    ...getBalances(bookedRows, noteBalances, balanceSign),
+    isBalanceSignOpen: !balanceSign,
     transactions: rows.map(({ date, amount, merchant, description, status }) => ({
       date,
       amount,
@@ -81,22 +82,19 @@ function createStatement(rows, noteBalances) {
   };
 }
 
-function negateBalances({ opening, closing }) {
-  const negateBalance = (balance) =>
-    balance && { ...balance, amount: negateAmount(balance.amount) };
-  return { opening: negateBalance(opening), closing: negateBalance(closing) };
-}
-
 function readStatements(table, answers) {
   if (table.rows.length === 0) return { statements: [] };
   const { rows, noteBalances, hasExplicitDirection } = readRows(table, answers);
   const signed = hasExplicitDirection ? { rows } : applyPurchaseSign(rows, answers.purchaseSign);
   const net = applyFees(signed.rows, answers.feeMode);
   const groups = groupByAccount(net.rows);
-  const balances = signed.isInverted ? negateBalances(noteBalances) : noteBalances;
-  return {
+  const balanceOptions = {
     // Notes do not say which of several accounts they describe.
-    statements: groups.map((group) => createStatement(group, groups.length === 1 ? balances : {})),
+    noteBalances: groups.length === 1 ? noteBalances : {},
+    defaultBalanceSign: signed.isInverted ? "owed" : answers.balanceSign,
+  };
+  return {
+    statements: groups.map((group) => createStatement(group, balanceOptions)),
     openQuestions: [signed.question, net.question].filter(Boolean),
   };
 }

@@ -30,7 +30,8 @@ function splitMoneyCells({ cells, rowNumber }, indexes) {
 }
 
 /** Returns how the file as a whole shows the direction of money. */
-function detectSignStyle(numbersByRow, indexes) {
+function detectSignStyle(rows, numbersByRow, indexes) {
+  const directionCells = rows.map(({ cells }) => cells[indexes.direction] ?? "");
   const countNumbers = (role, predicate) =>
     countItems(numbersByRow, (numbers) => numbers[role] && predicate(numbers[role]));
   const isNegative = (number) => number.isNegative;
@@ -42,8 +43,9 @@ function detectSignStyle(numbersByRow, indexes) {
     hasNegativeCredits: countNumbers("credit", isNegative) > countNumbers("credit", isPositive),
     hasNegativeDebits: countNumbers("debit", isNegative) > countNumbers("debit", isPositive),
     usesDirectionColumn: isUnsigned && indexes.direction !== undefined,
-    // Card statements mark credits with CR and leave purchases bare.
+    // Card statements mark credits with CR or a plus sign, and leave purchases bare.
     marksOnlyCredits: isUnsigned && hasMarks,
+    blankDirection: directionCells.every((cell) => /^(CR)?$/i.test(cell)) ? "debit" : null,
     hasMarks,
   };
 }
@@ -61,7 +63,7 @@ function readSignedAmount({ cells, rowNumber }, numbers, { indexes, style, conve
   const amount = convertNumber(numbers.amount);
   if (style.usesDirectionColumn) {
     const text = cells[indexes.direction] ?? "";
-    const direction = parseDirection(text);
+    const direction = text === "" ? style.blankDirection : parseDirection(text);
     if (!direction) throw createRowError({ rowNumber, field: "direction", text });
     return direction === "debit" ? negateAmount(amount) : amount;
   }
@@ -79,7 +81,7 @@ export function readAmounts(rows, indexes, { currency, decimalSeparatorAnswer })
     numbersByRow.flatMap((numbers) => Object.values(numbers).filter(Boolean)),
     { currency, answer: decimalSeparatorAnswer },
   );
-  const style = detectSignStyle(numbersByRow, indexes);
+  const style = detectSignStyle(rows, numbersByRow, indexes);
 
   const values = rows.map((row, index) => {
     const numbers = numbersByRow[index];

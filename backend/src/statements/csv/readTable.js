@@ -1,7 +1,7 @@
 import { AppError } from "@bideworth/domain/errors";
 import { MAX_STATEMENT_ROWS } from "@bideworth/domain/statements";
 import Papa from "papaparse";
-import { countItems, findMaxItem, groupItems } from "../collections.js";
+import { countItems, findMaxItem, listGroups } from "../collections.js";
 import { assertRowCount, createRowError } from "../statementErrors.js";
 import { isAmountCell, splitCurrency } from "./amountCells.js";
 import { isDateCell } from "./dateCells.js";
@@ -18,6 +18,11 @@ function cleanCell(cell) {
   const text = cell.trim();
   if (text.startsWith("'")) return text.replace(/^'|'$/g, "").trim();
   return text.startsWith('="') ? text.slice(2, -1) : text;
+}
+
+/** A spreadsheet that expects another delimiter saves each line as one quoted cell. */
+function unquoteWholeLines(text) {
+  return text.replace(/^"((?:[^"\n]|""){1,5000})"$/gm, (_, line) => line.replaceAll('""', '"'));
 }
 
 /** Returns at most maxRowCount non-empty rows, each `{ cells, rowNumber, hasOpenQuote }`. */
@@ -85,7 +90,7 @@ function findTableStart(rows) {
   const header = findMaxItem(rows.filter(isKnownHeader), ({ cells }) => countItems(cells, Boolean));
   if (header) return { startIndex: rows.indexOf(header), hasHeader: true };
 
-  const rowsByWidth = groupItems(rows.filter(hasDateAndAmount), ({ cells }) => cells.length);
+  const rowsByWidth = listGroups(rows.filter(hasDateAndAmount), ({ cells }) => cells.length);
   const [firstRow] = findMaxItem(rowsByWidth, (group) => group.length);
   const index = rows.indexOf(firstRow);
   const previousCells = rows[index - 1]?.cells.filter(Boolean) ?? [];
@@ -96,7 +101,8 @@ function findTableStart(rows) {
 }
 
 /** Splits CSV text into `{ preambleRows, header, rows }`. header is empty when the file has none. */
-export function readTable(text) {
+export function readTable(fileText) {
+  const text = unquoteWholeLines(fileText);
   const delimiter = detectDelimiter(text);
   if (!delimiter) {
     throw new AppError("statement_unrecognized", "No delimiter gives columns of dates and amounts");

@@ -1,6 +1,6 @@
 // Decides whether a file's amounts need their sign inverted or a fee subtracted.
 import Big from "big.js";
-import { countItems, groupItems } from "../collections.js";
+import { countItems, listGroups } from "../collections.js";
 import { formatAmount, negateAmount } from "../statementValues.js";
 import { countBalanceSteps } from "./balances.js";
 import {
@@ -19,7 +19,8 @@ export function parseDirection(cell) {
 }
 
 export function groupByAccount(rows) {
-  return groupItems(rows, ({ identifier, currency }) => `${identifier}|${currency}`);
+  const normalizeIdentifier = (text) => text.normalize("NFKD").toLowerCase().replace(/[^\p{L}\d]/gu, "");
+  return listGroups(rows, (row) => `${row.identifier && normalizeIdentifier(row.identifier)}|${row.currency}`);
 }
 
 function countAccountSteps(rows) {
@@ -31,18 +32,15 @@ function createQuestion(type, values, { date, description, amount, fee, currency
   return { type, options, transaction: { date, description, amount, fee, currency } };
 }
 
-function negateRows(rows) {
-  return rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
-}
-
 /** Returns "negative" or "positive", or null when the rows do not show how purchases are signed. */
 function inferPurchaseSign(rows) {
   const matchesText = (pattern) => (row) => pattern.test(normalizeWords(row.description));
   const positiveRows = rows.filter(({ amount }) => Number(amount) > 0);
   const negativeRows = rows.filter(({ amount }) => Number(amount) < 0);
   if (positiveRows.length === 0) return "negative";
-  if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
   if (positiveRows.length < negativeRows.length) return "negative";
+  if (negativeRows.length === 0) return null;
+  if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
   if (positiveRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "negative";
   if (negativeRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "positive";
   return positiveRows.length === negativeRows.length && countAccountSteps(rows) > 0
@@ -51,22 +49,18 @@ function inferPurchaseSign(rows) {
 }
 
 /**
- * Card issuers often write purchases, and the balance owed, as positive numbers. Returns
- * `{ rows, isInverted, question }`, where question is set when neither rows nor answer settle it.
+ * Card issuers often write purchases as positive numbers. Returns `{ rows, isInverted, question }`,
+ * where question is set when neither rows nor answer settle it.
  */
 export function applyPurchaseSign(rows, answer) {
   const purchaseSign = answer ?? inferPurchaseSign(rows);
   if (purchaseSign === "negative") return { rows };
-  if (purchaseSign === null) {
-    const example = rows.find(({ amount }) => Number(amount) > 0);
-    return { rows, question: createQuestion("purchaseSign", ["positive", "negative"], example) };
+  if (purchaseSign === "positive") {
+    const negatedRows = rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
+    return { rows: negatedRows, isInverted: true };
   }
-  const negatedRows = negateRows(rows);
-  if (countAccountSteps(negatedRows) > countAccountSteps(rows)) return { rows: negatedRows };
-  return {
-    rows: negatedRows.map((row) => ({ ...row, balance: row.balance && negateAmount(row.balance) })),
-    isInverted: true,
-  };
+  const example = rows.find(({ amount }) => Number(amount) > 0);
+  return { rows, question: createQuestion("purchaseSign", ["positive", "negative"], example) };
 }
 
 /**

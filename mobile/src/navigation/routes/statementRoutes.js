@@ -1,2 +1,3 @@
-// SLOT
-export const STATEMENT_ROUTES = {};
+import StatementImportScreen from "../../screens/money/StatementImportScreen";
+
+export const STATEMENT_ROUTES = { StatementImport: StatementImportScreen };

@@ -1,0 +1,3 @@
+export function sumAddedCounts(accounts) {
+  return accounts.reduce((sum, { addedCount }) => sum + addedCount, 0);
+}
