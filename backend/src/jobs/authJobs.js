@@ -3,6 +3,10 @@ import { deleteExpiredChallenges } from "../services/auth/emailChallengeService.
 import { deleteExpiredRateLimits } from "../services/auth/rateLimitService.js";
 import { SECURITY_NOTICE_JOB, sendSecurityNotice } from "../services/auth/securityNoticeService.js";
 import { deleteExpiredTwoStepChallenges } from "../services/auth/signInStepService.js";
+import {
+  REVOKE_CONSENT_JOB,
+  revokeDeletedUserConsent,
+} from "../services/settings/userDeletionService.js";
 
 const HOURLY = "10 * * * *";
 
@@ -12,4 +16,5 @@ export const AUTH_JOBS = [
   { name: "delete_expired_lockouts", schedule: HOURLY, run: deleteExpiredLockouts },
   { name: "delete_expired_rate_limits", schedule: HOURLY, run: deleteExpiredRateLimits },
   { name: SECURITY_NOTICE_JOB, run: sendSecurityNotice },
+  { name: REVOKE_CONSENT_JOB, run: revokeDeletedUserConsent },
 ];

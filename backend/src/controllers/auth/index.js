@@ -1,5 +1,6 @@
 import { addOnboardingRoutes } from "../onboarding/onboardingController.js";
 import { addProfileRoutes } from "../settings/profileController.js";
+import { addUserDataRoutes } from "../settings/userDataController.js";
 import { addSignInRoutes } from "./authController.js";
 import { addEmailChangeRoutes } from "./emailChangeController.js";
 import { addPasswordResetRoutes, addPasswordRoutes } from "./passwordController.js";
@@ -15,5 +16,6 @@ export const AUTH_CONTROLLERS = {
     addTwoStepRoutes,
     addProfileRoutes,
     addOnboardingRoutes,
+    addUserDataRoutes,
   ],
 };
