@@ -1,4 +1,7 @@
+import { readFile } from "node:fs/promises";
 import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
+
+const PHOTO_URL = new URL("../../../mobile/src/assets/icon.png", import.meta.url);
 
 export async function captureThread({
   page,
@@ -25,13 +28,23 @@ export async function captureThread({
   await openTab("Tasks · 2");
   await captureScreen("tasks");
   await openTab("Messages");
+  const bytes = [...(await readFile(PHOTO_URL))];
+  await page.evaluate((pick) => globalThis.bideworthFakes.files.queuePick(pick), {
+    name: "Logo.png",
+    bytes,
+  });
+  await pressButton("Attach a photo or PDF");
+  await pressButton("Choose a photo");
+  await waitForText(/^10:\d\d · Sent/);
+  await captureScreen("photo");
   await page.evaluate(() => globalThis.bideworthFakes.network.setOnline(false));
   await fillField("Write a message", "I will send it when I land.");
   await pressButton("Send");
   await captureScreen("offline");
 }
 
-export async function captureEndedLink({
+// Scenes run in alphabetical order, and this one ends the link that captureThread needs.
+export async function captureThreadEnded({
   page,
   captureScreen,
   logIn,

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import useMessage from "../../hooks/advisor/useMessage";
 import ChatBubble from "../chat/ChatBubble";
 import ChatFile from "../chat/ChatFile";
@@ -6,7 +7,7 @@ import VoiceNote from "../chat/VoiceNote";
 import MessageFailure from "./MessageFailure";
 import MessageStatus from "./MessageStatus";
 
-export default function MessageBubble({ message }) {
+function MessageBubble({ message }) {
   const { uploadPercent, loadUri, retrySending, discardMessage } = useMessage(message);
   const { kind, state, durationSec, waveform } = message;
   const { name = message.fileName, mimeType, sizeBytes } = message.file ?? message;
@@ -44,3 +45,5 @@ export default function MessageBubble({ message }) {
     </>
   );
 }
+
+export default memo(MessageBubble);

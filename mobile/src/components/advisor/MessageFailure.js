@@ -36,5 +36,5 @@ export default function MessageFailure({ error, onRetry, onDiscard }) {
 const styles = StyleSheet.create({
   failure: { maxWidth: "80%", alignSelf: "flex-end", alignItems: "flex-end", marginTop: 3 },
   cause: { textAlign: "right" },
-  links: { columnGap: 20 },
+  links: { gap: 24 },
 });

@@ -14,7 +14,6 @@ export default function NoAdvisorSection({ invites }) {
   return (
     <>
       <AdvisorInvites invites={invites} />
-      {!hasMessaging && <LockedFeature feature="advisor" />}
       {invites.length === 0 && (
         <Card>
           <StateMessage
@@ -30,6 +29,7 @@ export default function NoAdvisorSection({ invites }) {
           />
         </Card>
       )}
+      {!hasMessaging && <LockedFeature feature="advisor" />}
       <AdvisorAccessCard />
     </>
   );

@@ -17,9 +17,8 @@ function renderEntry({ message, task }) {
 export default function ThreadMessages({ resource }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { listRef, entries, isLoading, hasOlderMessages, loadOlderMessages } = useThread(
-    resource.data,
-  );
+  const { listRef, entries, isLoading, hasOlderMessages, loadsOlderOnScroll, loadOlderMessages } =
+    useThread(resource);
 
   function renderHeader() {
     if (isLoading) {
@@ -54,7 +53,7 @@ export default function ThreadMessages({ resource }) {
         entries={entries}
         renderEntry={renderEntry}
         header={renderHeader()}
-        onLoadOlder={loadOlderMessages}
+        onLoadOlder={loadsOlderOnScroll ? loadOlderMessages : undefined}
       />
     </>
   );

@@ -1,15 +1,14 @@
 import { buildThreadEntries } from "@bideworth/domain/advisor";
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { fetchMessages } from "../../services/messageService";
 import { filterByThread, storeMessages, useThreadStore } from "../../stores/threadStore";
 import { useMessageQueueStore } from "../../sync/messageQueue";
-import { showErrorToast } from "../../utils/toasts";
+import useAction from "../useAction";
 import useReadMarker from "./useReadMarker";
 
-export default function useThread({ link, tasks }) {
+export default function useThread({ data: { link, tasks }, isOffline }) {
   const { threadId } = link;
   const listRef = useRef(null);
-  const [isLoadingOlder, setIsLoadingOlder] = useState(false);
   const allMessages = useThreadStore((state) => state.messages);
   const queuedMessages = useMessageQueueStore((state) => state.items);
   const messages = filterByThread(allMessages, threadId);
@@ -21,23 +20,18 @@ export default function useThread({ link, tasks }) {
     if (lastQueuedClientId) listRef.current?.scrollToOffset({ offset: 0 });
   }, [lastQueuedClientId]);
 
-  async function loadOlderMessages() {
-    if (!hasOlderMessages || isLoadingOlder) return;
-    setIsLoadingOlder(true);
-    try {
-      await storeMessages(await fetchMessages(threadId, { beforeSequence: messages[0].sequence }));
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setIsLoadingOlder(false);
-    }
-  }
+  const olderPageAction = useAction(async () =>
+    storeMessages(await fetchMessages(threadId, { beforeSequence: messages[0].sequence })),
+  );
+  const isAwaitingFirstPage = messages.length === 0 && link.lastSequence > 0 && !isOffline;
 
   return {
     listRef,
     entries: buildThreadEntries({ messages, tasks, queuedMessages }),
-    isLoading: isLoadingOlder || (messages.length === 0 && link.lastSequence > 0),
+    isLoading: olderPageAction.isPending || isAwaitingFirstPage,
     hasOlderMessages,
-    loadOlderMessages,
+    // After a failure only a tap tries again, so that scrolling cannot repeat the error.
+    loadsOlderOnScroll: hasOlderMessages && !isOffline && !olderPageAction.error,
+    loadOlderMessages: olderPageAction.runAction,
   };
 }
