@@ -1,19 +1,15 @@
 // Each function returns `[{ dedupeKey, textKey }]`: one alert for each state that holds now.
-import { DAY_MS } from "../calendar/index.js";
 
-export const RECONNECT_NOTICE_MS = 7 * DAY_MS;
-
-function getReconnectTextKey({ status, consentExpiresAt }, now) {
+function getReconnectTextKey({ status, isExpiring }) {
   if (status === "needs_reconnect") return "reconnect";
-  if (status === "active" && consentExpiresAt - now <= RECONNECT_NOTICE_MS) return "reconnect_soon";
-  return null;
+  return isExpiring ? "reconnect_soon" : null;
 }
 
 /** The key includes consentExpiresAt, so that each renewed consent gets its own reminders. */
-export function listReconnectAlerts(connections, now) {
+export function listReconnectAlerts(connections) {
   return connections.flatMap((connection) => {
-    const textKey = getReconnectTextKey(connection, now);
-    const dedupeKey = `${textKey}:${connection.id}:${Number(connection.consentExpiresAt)}`;
+    const textKey = getReconnectTextKey(connection);
+    const dedupeKey = `${textKey}:${connection.id}:${new Date(connection.consentExpiresAt).getTime()}`;
     return textKey ? [{ dedupeKey, textKey }] : [];
   });
 }

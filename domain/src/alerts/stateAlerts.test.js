@@ -1,13 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addMilliseconds, DAY_MS } from "../calendar/index.js";
+import { describeConnection } from "../money/index.js";
 import { listCheckupAlerts, listReconnectAlerts } from "./stateAlerts.js";
 
 const NOW = new Date("2026-10-12T10:00:00Z");
 
 function listConnectionAlerts(status, remainingMs) {
   const consentExpiresAt = addMilliseconds(NOW, remainingMs);
-  return listReconnectAlerts([{ id: "1", status, consentExpiresAt }], NOW);
+  return listReconnectAlerts([describeConnection({ id: "1", status, consentExpiresAt }, NOW)]);
 }
 
 test("a consent with more than 7 days left raises no alert", () => {

@@ -8,13 +8,7 @@ export async function listOnboardedUserIds(database) {
   return rows.map((row) => row.id);
 }
 
-/** Returns the users who have a bank consent that was withdrawn or ends by expiresBy. */
-export async function listUserIdsWithEndingConsent(database, expiresBy) {
-  const rows = await queryRows(
-    database,
-    `SELECT DISTINCT user_id FROM bank_connections
-     WHERE status = 'needs_reconnect' OR consent_expires_at <= $1`,
-    [expiresBy],
-  );
+export async function listUserIdsWithConnections(database) {
+  const rows = await queryRows(database, "SELECT DISTINCT user_id FROM bank_connections");
   return rows.map((row) => row.userId);
 }

@@ -1,12 +1,11 @@
 import {
   listCheckupAlerts,
   listReconnectAlerts,
-  RECONNECT_NOTICE_MS,
 } from "@bideworth/domain/alerts";
-import { addMilliseconds, getUtcDate } from "@bideworth/domain/calendar";
+import { getUtcDate } from "@bideworth/domain/calendar";
 import {
   listOnboardedUserIds,
-  listUserIdsWithEndingConsent,
+  listUserIdsWithConnections,
 } from "../../repositories/settings/reminderRepository.js";
 import { getHome } from "../home/homeService.js";
 import { listConnections } from "../money/connectionService.js";
@@ -26,13 +25,11 @@ async function alertUsers(dependencies, { userIds, type, listCurrentAlerts }) {
 }
 
 export async function sendReconnectReminders(dependencies) {
-  const now = dependencies.clock.getNow();
-  const expiresBy = addMilliseconds(now, RECONNECT_NOTICE_MS);
   await alertUsers(dependencies, {
-    userIds: await listUserIdsWithEndingConsent(dependencies.database, expiresBy),
+    userIds: await listUserIdsWithConnections(dependencies.database),
     type: "reconnect",
     listCurrentAlerts: async (userId) =>
-      listReconnectAlerts(await listConnections(dependencies, { userId }), now),
+      listReconnectAlerts(await listConnections(dependencies, { userId })),
   });
 }
 

@@ -1,5 +1,6 @@
 import { useNavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useAppLockStore } from "../../stores/appLockStore";
 import { clearPendingLink, useLinkStore } from "../../stores/linkStore";
 import { useSessionStore } from "../../stores/sessionStore";
 import { startIncomingLinks } from "../../sync/incomingLinks";
@@ -32,12 +33,13 @@ export default function useLinkNavigation() {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const pendingLink = useLinkStore((state) => state.pendingLink);
+  const isLocked = useAppLockStore((state) => state.isLocked);
   const isMember = useSessionStore((state) => Boolean(state.user?.onboardingDone));
 
   useEffect(() => startIncomingLinks(), []);
 
   useEffect(() => {
-    if (!isReady || !pendingLink) return;
+    if (!isReady || isLocked || !pendingLink) return;
     if (pendingLink.target === "code") {
       clearPendingLink();
       openCodeEntry(navigation);
@@ -45,7 +47,7 @@ export default function useLinkNavigation() {
       clearPendingLink();
       openMemberScreen(navigation, pendingLink);
     }
-  }, [navigation, isReady, pendingLink, isMember]);
+  }, [navigation, isReady, isLocked, pendingLink, isMember]);
 
   return { ref: navigation, onReady: () => setIsReady(true) };
 }
