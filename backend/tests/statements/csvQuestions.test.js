@@ -45,7 +45,10 @@ test("mostly positive amounts leave the sign of purchases open", () => {
 });
 
 test("a positive salary settles the sign of purchases", () => {
-  assert.deepEqual(listOpenQuestionTypes(createCsv("2026-03-01;Acme salary;2.00", "2026-03-02;Shop;-1.00")), []);
+  assert.deepEqual(
+    listOpenQuestionTypes(createCsv("2026-03-01;Acme salary;2.00", "2026-03-02;Shop;-1.00")),
+    [],
+  );
 });
 
 test("a negative card repayment shows that purchases are positive", () => {

@@ -23,7 +23,8 @@ async function importFiles(firstText, ...otherTexts) {
   return member;
 }
 
-const countRows = async (...texts) => (await (await importFiles(...texts)).listTransactions()).length;
+const countRows = async (...texts) =>
+  (await (await importFiles(...texts)).listTransactions()).length;
 
 function postImport({ client }, text, choices = { defaultTarget: NEW_ACCOUNT }) {
   return uploadStatement(client, "/statement-imports", text, choices);
@@ -51,7 +52,10 @@ test("a booked row replaces the pending row of an earlier file", async () => {
     `${header}02.03.2026;Taxi;-3,00;Pending`,
     `${header}04.03.2026;Taxi;-3,00;Booked`,
   );
-  assert.deepEqual((await member.listTransactions()).map(({ status }) => status), ["booked"]);
+  assert.deepEqual(
+    (await member.listTransactions()).map(({ status }) => status),
+    ["booked"],
+  );
 });
 
 test("an imported charge from a new merchant is flagged", async () => {
@@ -99,12 +103,16 @@ test("repeating an importId creates no second account", async () => {
 
 test("an unreadable row is named in the response", async () => {
   const member = await createImporter(server);
-  const { body } = await postImport(member, `${MID_JUNE_CSV}\n2026-06-16,Shop,ten,1.00`).expect(422);
+  const { body } = await postImport(member, `${MID_JUNE_CSV}\n2026-06-16,Shop,ten,1.00`).expect(
+    422,
+  );
   assert.deepEqual(body.details, { rowNumber: 4, field: "amount", excerpt: "ten" });
 });
 
 test("a failure in a file's second account stores nothing of the first", async (context) => {
-  await server.database.query("ALTER TABLE transactions ADD CONSTRAINT no_francs CHECK (currency <> 'CHF')");
+  await server.database.query(
+    "ALTER TABLE transactions ADD CONSTRAINT no_francs CHECK (currency <> 'CHF')",
+  );
   context.after(() => server.database.query("ALTER TABLE transactions DROP CONSTRAINT no_francs"));
   const member = await createImporter(server);
   const text = "Date,Amount,Currency,Balance\n2026-06-01,-1.00,EUR,5.00\n2026-06-01,-1.00,CHF,5.00";
@@ -113,7 +121,10 @@ test("a failure in a file's second account stores nothing of the first", async (
 });
 
 test("an import with an open question is refused", async () => {
-  const { body } = await postImport(await createImporter(server), createEuroCsv("01/02/2026,A,-1,1"));
+  const { body } = await postImport(
+    await createImporter(server),
+    createEuroCsv("01/02/2026,A,-1,1"),
+  );
   assert.equal(body.code, "statement_ambiguous");
 });
 

@@ -9,7 +9,10 @@ const server = await setUpTestServer();
 async function importOverlappingFiles() {
   const member = await createImporter(server);
   const accountId = await member.addAccount();
-  await server.database.query("UPDATE accounts SET balance_updated_at = '2026-05-01' WHERE id = $1", [accountId]);
+  await server.database.query(
+    "UPDATE accounts SET balance_updated_at = '2026-05-01' WHERE id = $1",
+    [accountId],
+  );
   const firstImport = await member.importFile(EARLY_JUNE_CSV, { accountId });
   const secondImport = await member.importFile(MID_JUNE_CSV, { accountId });
   return { member, accountId, firstImport, secondImport };
@@ -78,5 +81,8 @@ test("a member cannot undo another member's import", async () => {
 test("imports are listed newest first", async () => {
   const { member, firstImport, secondImport } = await importOverlappingFiles();
   const { body } = await member.client.get("/statement-imports");
-  assert.deepEqual(body.imports.map(({ id }) => id), [secondImport.importId, firstImport.importId]);
+  assert.deepEqual(
+    body.imports.map(({ id }) => id),
+    [secondImport.importId, firstImport.importId],
+  );
 });

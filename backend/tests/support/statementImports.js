@@ -9,12 +9,16 @@ export async function createImporter(server, options) {
   return {
     ...member,
     async previewFile(text, choices) {
-      return (await uploadStatement(client, "/statement-imports/preview", text, choices).expect(200)).body;
+      return (
+        await uploadStatement(client, "/statement-imports/preview", text, choices).expect(200)
+      ).body;
     },
     /** Imports into accountId, or into a new account. Returns the import's id and first account. */
     async importFile(text, { accountId, answers } = {}) {
       const choices = { defaultTarget: accountId ? { accountId } : NEW_ACCOUNT, answers };
-      const { body } = await uploadStatement(client, "/statement-imports", text, choices).expect(201);
+      const { body } = await uploadStatement(client, "/statement-imports", text, choices).expect(
+        201,
+      );
       return { importId: body.id, ...body.accounts[0] };
     },
     undoImport: ({ importId }) => client.delete(`/statement-imports/${importId}`),
@@ -41,5 +45,11 @@ export function createEuroCsv(...rows) {
   return ["Date,Description,Amount (EUR),Balance", ...rows].join("\n");
 }
 
-export const EARLY_JUNE_CSV = createEuroCsv("2026-06-01,Bakery,-1.00,99.00", "2026-06-08,Cinema,-9.00,90.00");
-export const MID_JUNE_CSV = createEuroCsv("2026-06-08,Cinema,-9.00,90.00", "2026-06-15,Ferry,-20.00,70.00");
+export const EARLY_JUNE_CSV = createEuroCsv(
+  "2026-06-01,Bakery,-1.00,99.00",
+  "2026-06-08,Cinema,-9.00,90.00",
+);
+export const MID_JUNE_CSV = createEuroCsv(
+  "2026-06-08,Cinema,-9.00,90.00",
+  "2026-06-15,Ferry,-20.00,70.00",
+);

@@ -1,7 +1,4 @@
-import {
-  listCheckupAlerts,
-  listReconnectAlerts,
-} from "@bideworth/domain/alerts";
+import { listCheckupAlerts, listReconnectAlerts } from "@bideworth/domain/alerts";
 import { getUtcDate } from "@bideworth/domain/calendar";
 import {
   listOnboardedUserIds,

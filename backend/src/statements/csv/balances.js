@@ -29,7 +29,9 @@ function listChronologicalOrders(rows) {
 function getRunningBalances(rows) {
   const hasBalance = ({ balance }) => balance !== null;
   if (!rows.some(hasBalance)) return {};
-  const sortedRows = findMaxItem(listChronologicalOrders(rows), (order) => countForwardSteps(order));
+  const sortedRows = findMaxItem(listChronologicalOrders(rows), (order) =>
+    countForwardSteps(order),
+  );
   const firstIndex = sortedRows.findIndex(hasBalance);
   const lastIndex = sortedRows.findLastIndex(hasBalance);
   const opening = Big(sortedRows[firstIndex].balance).minus(
@@ -55,7 +57,8 @@ export function inferBalanceSign(rows) {
 export function getBalances(rows, noteBalances, balanceSign) {
   const isOwed = balanceSign === "owed";
   const applySign = (amount) => (isOwed && amount ? negateAmount(amount) : amount);
-  const readNote = (balance) => balance && { date: balance.date, amount: applySign(balance.amount) };
+  const readNote = (balance) =>
+    balance && { date: balance.date, amount: applySign(balance.amount) };
   const running = getRunningBalances(
     isOwed ? rows.map((row) => ({ ...row, balance: applySign(row.balance) })) : rows,
   );

@@ -84,7 +84,9 @@ export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
   const getDateCell = ({ cells }) => {
     const cell = cells[indexes.date] ?? "";
     if (!isUnbookedDate(cell)) return cell;
-    return otherDateIndexes.map((index) => cells[index] ?? "").find((text) => /\d/.test(text)) ?? cell;
+    return (
+      otherDateIndexes.map((index) => cells[index] ?? "").find((text) => /\d/.test(text)) ?? cell
+    );
   };
   const { dateOrder, datesByCell } = parseDateCells(rows.map(getDateCell), dateOrderAnswer);
   const lastDate = [...new Set(datesByCell.values())].filter(Boolean).sort().at(-1);

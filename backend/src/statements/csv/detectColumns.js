@@ -114,7 +114,9 @@ function isDirectionColumn({ cells }) {
 }
 
 function detectDirectionColumn(columns) {
-  return findMaxItem(columns.filter(isDirectionColumn), ({ cells }) => countItems(cells, parseDirection));
+  return findMaxItem(columns.filter(isDirectionColumn), ({ cells }) =>
+    countItems(cells, parseDirection),
+  );
 }
 
 /** The header alone decides, so that a row has one description in every file that holds it. */

@@ -19,8 +19,15 @@ export function parseDirection(cell) {
 }
 
 export function groupByAccount(rows) {
-  const normalizeIdentifier = (text) => text.normalize("NFKD").toLowerCase().replace(/[^\p{L}\d]/gu, "");
-  return listGroups(rows, (row) => `${row.identifier && normalizeIdentifier(row.identifier)}|${row.currency}`);
+  const normalizeIdentifier = (text) =>
+    text
+      .normalize("NFKD")
+      .toLowerCase()
+      .replace(/[^\p{L}\d]/gu, "");
+  return listGroups(
+    rows,
+    (row) => `${row.identifier && normalizeIdentifier(row.identifier)}|${row.currency}`,
+  );
 }
 
 function countAccountSteps(rows) {

@@ -5,7 +5,6 @@ import useAlerts from "../../hooks/settings/useAlerts";
 import CountBadge from "../ui/CountBadge";
 import IconButton from "../ui/IconButton";
 
-
 export default function AlertBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
