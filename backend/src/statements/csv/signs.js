@@ -1,6 +1,6 @@
 // Decides whether a file's amounts need their sign inverted or a fee subtracted.
 import Big from "big.js";
-import { countItems, listGroups } from "../collections.js";
+import { listGroups } from "../collections.js";
 import { formatAmount, negateAmount } from "../statementValues.js";
 import { countBalanceSteps } from "./balances.js";
 import {
