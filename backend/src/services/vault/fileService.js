@@ -13,7 +13,6 @@ import {
   findFile,
   insertFile,
   isFileKeyReferenced,
-  listFiles,
   scheduleFileCleanup,
 } from "../../repositories/vault/fileRepository.js";
 import { runInWorker } from "../../utils/workerPool.js";
@@ -73,9 +72,4 @@ export async function readStoredFile({ database, fileStore }, { userId, fileId }
 
 export async function deleteUnreferencedBytes({ database, fileStore }, { fileKey }) {
   if (!(await isFileKeyReferenced(database, fileKey))) await fileStore.deleteFile(fileKey);
-}
-
-/** Deletes the bytes of all the user's files at once. The rows cascade when the user is deleted. */
-export async function removeUserFiles({ database, fileStore }, { userId }) {
-  for (const { fileKey } of await listFiles(database, userId)) await fileStore.deleteFile(fileKey);
 }
