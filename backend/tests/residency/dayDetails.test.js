@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { uploadDocument } from "../support/documentUploads.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
 const server = await setUpTestServer();
@@ -15,10 +16,8 @@ async function getDetails(client) {
 
 async function createMemberWithDocument() {
   const { client } = await server.createMember({ plan: "expert" });
-  const { body } = await client
-    .post("/documents")
-    .attach("file", Buffer.from("%PDF-1.4\n%%EOF\n"), "boarding-pass.pdf");
-  return { client, documentId: body.id };
+  const { id: documentId } = await uploadDocument(client);
+  return { client, documentId };
 }
 
 test("a note is stored trimmed", async () => {

@@ -6,10 +6,6 @@ export const RESIDENCY_RESOURCE = {
   fetchData: () => httpClient.get("/residency"),
 };
 
-export function uploadDayWrites({ uploadId, dayWrites }) {
-  return httpClient.post("/days", { uploadId, dayWrites });
-}
-
 export function saveLimit(countryCode, limit) {
   return httpClient.put(`/residency/limits/${countryCode}`, limit);
 }
