@@ -6,6 +6,7 @@ import PaletteProvider from "./contexts/PaletteProvider";
 import useAppStartup from "./hooks/useAppStartup";
 import "./i18n";
 import AppLockGate from "./navigation/AppLockGate";
+import CrashBoundary from "./navigation/CrashBoundary";
 import RootNavigator from "./navigation/RootNavigator";
 
 export default function App() {
@@ -17,7 +18,9 @@ export default function App() {
       <SafeAreaProvider>
         <PaletteProvider>
           <AppLockGate>
-            <RootNavigator />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
             <ToastHost />
           </AppLockGate>
         </PaletteProvider>

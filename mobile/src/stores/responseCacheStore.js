@@ -69,9 +69,10 @@ export function removePartnerResponses(ownerId) {
   }));
 }
 
+/** Skips an entry that storage cannot read; its screen fetches it again. */
 export async function loadPersistedResponses() {
   const storageKeys = await listKeys(STORAGE_PREFIX);
-  await Promise.all(
+  await Promise.allSettled(
     storageKeys.map(async (storageKey) =>
       updateEntry(storageKey.slice(STORAGE_PREFIX.length), await readJson(storageKey)),
     ),
