@@ -8,6 +8,9 @@ import { listGroups, sortByDate } from "./collections.js";
 import { assertRowCount } from "./statementErrors.js";
 import { formatAmount, sumAmounts } from "./statementValues.js";
 
+// ISO 4217 reserves this code for "no currency".
+const NO_CURRENCY_CODE = "XXX";
+
 function createAccount(statements) {
   const [{ identifier, accountType, currency, isBalanceSignOpen = false }] = statements;
   const listBalances = (key) => statements.map((statement) => statement[key]).filter(Boolean);
@@ -20,7 +23,7 @@ function createAccount(statements) {
   return {
     identifier: identifier || null,
     accountType: accountType ?? null,
-    currency: /^[A-Z]{3}$/.test(currency) ? currency : null,
+    currency: /^[A-Z]{3}$/.test(currency) && currency !== NO_CURRENCY_CODE ? currency : null,
     firstDate: dates.at(0) ?? null,
     lastDate: dates.at(-1) ?? null,
     openingBalance: opening?.amount ?? null,

@@ -73,31 +73,40 @@ function listEntryTexts(entry) {
 }
 
 /** A batch stays one row, because only the entry's own amount is sure to be what was booked. */
-function readEntry(entry, text) {
-  const date = readDate(entry.BookgDt ?? entry.ValDt);
-  const amount = readSignedAmount(entry);
-  if (!date || !amount) {
-    throw createRowError({
+function readEntry(entry, { text, currency, creationDate }) {
+  const createEntryError = (field, node) =>
+    createRowError({
       rowNumber: getLineNumber(text, entry[XMLParser.getMetaDataSymbol()]?.startIndex ?? 0),
-      field: date ? "amount" : "date",
-      text: getText(date ? entry.Amt : entry.BookgDt?.Dt),
+      field,
+      text: getText(node),
     });
-  }
-  const status = PENDING_STATUS_CODES.includes(getStatusCode(entry)) ? "pending" : "booked";
+  const isPending = PENDING_STATUS_CODES.includes(getStatusCode(entry));
+  const dateNode = entry.BookgDt ?? entry.ValDt;
+  const date = isPending && !dateNode ? creationDate : readDate(dateNode);
+  if (!date) throw createEntryError("date", dateNode?.Dt);
+  const amount = readSignedAmount(entry);
+  if (!amount) throw createEntryError("amount", entry.Amt);
+  const entryCurrency = entry.Amt["@_Ccy"] ?? currency;
+  if (entryCurrency !== currency) throw createEntryError("currency", entryCurrency);
+
+  const status = isPending ? "pending" : "booked";
   return { date, amount, ...describeTransaction(listEntryTexts(entry)), status };
 }
 
 function readStatement(statement, text) {
-  const { Id: accountId, Ccy: currency } = statement.Acct ?? {};
+  const { Id: accountId, Ccy: accountCurrency } = statement.Acct ?? {};
   // An INFO entry is a notice that moves no money.
   const entries = listNodes(statement.Ntry).filter((entry) => getStatusCode(entry) !== "INFO");
   const firstAmount = (listNodes(statement.Bal)[0] ?? entries[0])?.Amt;
+  const currency = getText(accountCurrency) || getText(firstAmount?.["@_Ccy"]);
+  const closing = readBalance(statement, CLOSING_BALANCE_CODES);
+  const creationDate = readDate({ DtTm: statement.CreDtTm }) ?? closing?.date;
   return {
     identifier: getText(accountId?.IBAN ?? accountId?.Othr?.Id),
-    currency: getText(currency) || getText(firstAmount?.["@_Ccy"]),
+    currency,
     opening: readBalance(statement, OPENING_BALANCE_CODES),
-    closing: readBalance(statement, CLOSING_BALANCE_CODES),
-    transactions: entries.map((entry) => readEntry(entry, text)),
+    closing,
+    transactions: entries.map((entry) => readEntry(entry, { text, currency, creationDate })),
   };
 }
 

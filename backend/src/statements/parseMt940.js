@@ -8,7 +8,7 @@ import {
 
 const FIELD_PATTERN = /^(?:\{.*\{4:| *):(\d{2}|NS)[A-Z]?:(.*)/;
 const ENVELOPE_PATTERN = /^(-\s*$|-\}|\{)/;
-const BALANCE_PATTERN = /^([CD])(\d{2})(\d{2})(\d{2})([A-Z]{3})([\d,.]+)/;
+const BALANCE_PATTERN = /^([CD])(\d{2})(\d{2})(\d{2})([A-Z]{3})?([\d,.]+)/;
 // Value date, optional entry date, direction, optional funds code, amount, transaction type.
 const ENTRY_PATTERN =
   /^(\d{2})(\d{2})(\d{2})(?:(\d{2})(\d{2})| {4})?(R?[CD])[A-Z]?([\d,.]+)[NFS](.*)/s;
@@ -110,11 +110,12 @@ function readStatement(fields) {
   const findField = (tag) => fields.find((field) => field.tag === tag);
   const closingField = fields.findLast((field) => field.tag === "62");
   if (!closingField) throw createTruncationError("field :62:");
+  const opening = findField("60") && readBalance(findField("60"));
   const closing = readBalance(closingField);
   return {
     identifier: findField("25")?.value.trim(),
-    currency: closing.currency,
-    opening: findField("60") && readBalance(findField("60")),
+    currency: closing.currency ?? opening?.currency,
+    opening,
     closing,
     transactions: splitAtTags(fields, ["61", "62"])
       .filter(([firstField]) => firstField.tag === "61")

@@ -125,6 +125,30 @@ Total,,,,12.50,"1,200.00",`,
 "Mar 3, 2026",Cafe Lumen,3.10,EUR,12.50
 "Mar 14, 2026",Transfer,"1,200.00",AED,"1,200.00 CR"`,
 
+  "dated balance and turnover rows": `Row type;Date;Beneficiary/Payer;Details;Amount;Currency;Debit/Credit
+10;01.03.2026;;Opening balance;100,00;EUR;K
+20;03.03.2026;Cafe Lumen;Card;12,50;EUR;D
+20;14.03.2026;Acme;March;1200,00;EUR;K
+82;31.03.2026;;Turnover;12,50;EUR;D
+86;31.03.2026;;Closing balance;1287,50;EUR;K`,
+
+  "descriptions that continue on the next row": `Date,Description,Withdrawals (SGD),Deposits (SGD)
+03/03/2026,DEBIT PURCHASE,12.50,
+,Cafe Lumen
+14/03/2026,TRANSFER,,1200.00
+,Acme`,
+
+  "unquoted delimiters in a second text column": `Buchungsdatum;Betrag;Verwendungszweck;Umsatztext
+2026-03-03;-12,50;;Cafe Lumen;Wien
+2026-03-14;1.200,00;Gehalt;Acme;Linz;März`,
+
+  "timestamps with a time zone in brackets": `DEBIT,20260303120000[0:GMT],Cafe Lumen,-12.50
+CREDIT,20260314120000[0:GMT],Acme,1200.00`,
+
+  "Cyrillic income and expense columns": `Валюта;Дата операции;Описание операции;Приход;Расход
+EUR;03.03.26;Оплата Cafe Lumen;0;12,5
+EUR;14.03.26;Перевод Acme;1200;0`,
+
   "headers in a language with no vocabulary": `Dyddiad;Manylion;Swm;Balans
 03/03/2026;Cafe Lumen;-12,50;87,50
 14/03/2026;Acme;1200,00;1287,50`,

@@ -56,6 +56,20 @@ test("a negative card repayment shows that purchases are positive", () => {
   assert.deepEqual(parseField(text, "amount"), ["-2.00", "9.00"]);
 });
 
+test("a file with only a negative card repayment leaves the sign of purchases open", () => {
+  const text = createCsv("2026-03-02;PAYMENT RECEIVED - THANK YOU;-9.00");
+  assert.deepEqual(listOpenQuestionTypes(text), ["purchaseSign"]);
+});
+
+test("a column of C for cleared leaves the sign of purchases open", () => {
+  assert.deepEqual(listOpenQuestionTypes("2026-03-01,Shop,2.00,C"), ["purchaseSign"]);
+});
+
+test("a positive amount marked as a debit shows that purchases are positive", () => {
+  const text = "2026-03-01,DEBIT,Shop,2.00\n2026-03-02,CREDIT,Shop,-9.00";
+  assert.deepEqual(parseField(text, "amount"), ["-2.00", "9.00"]);
+});
+
 test("positive purchases make a balance that rises with them a debt", () => {
   const text = "Date,Text,Amount,Balance\n2026-03-01,A,2.00,2.00\n2026-03-02,B,3.00,5.00";
   assert.equal(parseAccount(text, { purchaseSign: "positive" }).closingBalance, "-5.00");

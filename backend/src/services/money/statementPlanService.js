@@ -31,7 +31,7 @@ function getSourceLabel({ identifier }) {
   if (!identifier) return null;
   const text = identifier.replace(/\p{Cc}/gu, "");
   return /\d{4}/.test(text)
-    ? `•••• ${text.replace(/\W/g, "").slice(-4)}`
+    ? `•••• ${text.replace(/\W|(?<=\d\W?)[A-Z]{3}$/g, "").slice(-4)}`
     : text.slice(0, MAX_LABEL_LENGTH);
 }
 

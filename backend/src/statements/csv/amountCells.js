@@ -16,6 +16,7 @@ const CURRENCIES_BY_SYMBOL = new Map([
   ["LEI", "RON"],
   ["₺", "TRY"],
   ["₹", "INR"],
+  ["RUR", "RUB"],
 ]);
 // Symbols that mark an amount without naming one currency, such as $ and kr.
 const OTHER_SYMBOL_PATTERN = /^([A-Z]{0,2}\$|KR\.?|S?FR\.?|DHS?|\P{ASCII}{1,3})$/u;

@@ -25,6 +25,35 @@ function listChronologicalOrders(rows) {
   return (isNewestFirst ? [rows.toReversed(), rows] : [rows, rows.toReversed()]).map(sortByDate);
 }
 
+/** Returns true when, in either order, some of the unsigned amounts raise the balance and some lower it. */
+export function movesBalanceBothWays(rows) {
+  const stepCounts = listChronologicalOrders(rows).map((order) =>
+    [1, -1].map((sign) => countForwardSteps(order, sign)),
+  );
+  const [riseCount, fallCount] = findMaxItem(stepCounts, ([rises, falls]) => rises + falls);
+  return riseCount > 0 && fallCount > 0;
+}
+
+/**
+ * Finds the balances of rows in any order: the closing balance is the one that no row starts from.
+ * Returns null unless rows form one unbroken sequence.
+ */
+function findSequenceEnds(rows) {
+  const counts = new Map();
+  const addCount = (value, count) => {
+    const amount = formatAmount(value);
+    counts.set(amount, (counts.get(amount) ?? 0) + count);
+  };
+  for (const { amount, balance } of rows) {
+    addCount(Big(balance), 1);
+    addCount(Big(balance).minus(amount), -1);
+  }
+  const ends = [...counts].filter(([, count]) => count !== 0);
+  if (ends.length !== 2) return null;
+  const [[opening], [closing]] = ends.sort(([, first], [, second]) => first - second);
+  return { opening: { amount: opening }, closing: { amount: closing } };
+}
+
 /** Some banks give a balance only on the last row of each day. */
 function getRunningBalances(rows) {
   const hasBalance = ({ balance }) => balance !== null;
@@ -32,6 +61,10 @@ function getRunningBalances(rows) {
   const sortedRows = findMaxItem(listChronologicalOrders(rows), (order) =>
     countForwardSteps(order),
   );
+  const isOutOfOrder = rows.every(hasBalance) && countForwardSteps(sortedRows) < rows.length - 1;
+  const sequenceEnds = isOutOfOrder && findSequenceEnds(rows);
+  if (sequenceEnds) return sequenceEnds;
+
   const firstIndex = sortedRows.findIndex(hasBalance);
   const lastIndex = sortedRows.findLastIndex(hasBalance);
   const opening = Big(sortedRows[firstIndex].balance).minus(

@@ -6,10 +6,14 @@ import { countBalanceSteps } from "./balances.js";
 const EXAMPLE_COUNT = 3;
 const MAX_LABEL_LENGTH = 60;
 
+export function areColumnsEqual(columns) {
+  return new Set(columns.map(({ cells }) => cells.join("\n"))).size <= 1;
+}
+
 function askForColumn(type, candidates, answer) {
   const answeredColumn = candidates.find(({ index }) => index === answer);
   if (answeredColumn) return answeredColumn;
-  if (new Set(candidates.map(({ cells }) => cells.join("\n"))).size === 1) return candidates[0];
+  if (areColumnsEqual(candidates)) return candidates[0];
   throw createAmbiguityError({
     type,
     options: candidates.map(({ index, label, values }) => ({

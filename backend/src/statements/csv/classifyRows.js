@@ -6,27 +6,45 @@ import {
   OPENING_LABEL_PATTERN,
   PENDING_PATTERN,
   TOTAL_PATTERN,
+  TURNOVER_LABEL_PATTERN,
   VOID_PATTERN,
 } from "./cellVocabulary.js";
 import { isDateCell, parseDateCells } from "./dateCells.js";
 import { hasDateAndAmount } from "./readTable.js";
 import { normalizeWords } from "./words.js";
 
-// Every balance label has one of these. Testing for them first spares most rows normalizeWords.
-const BALANCE_HINT_PATTERN = /balance|forward|sald|solde|stand|z.statek|egyenleg/i;
+const SUMMARY_LABEL_PATTERNS = [
+  OPENING_LABEL_PATTERN,
+  CLOSING_LABEL_PATTERN,
+  TURNOVER_LABEL_PATTERN,
+];
+// Every summary label has one of these. Testing for them first spares most rows normalizeWords.
+const SUMMARY_HINT_PATTERN =
+  /balance|forward|s ?a ?l ?d|solde|stand|z.statek|egyenleg|liku|turnover|k.ive|apgro|apyva|total/i;
 
-function hasBalanceLabel({ cells }) {
-  return cells.some((cell) => {
-    if (!BALANCE_HINT_PATTERN.test(cell)) return false;
-    const words = normalizeWords(cell);
-    return OPENING_LABEL_PATTERN.test(words) || CLOSING_LABEL_PATTERN.test(words);
-  });
+function isSummaryLabel(cell) {
+  if (!SUMMARY_HINT_PATTERN.test(cell)) return false;
+  const words = normalizeWords(cell);
+  return SUMMARY_LABEL_PATTERNS.some((pattern) => pattern.test(words));
+}
+
+/** A payment can have "Final balance" as its reference, but then it also names a counterparty. */
+function hasOnlySummaryLabel({ cells }, textIndexes) {
+  const isOtherText = (cell = "") => /\p{L}/u.test(cell) && !isSummaryLabel(cell);
+  return cells.some(isSummaryLabel) && !textIndexes.some((index) => isOtherText(cells[index]));
 }
 
 /** A summary starts with its label. A transaction at a shop named Total starts with its date. */
-function isSummaryRow({ cells }) {
+function startsWithSummaryLabel({ cells }) {
   const words = normalizeWords(cells.find(Boolean));
   return TOTAL_PATTERN.test(words) || BALANCE_PATTERN.test(words);
+}
+
+function isSummaryRow(row, date, { indexes, textIndexes }) {
+  const { cells } = row;
+  const hasAmount = cells[indexes.amount] || cells[indexes.debit] || cells[indexes.credit];
+  if (date && hasAmount) return hasOnlySummaryLabel(row, textIndexes);
+  return cells.some(isSummaryLabel) || (!date && startsWithSummaryLabel(row));
 }
 
 /** Returns "booked", "pending" or "void" for the text of a status cell. */
@@ -55,8 +73,10 @@ function resemblesTransaction(row, { date, amount, debit, credit }, isBetweenTra
 }
 
 /** An unquoted delimiter moves the cells after it, which is harmless only after the last number. */
-function assertColumnCount(row, { indexes, columnCount }) {
-  const endsWithText = [indexes.description, indexes.memo].includes(columnCount - 1);
+function assertColumnCount(row, { indexes, columnCount }, header) {
+  const { description, fallbackDescription, memo } = indexes;
+  const lastIndex = (header.length || columnCount) - 1;
+  const endsWithText = [description, fallbackDescription, memo].includes(lastIndex);
   if (endsWithText || !row.cells.slice(columnCount).some(Boolean)) return;
   throw createRowError({ rowNumber: row.rowNumber, field: "syntax", text: row.cells.join(" ") });
 }
@@ -74,13 +94,37 @@ function assertNoTransactions(preambleRows) {
   throw createRowError({ rowNumber: row.rowNumber, field: "syntax", text: row.cells.join(" ") });
 }
 
+/** Some banks continue a description on rows of its own. This appends them to the row above. */
+function joinContinuationRows(rows, descriptionIndex) {
+  const isContinuation = ({ cells }) =>
+    cells.every((cell, index) => cell === "" || index === descriptionIndex);
+  // Such rows are a footer when they occur only at the end, and headings in the first column.
+  const isContinued = (row, index) =>
+    index > 1 && isContinuation(rows[index - 1]) && hasDateAndAmount(row);
+  if (!descriptionIndex || !rows.some(isContinued)) return rows;
+
+  const joinedRows = [];
+  for (const row of rows) {
+    const previousRow = joinedRows.at(-1);
+    if (previousRow && isContinuation(row)) {
+      const texts = [previousRow, row].map(({ cells }) => cells[descriptionIndex]);
+      previousRow.cells[descriptionIndex] = texts.join(" ");
+    } else {
+      joinedRows.push({ ...row, cells: [...row.cells] });
+    }
+  }
+  return joinedRows;
+}
+
 /**
  * Sorts the table's rows into `transactionRows`, which gain `date` and `status`, and `noteRows`,
  * such as balances, totals and footers. Throws for a row that could be a damaged transaction.
  */
-export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
+export function classifyRows(table, layout, dateOrderAnswer) {
+  const { preambleRows } = table;
   assertNoTransactions(preambleRows);
   const { indexes, otherDateIndexes } = layout;
+  const rows = joinContinuationRows(table.rows, indexes.description);
   const getDateCell = ({ cells }) => {
     const cell = cells[indexes.date] ?? "";
     if (!isUnbookedDate(cell)) return cell;
@@ -100,12 +144,13 @@ export function classifyRows({ preambleRows, rows }, layout, dateOrderAnswer) {
     const status = parseStatus(cells[indexes.status]);
     const date = datesByCell.get(getDateCell(row));
     const isBetweenTransactions = transactionRows.length > 0 && rowNumber < lastDatedRow.rowNumber;
-    if (status === "void") continue;
+    // Payment services write "Memo" as the direction of a row that leaves the balance unchanged.
+    if (status === "void" || cells[indexes.direction] === "Memo") continue;
 
-    if (hasBalanceLabel(row) || (!date && isSummaryRow(row))) {
+    if (isSummaryRow(row, date, layout)) {
       noteRows.push(row);
     } else if (date) {
-      assertColumnCount(row, layout);
+      assertColumnCount(row, layout, table.header);
       const isPending = status === "pending" || isUnbookedDate(dateCell);
       transactionRows.push({ cells, rowNumber, date, status: isPending ? "pending" : "booked" });
     } else if (!resemblesTransaction(row, indexes, isBetweenTransactions)) {

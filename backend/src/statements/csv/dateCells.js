@@ -11,8 +11,8 @@ const LOCALES = "en de de-AT fr es it pt nl sv da nb fi pl cs hu ro el tr".split
 
 const TIME_PATTERN = /(?:T|[\s,-]+)\d{1,2}:\d{2}.*$|(?<=\d{4}|-\d{2}) \d{2}\.\d{2}(\.\d{2})?$/;
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
-const YEAR_FIRST_PATTERN = /^(\d{4})[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?$/;
-const COMPACT_PATTERN = /^((?:19|20)\d{2})(\d{2})(\d{2})(?:\d{6})?$/;
+const YEAR_FIRST_PATTERN = /^(\d{4})[-/.: ]+(\d{1,2})[-/.: ]+(\d{1,2})\.?$/;
+const COMPACT_PATTERN = /^((?:19|20)\d{2})(\d{2})(\d{2})(?:\d{6}(?:\[.+\])?)?$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/. ]) ?(\d{1,2})[-/. ]+(\d{4}|\d{2})\.?$/;
 const DAY_NAME_PATTERN =
   /^(?<day>\d{1,2})(?:st|nd|rd|th|er| de)?[-/. ]*(?<name>\p{L}{3,})(?: de)?[-/., ]*(?<year>\d{4}|\d{2})$/u;

@@ -1,49 +1,14 @@
 import { AppError } from "@bideworth/domain/errors";
+import { MAX_STATEMENT_ACCOUNTS } from "@bideworth/domain/statements";
 import { countItems, findMaxItem, listGroups } from "../collections.js";
-import { isAmountCell, isBlankAmount, parseCurrency, splitCurrency } from "./amountCells.js";
-import { chooseAmountColumns, chooseDateColumn } from "./chooseColumns.js";
-import { isDateCell, isSerialDateCell } from "./dateCells.js";
-import { getHeaderRank, isDateHeader } from "./headerVocabulary.js";
-import { getHeaderWords, hasDateAndAmount } from "./readTable.js";
+import { splitCurrency } from "./amountCells.js";
+import { areColumnsEqual, chooseAmountColumns, chooseDateColumn } from "./chooseColumns.js";
+import { describeColumns, sampleRows } from "./describeColumns.js";
+import { getHeaderRank, isBilledHeader } from "./headerVocabulary.js";
 import { parseDirection } from "./signs.js";
 
-const SAMPLE_ROW_COUNT = 200;
+const MAX_STATUS_WORD_COUNT = 4;
 const TEXT_ROLES = ["counterparty", "payee", "payer", "description", "memo"];
-
-/** Returns transaction rows from all parts of the table. */
-function sampleRows(rows) {
-  const step = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
-  const sample = rows.filter((_, index) => index % step === 0);
-  const transactionRows = sample.filter(hasDateAndAmount);
-  return transactionRows.length > 0 ? transactionRows : sample;
-}
-
-/** Returns what most of the values are. A few bad cells do not change a column's kind. */
-function getColumnKind(values, words) {
-  const isMostly = (predicate) => countItems(values, predicate) * 2 >= values.length;
-  if (values.length === 0) return "empty";
-  if (isMostly(isDateCell)) return "date";
-  if (isDateHeader(words) && isMostly(isSerialDateCell)) return "date";
-  if (isMostly(isAmountCell)) return "number";
-  return isMostly(parseCurrency) ? "currency" : "text";
-}
-
-function describeColumns(header, sample) {
-  const columnCount = Math.max(header.length, ...sample.map(({ cells }) => cells.length));
-  return Array.from({ length: columnCount }, (_, index) => {
-    const label = header[index] ?? "";
-    const cells = sample.map((row) => row.cells[index] ?? "");
-    const values = cells.filter((cell) => !isBlankAmount(cell));
-    return {
-      index,
-      label,
-      words: getHeaderWords(label),
-      cells,
-      values,
-      kind: getColumnKind(values, getHeaderWords(label)),
-    };
-  });
-}
 
 /** Returns the columns of one of kinds whose headers match role best. */
 function findColumns(columns, role, kinds) {
@@ -80,7 +45,8 @@ function detectMoneyColumns(columns, answer) {
   const [credit] = findNumberColumns("credit", oneWayPool);
   const otherPool = pool.filter((column) => column !== debit && column !== credit);
   const namedColumns = findColumns(otherPool, "amount", ["number"]);
-  if (debit && (credit || namedColumns.length === 0)) {
+  // With amounts in two currencies, the debit and credit columns could hold either.
+  if (debit && (credit || namedColumns.length === 0) && areColumnsEqual(namedColumns)) {
     return { debit, credit, amount: namedColumns[0], balance, fee };
   }
 
@@ -96,8 +62,17 @@ function detectMoneyColumns(columns, answer) {
   return { balance, fee: isNetAmount ? undefined : fee, ...chosen };
 }
 
+/** A currency that most rows lack, or that stands apart from a billed amount, is the merchant's. */
+function isMerchantCurrency({ index, words, cells, values }, amountColumn) {
+  if (values.length * 2 <= cells.length) return true;
+  return (
+    isBilledHeader(amountColumn.words) && !isBilledHeader(words) && index !== amountColumn.index + 1
+  );
+}
+
 /** Of several currency columns, the one nearest to the amount belongs to it. */
-function detectCurrencyColumn(columns, amountColumn) {
+function detectCurrencyColumn(allColumns, amountColumn) {
+  const columns = allColumns.filter((column) => !isMerchantCurrency(column, amountColumn));
   const namedColumns = findColumns(columns, "currency", ["currency"]);
   const unnamedColumns = columns.filter(({ kind, words }) => kind === "currency" && words === "");
   return findMaxItem(
@@ -108,9 +83,30 @@ function detectCurrencyColumn(columns, amountColumn) {
 
 /** A dash alone fills empty cells of any column. It is a direction only beside plus signs. */
 function isDirectionColumn({ cells }) {
+  if (cells.some(Boolean) && cells.every((cell) => /^(CR)?$/i.test(cell))) return true;
   const marks = cells.includes("+") ? cells : cells.filter((cell) => cell !== "-");
-  const marksOnlyCredits = cells.some(Boolean) && cells.every((cell) => /^(CR)?$/i.test(cell));
-  return marksOnlyCredits || countItems(marks, parseDirection) * 2 > cells.length;
+  // Without a debit beside it, C could mean cleared and IN could be a country.
+  const isConclusive = (cell) => parseDirection(cell) === "debit" || cell.length > 2;
+  return countItems(marks, parseDirection) * 2 > cells.length && marks.some(isConclusive);
+}
+
+/** A status is a few fixed words. Free text under a header such as "Info" must not void a row. */
+function detectStatusColumn(columns) {
+  return findColumns(columns, "status", ["text", "empty"]).find(({ values }) =>
+    values.every((cell) => !/\d/.test(cell) && cell.split(" ").length <= MAX_STATUS_WORD_COUNT),
+  );
+}
+
+/** Any party's account number looks like this. splitByAccountNumber finds the owner's. */
+function hasAccountNumbers({ kind, words, cells }) {
+  const distinctCount = new Set(cells).size;
+  return (
+    kind !== "date" &&
+    (words === "" || getHeaderRank("accountNumber", words) >= 0) &&
+    distinctCount > 1 &&
+    distinctCount <= Math.min(cells.length - 1, MAX_STATEMENT_ACCOUNTS) &&
+    cells.every((cell) => /\d{6}/.test(cell.replace(/[ .-]/g, "")))
+  );
 }
 
 function detectDirectionColumn(columns) {
@@ -130,7 +126,13 @@ function detectTextColumns(columns) {
   const textColumns = Object.fromEntries(
     TEXT_ROLES.map((role) => [role, findTextColumn(columns, role)]),
   );
-  if (Object.values(textColumns).some((column) => column?.values.length > 0)) return textColumns;
+  const usedColumns = Object.values(textColumns).filter(Boolean);
+  if (usedColumns.some(({ values }) => values.length > 0)) {
+    const unusedColumns = columns.filter((column) => !usedColumns.includes(column));
+    return { ...textColumns, fallbackDescription: findTextColumn(unusedColumns, "description") };
+  }
+  const remarks = findTextColumn(columns, "remarks");
+  if (remarks?.values.length > 0) return { description: remarks };
   // No header says which column describes the row, so take the one with the most varied text.
   const description = findMaxItem(
     columns.filter(({ kind }) => kind === "text"),
@@ -141,7 +143,8 @@ function detectTextColumns(columns) {
 
 /**
  * Finds the meaning of each column from its header and its content. Returns `indexes`, which maps
- * a role to a column index, with `otherDateIndexes`, `headerCurrency` and `columnCount`.
+ * a role to a column index, with `otherDateIndexes`, `accountNumberIndexes`, `textIndexes`,
+ * `headerCurrency` and `columnCount`.
  */
 export function detectColumns({ header, rows }, answers) {
   const sample = sampleRows(rows);
@@ -160,7 +163,7 @@ export function detectColumns({ header, rows }, answers) {
     ...money,
     direction,
     currency: headerCurrency ? undefined : detectCurrencyColumn(freeColumns, amountColumn),
-    status: findColumns(freeColumns, "status", ["text", "empty"])[0],
+    status: detectStatusColumn(freeColumns),
     account: findColumns(freeColumns, "account", ["text", "number"]).find(({ cells }) =>
       cells.every(Boolean),
     ),
@@ -176,6 +179,8 @@ export function detectColumns({ header, rows }, answers) {
       Object.entries(roles).map(([role, column]) => [role, column?.index]),
     ),
     otherDateIndexes: otherColumns.filter(({ kind }) => kind === "date").map(({ index }) => index),
+    accountNumberIndexes: freeColumns.filter(hasAccountNumbers).map(({ index }) => index),
+    textIndexes: TEXT_ROLES.flatMap((role) => roles[role]?.index ?? []),
     headerCurrency: headerCurrency ?? splitCurrency(money.balance?.label ?? "").currency,
     columnCount: Math.max(header.length, usualWidth),
   };

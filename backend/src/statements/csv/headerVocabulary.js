@@ -10,6 +10,7 @@ const SECONDARY_DATE_TERMS = `value, val, valeur, valor, valuta*, waluty, wert*,
 const FOREIGN_TERMS = `orig*, local, foreign, exchange, instructed, fx, rate, ursprung*, fremd*,
   *kurs, oorspr*, koers, etrangere, estera, extranjera, oryginal*, puvodni, detail, individual,
   einzel*, sous, limit, fee, fees, tax, vat, mwst, cashback, id`;
+const BILLED_TERMS = "billed, account currency, kontowahrung, walu* rachunku, валют* счета";
 const IDENTIFIER_TERMS = `iban, bic, id, code, number, no, nr, *nummer, numer, numero, account, *konto,
   *rekening, compte, conto, cuenta, rachun*, uctu, *szama, bank*, address, adres*, cime`;
 
@@ -19,7 +20,7 @@ const HEADER_VOCABULARY = {
       createContainsPattern(`book*, post, posted, posting, completed, finished, cleared, clearing, buchung*,
         abschluss*, boek*, *bokfor*, bogfor*, kirjaus*, compta*, contab*, registrazione, lanc*,
         ksiegowania, zauctovani, konyveles*, de fin, finalizacion, completamento, conclusao,
-        zrealizowania`),
+        zrealizowania, processed, verrekening, обработки, проводки`),
     ],
   },
   date: {
@@ -36,9 +37,12 @@ const HEADER_VOCABULARY = {
       ),
       createEqualsPattern("balance, saldo, solde"),
       createContainsPattern(`*balance, bal, *saldo*, solde, kontostand, disponible, zustatek, zostatok, sold,
-        *egyenleg, bakiye, stanje, likutis, atlikums, jaak, stada, υπολοιπο, салдо, الرصيد`),
+        *egyenleg, bakiye, stanje, likutis, atlikums, jaak, stada, υπολοιπο, салдо, остаток,
+        залишок, الرصيد`),
     ],
-    exclude: createContainsPattern("opening, previous, begin*, anfang*"),
+    exclude: createContainsPattern(
+      "opening, previous, begin*, anfang*, before, voor, vor, avant, antes, anterior, przed",
+    ),
   },
   fee: {
     patterns: [
@@ -51,7 +55,7 @@ const HEADER_VOCABULARY = {
       createContainsPattern(`debit*, debet*, dr, out, outflow, withdrawal*, spent, expense*, soll, belastung*,
         lastschrift, ausgang, ausgaben, af, afschrijving, cargo*, debe, gastos, addebit*, uscit*,
         dare, saida*, sortie*, ut, uttag, uttak, haevet, obciazeni*, wydatki, terheles, vydaj*,
-        borc, χρεωση, дебит, مدين`),
+        borc, χρεωση, дебит, дебет, расход, مدين`),
     ],
     exclude: createContainsPattern(FOREIGN_TERMS),
   },
@@ -60,16 +64,14 @@ const HEADER_VOCABULARY = {
       createContainsPattern(`credit*, kredit*, cr, paid in, money in, amount in, inflow, deposit*, received,
         income, lodgement*, haben, gutschrift*, eingang, einnahmen, bij, bijschrijving, abono*,
         haber, ingreso*, accredit*, entrat*, avere, entrada*, entree*, inn, innskudd, insattning*,
-        indsat, uznani*, wplywy, jovairas, prijem, alacak, πιστωση, кредит, دائن`),
+        indsat, uznani*, wplywy, jovairas, prijem, alacak, πιστωση, кредит, приход, دائن`),
       createEqualsPattern("in"),
     ],
     exclude: createContainsPattern(FOREIGN_TERMS),
   },
   amount: {
     patterns: [
-      createContainsPattern(
-        "net, netto, billing amount, billed, account currency, walucie rachunku",
-      ),
+      createContainsPattern(`net, netto, billing amount, ${BILLED_TERMS}`),
       createEqualsPattern("amount, betrag, bedrag, montant, importe, importo, kwota, belopp"),
       createContainsPattern(`amount, amt, *betrag, *bedrag, montant*, importe, import, importo, monto,
         *belopp, *belob, *belop, maara, summa, suma, kwota, castka, ciastka, objem, osszeg, iznos,
@@ -80,10 +82,10 @@ const HEADER_VOCABULARY = {
   },
   currency: {
     patterns: [
-      createContainsPattern("billing currency, account currency, kontowahrung"),
+      createContainsPattern("billing currency, account currency, kontowahrung, валюта счета"),
       createContainsPattern(`currency, ccy, cur, curr, *wahrung, *waehrung, devise, monn*, divisa, moneda,
         moeda, valuta*, valuutta, valuuta, valiuta, munt*, waluta, mena, deviza*, penznem,
-        para birimi, νομισμα, валута, العملة`),
+        para birimi, νομισμα, валута, валюта, العملة`),
     ],
     exclude: createContainsPattern(FOREIGN_TERMS),
   },
@@ -97,7 +99,14 @@ const HEADER_VOCABULARY = {
   account: {
     patterns: [
       createEqualsPattern(`product, produkt, produit, producto, produto, prodotto, auftragskonto,
-        iban auftragskonto, iban bban, rekening, account`),
+        iban auftragskonto, iban bban, rekening, account, kontoname`),
+    ],
+  },
+  accountNumber: {
+    patterns: [
+      createContainsPattern(
+        "iban, account, acct, *konto*, *rekening*, compte, conto, cuenta, conta",
+      ),
     ],
   },
   counterparty: {
@@ -108,7 +117,9 @@ const HEADER_VOCABULARY = {
         "name, naam, naam omschrijving, nom, nombre, nome, namn, navn, nimi, nazev protiuctu",
       ),
     ],
-    exclude: createContainsPattern(`${IDENTIFIER_TERMS}, category, city, country, state, postcode`),
+    exclude: createContainsPattern(
+      `${IDENTIFIER_TERMS}, category, city, country, state, status, postcode`,
+    ),
   },
   payee: {
     patterns: [
@@ -130,11 +141,12 @@ const HEADER_VOCABULARY = {
         libelle*, concepto, concepte, beskriv*, rubrik, forklaring, selitys, otsikko, tytul*, popis*,
         kozlemeny, aciklama, selgitus, skyring, avisierungstext, περιγραφη, описание, الوصف, البيان`),
       createContainsPattern(`detail*, detalle*, dettagli*, detalii, *text, *tekst, texte, testo, titel, tittel,
-        title, opis*, causale, intitule, label, paskirtis, αιτιολογια`),
+        title, opis*, causale, intitule, label, reason, paskirtis, paaiskinimai, αιτιολογια`),
       createEqualsPattern("transaction, operation, operazione, movimiento, movimento, transaktion"),
-      createContainsPattern("remark*, observaciones"),
     ],
   },
+  // These describe a row only when no other column does, because members add such columns too.
+  remarks: { patterns: [createContainsPattern("remark*, observaciones")] },
   // Notes and comments are missing on purpose: a note added later would make a known row look new.
   memo: {
     patterns: [
@@ -155,4 +167,11 @@ const DATE_PATTERN = createContainsPattern(`${DATE_TERMS}, *dag, *tag, buchung, 
 
 export function isDateHeader(words) {
   return DATE_PATTERN.test(words);
+}
+
+const BILLED_PATTERN = createContainsPattern(`billing, ${BILLED_TERMS}`);
+
+/** Returns true for the header of an amount or currency after conversion to the account's currency. */
+export function isBilledHeader(words) {
+  return BILLED_PATTERN.test(words);
 }

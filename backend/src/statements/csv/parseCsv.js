@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { describeTransaction } from "../statementValues.js";
 import { assertRowCount, createRowError } from "../statementErrors.js";
+import { groupByAccount, splitByAccountNumber } from "./accountGroups.js";
 import { parseCurrency } from "./amountCells.js";
 import { getBalances, inferBalanceSign } from "./balances.js";
 import { classifyRows } from "./classifyRows.js";
@@ -9,7 +10,7 @@ import { expandTransfers } from "./expandTransfers.js";
 import { readAmounts } from "./readAmounts.js";
 import { findNoteBalances, findNoteCurrency, findNoteIban } from "./readNotes.js";
 import { getHeaderWords, readTable } from "./readTable.js";
-import { applyFees, applyPurchaseSign, groupByAccount } from "./signs.js";
+import { applyFees, applyPurchaseSign, parseDirection } from "./signs.js";
 
 function readCurrencyCell({ cells, rowNumber }, indexes) {
   const text = cells[indexes.currency];
@@ -25,7 +26,8 @@ function describeRow({ cells }, indexes, amount) {
     : [indexes.payer, indexes.payee];
   // A file with only a payee column names the counterparty there in both directions.
   const party = cells[indexes.counterparty] || cells[partyIndex ?? otherPartyIndex];
-  return describeTransaction([party, cells[indexes.description], cells[indexes.memo]]);
+  const texts = [party, cells[indexes.description], cells[indexes.memo]];
+  return describeTransaction(texts.some(Boolean) ? texts : [cells[indexes.fallbackDescription]]);
 }
 
 /** Returns the table's transactions as written, and the balances that its notes state. */
@@ -51,8 +53,10 @@ function readRows(table, answers) {
     return {
       identifier: row.cells[indexes.account] ?? iban,
       currency: currencies[index] ?? currency ?? fileCurrency,
+      rowNumber: row.rowNumber,
       date: row.date,
       status: row.status,
+      direction: row.cells[indexes.direction] && parseDirection(row.cells[indexes.direction]),
       amount,
       fee,
       balance,
@@ -61,7 +65,10 @@ function readRows(table, answers) {
     };
   });
   const noteBalances = findNoteBalances(noteRows, { indexes, dateOrder, decimalSeparator });
-  return { rows, noteBalances, hasExplicitDirection };
+  const numberColumns = layout.accountNumberIndexes.map((index) =>
+    transactionRows.map(({ cells }) => cells[index]),
+  );
+  return { rows: splitByAccountNumber(rows, numberColumns), noteBalances, hasExplicitDirection };
 }
 
 function createStatement(rows, { noteBalances, defaultBalanceSign }) {

@@ -1,8 +1,10 @@
 // Decides whether a file's amounts need their sign inverted or a fee subtracted.
 import Big from "big.js";
-import { listGroups } from "../collections.js";
+import { countItems } from "../collections.js";
+import { createRowError } from "../statementErrors.js";
 import { formatAmount, negateAmount } from "../statementValues.js";
-import { countBalanceSteps } from "./balances.js";
+import { countAccountSteps, groupByAccount } from "./accountGroups.js";
+import { movesBalanceBothWays } from "./balances.js";
 import {
   CARD_REPAYMENT_PATTERN,
   CREDIT_MARK_PATTERN,
@@ -11,27 +13,13 @@ import {
 } from "./cellVocabulary.js";
 import { normalizeWords } from "./words.js";
 
+const REPAYMENT_SAMPLE_SIZE = 50;
+
 /** Returns "debit" or "credit" for a cell such as "D", "Af" or "+", or null. */
 export function parseDirection(cell) {
   const words = /\d/.test(cell) ? "" : normalizeWords(cell);
   if (cell === "-" || DEBIT_MARK_PATTERN.test(words)) return "debit";
   return cell === "+" || CREDIT_MARK_PATTERN.test(words) ? "credit" : null;
-}
-
-export function groupByAccount(rows) {
-  const normalizeIdentifier = (text) =>
-    text
-      .normalize("NFKD")
-      .toLowerCase()
-      .replace(/[^\p{L}\d]/gu, "");
-  return listGroups(
-    rows,
-    (row) => `${row.identifier && normalizeIdentifier(row.identifier)}|${row.currency}`,
-  );
-}
-
-function countAccountSteps(rows) {
-  return groupByAccount(rows).reduce((count, group) => count + countBalanceSteps(group), 0);
 }
 
 function createQuestion(type, values, { date, description, amount, fee, currency }) {
@@ -44,8 +32,16 @@ function inferPurchaseSign(rows) {
   const matchesText = (pattern) => (row) => pattern.test(normalizeWords(row.description));
   const positiveRows = rows.filter(({ amount }) => Number(amount) > 0);
   const negativeRows = rows.filter(({ amount }) => Number(amount) < 0);
-  if (positiveRows.length === 0) return "negative";
-  if (positiveRows.length < negativeRows.length) return "negative";
+  const countDebits = (list) => countItems(list, ({ direction }) => direction === "debit");
+  const debitDifference = countDebits(negativeRows) - countDebits(positiveRows);
+  if (debitDifference !== 0) return debitDifference > 0 ? "negative" : "positive";
+
+  if (positiveRows.length === 0 || positiveRows.length < negativeRows.length) {
+    // A little-used card can have more repayments than purchases.
+    const sample = negativeRows.slice(0, REPAYMENT_SAMPLE_SIZE);
+    const repaymentCount = countItems(sample, matchesText(CARD_REPAYMENT_PATTERN));
+    return repaymentCount > 0 && repaymentCount * 3 >= sample.length ? null : "negative";
+  }
   if (negativeRows.length === 0) return null;
   if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
   if (positiveRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "negative";
@@ -55,19 +51,30 @@ function inferPurchaseSign(rows) {
     : null;
 }
 
+/** No one answer can sign unsigned amounts that move the running balance both up and down. */
+function assertOneDirection(rows) {
+  if (rows.some(({ amount }) => amount.startsWith("-"))) return;
+  const [{ rowNumber, amount } = {}] = groupByAccount(rows).find(movesBalanceBothWays) ?? [];
+  if (rowNumber) throw createRowError({ rowNumber, field: "direction", text: amount });
+}
+
 /**
  * Card issuers often write purchases as positive numbers. Returns `{ rows, isInverted, question }`,
  * where question is set when neither rows nor answer settle it.
  */
 export function applyPurchaseSign(rows, answer) {
+  assertOneDirection(rows);
   const purchaseSign = answer ?? inferPurchaseSign(rows);
   if (purchaseSign === "negative") return { rows };
   if (purchaseSign === "positive") {
     const negatedRows = rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
     return { rows: negatedRows, isInverted: true };
   }
-  const example = rows.find(({ amount }) => Number(amount) > 0);
-  return { rows, question: createQuestion("purchaseSign", ["positive", "negative"], example) };
+  const example =
+    rows.find(({ amount }) => Number(amount) > 0) ?? rows.find(({ amount }) => Number(amount) < 0);
+  // The first option is the one under which the example is money out.
+  const values = Number(example.amount) > 0 ? ["positive", "negative"] : ["negative", "positive"];
+  return { rows, question: createQuestion("purchaseSign", values, example) };
 }
 
 /**

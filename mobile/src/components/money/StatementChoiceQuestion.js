@@ -17,7 +17,14 @@ const ICONS = {
   purchaseSign: "swap-vertical",
 };
 
-function getOptionTexts(t, { type }, { value, date, header, examples }, maskAmount) {
+function getOptionKey({ type, transaction }, value) {
+  if (type !== "purchaseSign") return { ".": "point", ",": "comma" }[value] ?? value;
+  const exampleSign = transaction.amount.startsWith("-") ? "negative" : "positive";
+  return value === exampleSign ? "out" : "in";
+}
+
+function getOptionTexts(t, question, { value, date, header, examples }, maskAmount) {
+  const { type } = question;
   if (examples) {
     const exampleText = examples.join(" · ");
     return {
@@ -28,7 +35,7 @@ function getOptionTexts(t, { type }, { value, date, header, examples }, maskAmou
   if (type === "dateOrder") {
     return { title: formatDate(date, "D MMMM YYYY"), detail: t(`statements.dateOrder.${value}`) };
   }
-  const key = { ".": "point", ",": "comma" }[value] ?? value;
+  const key = getOptionKey(question, value);
   return {
     title: t(`statements.${type}.${key}.title`),
     detail: t(`statements.${type}.${key}.text`),
