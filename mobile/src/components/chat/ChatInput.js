@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/layout";
 import useRecordGesture from "../../hooks/chat/useRecordGesture";
 import useVoiceRecorder from "../../hooks/chat/useVoiceRecorder";
@@ -8,9 +8,13 @@ import IconButton from "../ui/IconButton";
 import MicrophoneSheet from "./MicrophoneSheet";
 import RecordingStatus from "./RecordingStatus";
 
+const LINE_HEIGHT = 20;
+const VERTICAL_PADDING = 12;
+
 /**
  * The capsule for a Screen's footer. Its round button sends when canSend is true, and otherwise
  * records: while held, or from one tap to the next. onSendVoice gets `{ file, durationSec, waveform }`.
+ * With onVoiceUnavailable, the mic calls it instead of recording.
  */
 export default function ChatInput({
   value,
@@ -20,12 +24,16 @@ export default function ChatInput({
   onChangeText,
   onSend,
   onSendVoice,
+  onVoiceUnavailable,
   onAttach,
 }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const recorder = useVoiceRecorder(onSendVoice);
   const gesture = useRecordGesture(recorder);
+  const { fontScale } = useWindowDimensions();
+  // An empty field is one line high, whatever it held before. With text, it grows by itself.
+  const height = value === "" ? LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING : undefined;
 
   function getButtonProps() {
     if (recorder.isRecording && !gesture.isHeld) {
@@ -36,12 +44,9 @@ export default function ChatInput({
       };
     }
     if (canSend) return { icon: "arrow-up", label: t("chat.send"), onPress: onSend };
-    return {
-      icon: "mic",
-      label: t("chat.recording.start"),
-      onPress: recorder.startRecording,
-      ...gesture.pressableProps,
-    };
+    const micProps = { icon: "mic", label: t("chat.recording.start") };
+    if (onVoiceUnavailable) return { ...micProps, onPress: onVoiceUnavailable };
+    return { ...micProps, onPress: recorder.startRecording, ...gesture.pressableProps };
   }
 
   return (
@@ -69,7 +74,7 @@ export default function ChatInput({
             editable={!disabled}
             value={value}
             onChangeText={onChangeText}
-            style={[styles.input, { color: colors.text }]}
+            style={[styles.input, { color: colors.text, height }]}
           />
         </>
       )}
@@ -96,10 +101,10 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
     maxHeight: 124,
-    paddingVertical: 12,
+    paddingVertical: VERTICAL_PADDING,
     paddingRight: 8,
     fontSize: 15,
-    lineHeight: 20,
+    lineHeight: LINE_HEIGHT,
   },
   button: {
     width: MIN_TARGET_SIZE,
