@@ -30,6 +30,10 @@ for (const [query, expectedDescriptions] of [
   ["£1,850", ["Rent 100% paid"]],
   ["1.850,00", ["Rent 100% paid"]],
   ["64", ["Zenith Digital"]],
+  ["1 850,00 €", ["Rent 100% paid"]],
+  ["GBP 64.99", ["Zenith Digital"]],
+  ["zenith 64.99", ["Zenith Digital"]],
+  ["zenith 3.80", []],
   ["%", ["Rent 100% paid"]],
   ["_", []],
   ["\\", []],
@@ -41,6 +45,20 @@ for (const [query, expectedDescriptions] of [
       transactions.map(({ description }) => description),
       expectedDescriptions,
     );
+  });
+}
+
+for (const [query, description] of [
+  ["Sainsbury’s", "SAINSBURY'S"],
+  ["sainsbury's", "SAINSBURYS"],
+  ["fotex", "FØTEX"],
+  ["lodz", "Żabka Łódź"],
+  ["strasse", "Bäckerei Hauptstraße"],
+  ["kadikoy", "MİGROS Kadıköy"],
+]) {
+  test(`a search for ${query} finds ${description}`, async () => {
+    const member = await bank.createLinkedMember([OLD_RENT, createTransaction({ description })]);
+    assert.equal((await fetchTransactions(member, { query })).length, 1);
   });
 }
 

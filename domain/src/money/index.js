@@ -10,5 +10,6 @@ export * from "./netWorthHistory.js";
 export * from "./parseAmount.js";
 export * from "./properties.js";
 export * from "./transactionMatching.js";
+export * from "./transactionSearch.js";
 export * from "./transactionText.js";
 export * from "./unexpectedCharges.js";

@@ -1,7 +1,6 @@
 import { normalizeSearchText } from "../text/index.js";
 
 const MAX_MERCHANT_KEY_LENGTH = 100;
-const MAX_SEARCH_TEXT_LENGTH = 500;
 
 const PAYMENT_PREFIX_PATTERN =
   /^(?:(?:card payment to|direct debit(?: to)?|compra en|pos) |(?:paypal|sq|sumup|zettle|crv)[ _]*\*)/;
@@ -19,10 +18,4 @@ export function getMerchantKey(merchant) {
     .split(PUNCTUATION_PATTERN)
     .filter((word) => word !== "" && !REFERENCE_PATTERN.test(word) && !IGNORED_WORDS.has(word));
   return words.join(" ") || name;
-}
-
-/** Returns the normalized text that a search of the transaction reads. */
-export function getSearchText({ merchant, description }) {
-  const text = merchant === description ? merchant : `${merchant} ${description}`;
-  return normalizeSearchText(text).slice(0, MAX_SEARCH_TEXT_LENGTH);
 }

@@ -13,7 +13,8 @@ function createPageStatement(name, condition) {
       CROSS JOIN LATERAL (
         SELECT date, id FROM transactions
         WHERE account_id = account.id AND (date, id) < ($2::date, $3::uuid) AND ${condition}
-          AND (search_text LIKE ALL ($4::text[]) OR abs(amount) BETWEEN $5 AND $6)
+          AND (search_text LIKE ALL ($4::text[])
+               OR abs(amount) BETWEEN $5 AND $6 AND search_text LIKE ALL ($8::text[]))
         ORDER BY date DESC, id DESC LIMIT $7
       ) AS match
       ORDER BY date DESC, id DESC LIMIT $7
@@ -32,21 +33,19 @@ function createContainsPattern(word) {
   return `%${word.replace(/[\\%_]/g, "\\$&")}%`;
 }
 
-/**
- * Returns the newest rows before `cursor` that contain all of searchWords or whose absolute
- * amount is within amountRange.
- */
+/** Returns the newest rows before `cursor` that match `search`, a parseTransactionSearch result. */
 export async function listTransactions(
   database,
-  { accountIds, rowCount, cursor = FIRST_PAGE_CURSOR, searchWords, amountRange, isFlaggedOnly },
+  { accountIds, rowCount, cursor = FIRST_PAGE_CURSOR, search, isFlaggedOnly },
 ) {
   return queryPreparedRows(database, isFlaggedOnly ? FLAGGED_PAGE_STATEMENT : PAGE_STATEMENT, [
     accountIds,
     cursor.date,
     cursor.id,
-    searchWords.map(createContainsPattern),
-    amountRange?.minAmount,
-    amountRange?.maxAmount,
+    search.words.map(createContainsPattern),
+    search.amountRange?.minAmount,
+    search.amountRange?.maxAmount,
     rowCount,
+    search.nameWords.map(createContainsPattern),
   ]);
 }

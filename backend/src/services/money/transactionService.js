@@ -1,7 +1,6 @@
 import { AppError } from "@bideworth/domain/errors";
-import { parseAmountRange } from "@bideworth/domain/money";
+import { parseTransactionSearch } from "@bideworth/domain/money";
 import { pickSharedTransactionFields } from "@bideworth/domain/sharing";
-import { normalizeSearchText } from "@bideworth/domain/text";
 import {
   clearNewMerchantFlags,
   closeTransactionAction,
@@ -31,8 +30,7 @@ export async function listViewTransactions({ database }, view, { query = "", ...
   const rows = await listTransactions(database, {
     ...options,
     accountIds: [...view.accountsByMemberId.keys()],
-    searchWords: normalizeSearchText(query).split(" ").filter(Boolean),
-    amountRange: parseAmountRange(query),
+    search: parseTransactionSearch(query),
   });
   return rows.map((row) => describeTransaction(view, row));
 }
