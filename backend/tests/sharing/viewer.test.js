@@ -161,3 +161,9 @@ test("hiding a shared account hides its transactions from the viewer", async () 
   await owner.client.patch(`/accounts/${accountId}`).send({ hidden: true }).expect(204);
   assert.deepEqual(await fetchTransactions(viewer, { ownerId, accountId }), []);
 });
+
+test("a share's accountCount leaves out a hidden account", async () => {
+  const { owner, accountId } = await createShare();
+  await owner.client.patch(`/accounts/${accountId}`).send({ hidden: true }).expect(204);
+  assert.equal((await fetchBody(owner, "/partner-shares")).given[0].accountCount, 0);
+});

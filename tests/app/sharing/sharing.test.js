@@ -64,6 +64,16 @@ test("a revocation returns the screen to the member's own money", async () => {
   expect(screen.queryByText("Everyday")).not.toBeOnTheScreen();
 });
 
+test("a revocation closes the partner's open screens", async () => {
+  const { owner, shareId } = await launchAsViewer();
+  await pressElement("radio", /Sam Rivera/);
+  await pressButton(/^Everyday/);
+  await pressButton("See all transactions");
+  await owner.client.delete(`/partner-shares/${shareId}`);
+  expect(await screen.findByText("Tax Checkup")).toBeOnTheScreen();
+  expect(screen.queryByText("Everyday")).not.toBeOnTheScreen();
+});
+
 test("a partner's money is not written to storage", async () => {
   await launchAsViewer();
   await pressElement("radio", /Sam Rivera/);
@@ -86,7 +96,7 @@ test("an invite shares the ticked account", async () => {
   await fillField("Partner’s e-mail", "sam@example.com");
   await pressElement("checkbox", /Joint savings/);
   await pressButton("Send invite");
-  await screen.findByText("Invited");
+  await screen.findByText("1 account");
   expect((await member.client.get("/partner-shares")).data.given[0].accountIds).toEqual([
     accountId,
   ]);

@@ -1,6 +1,7 @@
 import { DAY_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
-import { SHARE_UPDATE_EVENT } from "@bideworth/domain/sharing";
+import { isAccountInView, resolveMergedAccounts } from "@bideworth/domain/money";
+import { isAccountShared, SHARE_UPDATE_EVENT } from "@bideworth/domain/sharing";
 import { createAppLink } from "../../emails/appLinks.js";
 import { sendEmail } from "../../emails/sendEmail.js";
 import { createShareInviteEmail } from "../../emails/sharingEmails.js";
@@ -33,16 +34,18 @@ async function assertOwnedAccounts(dependencies, { userId, accountIds }) {
     await getOwnedAccount(dependencies, { userId, accountId });
 }
 
-/** Returns the user's live shares as `{ given, received }`. A deleted account leaves accountIds. */
+/** Returns the user's live shares as `{ given, received }`. accountCount is what the partner sees. */
 export async function listShares({ database }, { userId }) {
   const [given, received, accounts] = await Promise.all([
     listGivenShares(database, userId),
     listReceivedShares(database, userId),
     listAccounts(database, userId),
   ]);
-  const isStored = (accountId) => accounts.some(({ id }) => id === accountId);
+  const visibleAccounts = resolveMergedAccounts(accounts).filter(isAccountInView);
+  const countAccounts = (share) =>
+    visibleAccounts.filter((account) => isAccountShared(account, share)).length;
   return {
-    given: given.map((share) => ({ ...share, accountIds: share.accountIds.filter(isStored) })),
+    given: given.map((share) => ({ ...share, accountCount: countAccounts(share) })),
     received,
   };
 }
