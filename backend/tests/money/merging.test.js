@@ -65,6 +65,33 @@ test("a merged account shows the balance of the link that synced last", async ()
   assert.equal((await fetchBody(member, "/home")).netWorth.total, "75.00");
 });
 
+test("a merged account stays connected after the link that synced last is disconnected", async () => {
+  const member = await createMemberWithDuplicate();
+  await mergeDuplicate(member).expect(204);
+  server.clock.advanceTime(HOUR_MS);
+  await syncConnection(member.secondConnectionId);
+  await member.client.delete(`/connections/${member.secondConnectionId}`).expect(204);
+  const [account] = (await fetchBody(member, "/accounts")).accounts;
+  assert.equal(account.connectionId, member.connectionId);
+});
+
+test("deleting a merged account deletes both of its copies", async () => {
+  const member = await createMemberWithDuplicate();
+  await mergeDuplicate(member).expect(204);
+  await member.client.delete(`/connections/${member.connectionId}`).expect(204);
+  await member.client.delete(`/connections/${member.secondConnectionId}`).expect(204);
+  await member.client.delete(`/accounts/${member.accountId}`).expect(204);
+  assert.deepEqual((await fetchBody(member, "/accounts")).accounts, []);
+});
+
+test("a merged account cannot be deleted while one copy is connected", async () => {
+  const member = await createMemberWithDuplicate();
+  await mergeDuplicate(member).expect(204);
+  await member.client.delete(`/connections/${member.connectionId}`).expect(204);
+  const { body } = await member.client.delete(`/accounts/${member.accountId}`);
+  assert.equal(body.code, "account_is_linked");
+});
+
 test("undoing a merge restores each account's transactions", async () => {
   const member = await createMemberWithDuplicate([FARE, FARE]);
   await mergeDuplicate(member).expect(204);

@@ -15,14 +15,17 @@ const PROPERTY = {
   mortgage: { name: "Flat mortgage", amountOwed: "100000", sharePct: 25 },
 };
 
-async function createMemberWithProperty() {
+async function createMemberWithProperty(fields) {
   const member = await server.createMember();
-  const { body } = await member.client.post("/properties").send(PROPERTY).expect(201);
+  const { body } = await member.client
+    .post("/properties")
+    .send({ ...PROPERTY, ...fields })
+    .expect(201);
   return { ...member, accountId: body.id };
 }
 
-async function fetchTotal(member) {
-  return (await fetchBody(member, "/home")).netWorth.total;
+async function fetchTotal(member, query) {
+  return (await fetchBody(member, "/home", query)).netWorth.total;
 }
 
 test("a property and its mortgage each count by their own share", async () => {
@@ -51,6 +54,25 @@ test("deleting a property deletes its mortgage", async () => {
   const member = await createMemberWithProperty();
   await member.client.delete(`/accounts/${member.accountId}`).expect(204);
   assert.deepEqual((await fetchBody(member, "/accounts")).accounts, []);
+});
+
+test("a mortgage follows its property's owner", async () => {
+  const member = await createMemberWithProperty();
+  await member.client.patch(`/accounts/${member.accountId}`).send({ owner: "business" });
+  assert.equal(await fetchTotal(member, { owner: "business" }), "175000.00");
+});
+
+test("a mortgage added later takes its property's owner", async () => {
+  const member = await createMemberWithProperty({ mortgage: null });
+  await member.client.patch(`/accounts/${member.accountId}`).send({ owner: "business" });
+  await member.client.put(`/properties/${member.accountId}`).send(PROPERTY).expect(204);
+  assert.equal(await fetchTotal(member, { owner: "business" }), "175000.00");
+});
+
+test("hiding a property hides its mortgage", async () => {
+  const member = await createMemberWithProperty();
+  await member.client.patch(`/accounts/${member.accountId}`).send({ hidden: true });
+  assert.equal(await fetchTotal(member), "0.00");
 });
 
 for (const changes of [

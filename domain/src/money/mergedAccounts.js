@@ -5,8 +5,8 @@ function getFresherAccount(first, second) {
 }
 
 /**
- * Returns one account per merge group: the kept account, with the balance and connection of the
- * member that was updated last. memberIds lists the group, the kept account first.
+ * Returns one account per merge group: the kept account, with the group's newest balance and most
+ * recently synced connection. memberIds lists the group, the kept account first.
  */
 export function resolveMergedAccounts(accounts) {
   const accountsByTargetId = groupItems(accounts, (account) => account.mergedIntoId);
@@ -14,7 +14,10 @@ export function resolveMergedAccounts(accounts) {
     .filter((account) => !account.mergedIntoId)
     .map((account) => {
       const members = [account, ...(accountsByTargetId.get(account.id) ?? [])];
-      const { balance, balanceUpdatedAt, connectionId } = members.reduce(getFresherAccount);
+      const { balance, balanceUpdatedAt } = members.reduce(getFresherAccount);
+      const linkedMembers = members.filter((member) => member.connectionId);
+      const connectionId =
+        linkedMembers.length > 0 ? linkedMembers.reduce(getFresherAccount).connectionId : null;
       const memberIds = members.map(({ id }) => id);
       return { ...account, balance, balanceUpdatedAt, connectionId, memberIds };
     });

@@ -16,7 +16,7 @@ export async function listAccounts(database, userId) {
 export async function findAccount(database, accountId) {
   return queryRow(
     database,
-    "SELECT id, user_id, connection_id, type, currency FROM accounts WHERE id = $1",
+    "SELECT id, user_id, connection_id, type, currency, owner, hidden FROM accounts WHERE id = $1",
     [accountId],
   );
 }
@@ -26,8 +26,8 @@ export async function upsertAccount(database, account) {
   const { id } = await queryRow(
     database,
     `INSERT INTO accounts (user_id, connection_id, institution_id, institution_name, account_number,
-                           name, type, currency, balance, balance_updated_at, owner, share_pct)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+                           name, type, currency, balance, balance_updated_at, owner, share_pct, hidden)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
      ON CONFLICT (connection_id, account_number, currency) DO UPDATE
      SET balance = excluded.balance, balance_updated_at = excluded.balance_updated_at
      RETURNING id`,
@@ -44,6 +44,7 @@ export async function upsertAccount(database, account) {
       account.balanceUpdatedAt,
       account.owner ?? "me",
       account.sharePct ?? 100,
+      account.hidden ?? false,
     ],
   );
   return id;

@@ -6,7 +6,7 @@ import {
   upsertAccount,
   upsertDailyBalance,
 } from "../../repositories/money/accountRepository.js";
-import { clearMergeTargets, listMergeGroupIds } from "../../repositories/money/mergeRepository.js";
+import { listMergeGroupIds } from "../../repositories/money/mergeRepository.js";
 import { findProperty } from "../../repositories/money/propertyRepository.js";
 import { findActiveShare } from "../../repositories/sharing/shareRepository.js";
 import { assertFeature } from "../plans/entitlementService.js";
@@ -60,6 +60,12 @@ export async function addManualAccount(dependencies, { userId, account, today })
   });
 }
 
+/** A mortgage follows its property's owner and visibility, so no total has one without the other. */
+async function updateMortgageView(database, propertyAccountId, { owner, hidden }) {
+  const { mortgageAccountId: accountId } = await findProperty(database, propertyAccountId);
+  if (accountId) await updateAccount(database, { accountId, owner, hidden });
+}
+
 export async function changeAccount(dependencies, { userId, accountId, changes, today }) {
   await runWithUserLock(dependencies, userId, async (lockedDependencies) => {
     const { database, clock } = lockedDependencies;
@@ -71,17 +77,20 @@ export async function changeAccount(dependencies, { userId, accountId, changes, 
     }
     const balanceUpdatedAt = hasNewBalance ? clock.getNow() : undefined;
     await updateAccount(database, { ...changes, accountId, balanceUpdatedAt });
+    if (account.type === "property") await updateMortgageView(database, accountId, changes);
   });
 }
 
-/** Deletes an account that no bank manages, and a property's mortgage. Merged accounts reappear. */
+/** Deletes an account that no bank manages, with the accounts merged with it or its mortgage. */
 export async function removeManualAccount(dependencies, { userId, accountId }) {
   await runWithUserLock(dependencies, userId, async (lockedDependencies) => {
     const { database } = lockedDependencies;
-    assertManualAccount(await getOwnedAccount(lockedDependencies, { userId, accountId }));
+    await getOwnedAccount(lockedDependencies, { userId, accountId });
     const property = await findProperty(database, accountId);
     if (property?.mortgageAccountId) await deleteAccount(database, property.mortgageAccountId);
-    await clearMergeTargets(database, await listMergeGroupIds(database, accountId));
-    await deleteAccount(database, accountId);
+    for (const memberId of await listMergeGroupIds(database, accountId)) {
+      assertManualAccount(await findAccount(database, memberId));
+      await deleteAccount(database, memberId);
+    }
   });
 }

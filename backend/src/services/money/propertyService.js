@@ -1,5 +1,5 @@
 import { AppError } from "@bideworth/domain/errors";
-import { deleteAccount } from "../../repositories/money/accountRepository.js";
+import { deleteAccount, findAccount } from "../../repositories/money/accountRepository.js";
 import { deleteDailyBalances } from "../../repositories/money/historyRepository.js";
 import { findProperty, upsertProperty } from "../../repositories/money/propertyRepository.js";
 import { addManualAccount, changeAccount, getOwnedAccount } from "./accountService.js";
@@ -17,7 +17,10 @@ async function saveAccount(dependencies, { userId, accountId, account, today }) 
 }
 
 /** Adds, updates or deletes the property's loan account. Returns its id, or null. */
-async function saveMortgage(dependencies, { userId, accountId, property, today }) {
+async function saveMortgage(
+  dependencies,
+  { userId, accountId, propertyAccountId, property, today },
+) {
   const { mortgage, currency } = property;
   if (!mortgage) {
     if (accountId) await deleteAccount(dependencies.database, accountId);
@@ -25,7 +28,10 @@ async function saveMortgage(dependencies, { userId, accountId, property, today }
   }
   const { name, sharePct, amountOwed } = mortgage;
   const account = { type: "loan", name, currency, sharePct, balance: `-${amountOwed}` };
-  return saveAccount(dependencies, { userId, accountId, account, today });
+  if (accountId) return saveAccount(dependencies, { userId, accountId, account, today });
+
+  const { owner, hidden } = await findAccount(dependencies.database, propertyAccountId);
+  return saveAccount(dependencies, { userId, account: { ...account, owner, hidden }, today });
 }
 
 async function getOwnedProperty(dependencies, { userId, accountId }) {
@@ -46,6 +52,7 @@ export async function saveProperty(dependencies, { userId, accountId, property, 
     const mortgageAccountId = await saveMortgage(lockedDependencies, {
       userId,
       accountId: storedProperty?.mortgageAccountId,
+      propertyAccountId: id,
       property,
       today,
     });
