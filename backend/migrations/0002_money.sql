@@ -50,7 +50,8 @@ CREATE TABLE accounts (
   distinct_from_ids uuid[] NOT NULL DEFAULT '{}',
   hidden boolean NOT NULL DEFAULT false,
   creation_order bigint GENERATED ALWAYS AS IDENTITY,
-  UNIQUE (connection_id, account_number, currency)
+  UNIQUE (connection_id, account_number, currency),
+  CHECK (connection_id IS NULL OR account_number IS NOT NULL)
 );
 CREATE INDEX accounts_user_id_index ON accounts (user_id);
 CREATE INDEX accounts_merged_into_id_index ON accounts (merged_into_id)
@@ -99,6 +100,7 @@ CREATE INDEX transactions_recency_index ON transactions (account_id, date DESC, 
 CREATE INDEX transactions_merchant_index ON transactions (account_id, merchant_key, date);
 CREATE INDEX transactions_attention_index ON transactions (account_id)
   WHERE review = 'pending' OR has_open_action;
+CREATE INDEX transactions_pending_index ON transactions (account_id) WHERE status = 'pending';
 CREATE INDEX transactions_import_id_index ON transactions (import_id) WHERE import_id IS NOT NULL;
 
 CREATE TABLE exchange_rates (

@@ -69,6 +69,12 @@ test("a pending row that the bank drops disappears", async () => {
   assert.deepEqual(await fetchTransactions(member), []);
 });
 
+test("a released hold disappears even when it is older than the sync period", async () => {
+  const member = await bank.createLinkedMember([{ ...PENDING_CHARGE, date: "2026-09-01" }]);
+  await bank.refreshBanks(member, []);
+  assert.deepEqual(await fetchTransactions(member), []);
+});
+
 for (const externalId of ["reused", " ", undefined]) {
   test(`two different rows with the id "${externalId}" stay two`, async () => {
     const first = createTransaction({ externalId });

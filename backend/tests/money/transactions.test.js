@@ -128,6 +128,16 @@ test("a charge flagged in a later sync sends one alert", async () => {
   );
 });
 
+test("a new merchant's hold of 0.00 is flagged when it is booked as a charge", async () => {
+  const charge = { ...NEW_CHARGE, externalId: "p1" };
+  const member = await bank.createLinkedMember([
+    OLD_RENT,
+    { ...charge, amount: "0.00", status: "pending" },
+  ]);
+  await bank.refreshBanks(member, [OLD_RENT, charge]);
+  assert.equal((await fetchTransactions(member))[0].flagReason, "new_merchant");
+});
+
 test("a known review clears the merchant's other flags", async () => {
   const member = await bank.createLinkedMember([
     OLD_RENT,

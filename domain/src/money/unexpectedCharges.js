@@ -19,6 +19,18 @@ export function isFlagCandidate(transaction, windowStart) {
   return transaction.date >= windowStart && transaction.merchantKey !== "" && isDebit(transaction);
 }
 
+/**
+ * Returns the replacements that change the amount of an unflagged row, such as a hold of 0.00 that
+ * is booked as a charge. They are checked again like new rows.
+ */
+export function listRepricedTransactions(storedTransactions, replacements) {
+  const storedById = new Map(storedTransactions.map((stored) => [stored.id, stored]));
+  return replacements.filter(({ id, amount }) => {
+    const stored = storedById.get(id);
+    return !stored.review && !stored.isDuplicate && !Big(stored.amount).eq(amount);
+  });
+}
+
 /** Returns the whole percentage by which amount exceeds previousAmount. */
 export function getIncreasePercent({ amount, previousAmount }) {
   return Big(amount).div(previousAmount).minus(1).times(100).round().toNumber();

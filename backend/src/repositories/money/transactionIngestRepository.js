@@ -16,19 +16,27 @@ const CONTENT_COLUMNS =
 const CONTENT_ARRAYS =
   "$1::text[], $2::date[], $3::numeric[], $4::text[], $5::text[], $6::text[], $7::text[], $8::text[], $9::text[]";
 
+const FLAG_FIELDS = ["flagReason", "previousAmount", "review"];
+const FLAG_COLUMNS = "flag_reason, previous_amount, review";
+const FLAG_ARRAYS = "$10::text[], $11::numeric[], $12::text[]";
+
 function listColumnValues(rows, fields) {
   return fields.map((field) => rows.map((row) => row[field]));
 }
 
-/** Returns the accounts' rows, duplicates included, oldest first. A null date leaves that end open. */
+/**
+ * Returns the accounts' rows of the period and their pending rows of any date, duplicates included,
+ * oldest first. A null date leaves that end open.
+ */
 export async function listStoredTransactions(database, { accountIds, firstDate, lastDate }) {
   return queryRows(
     database,
     `SELECT id, account_id, external_id, date, amount, description, merchant_key, status, import_id,
-            is_duplicate
+            is_duplicate, review
      FROM transactions
      WHERE account_id = ANY($1)
-       AND date BETWEEN coalesce($2::date, '-infinity') AND coalesce($3::date, 'infinity')
+       AND (status = 'pending'
+            OR date BETWEEN coalesce($2::date, '-infinity') AND coalesce($3::date, 'infinity'))
      ORDER BY date, id`,
     [accountIds, firstDate, lastDate],
   );
@@ -46,7 +54,7 @@ export async function hasTransactions(database, accountIds) {
 /** Returns each merchant's rows from windowStart on, and its last few before, in all the user's accounts. */
 export async function listMerchantHistory(database, { userId, merchantKeys, windowStart }) {
   const merchantRows = `
-    SELECT merchant_key, date, amount, currency, review FROM transactions
+    SELECT id, merchant_key, date, amount, currency, review FROM transactions
     WHERE account_id = accounts.id AND merchant_key = merchant.key AND NOT is_duplicate`;
   return queryRows(
     database,
@@ -64,31 +72,26 @@ export async function listMerchantHistory(database, { userId, merchantKeys, wind
 
 export async function insertTransactions(database, { accountId, importId, transactions }) {
   await database.query(
-    `INSERT INTO transactions (${CONTENT_COLUMNS}, flag_reason, previous_amount, review, account_id, import_id)
-     SELECT *, $13::uuid, $14::uuid FROM unnest(${CONTENT_ARRAYS}, $10::text[], $11::numeric[], $12::text[])`,
-    [
-      ...listColumnValues(transactions, [
-        ...CONTENT_FIELDS,
-        "flagReason",
-        "previousAmount",
-        "review",
-      ]),
-      accountId,
-      importId,
-    ],
+    `INSERT INTO transactions (${CONTENT_COLUMNS}, ${FLAG_COLUMNS}, account_id, import_id)
+     SELECT *, $13::uuid, $14::uuid FROM unnest(${CONTENT_ARRAYS}, ${FLAG_ARRAYS})`,
+    [...listColumnValues(transactions, [...CONTENT_FIELDS, ...FLAG_FIELDS]), accountId, importId],
   );
 }
 
-/** Replaces the content of the rows with these ids, and keeps their reviews. */
+/** Replaces the content of the rows with these ids. A stored flag or review stays. */
 export async function replaceTransactions(database, { transactions, isSync }) {
   await database.query(
     `UPDATE transactions
      SET (${CONTENT_COLUMNS}) = (new.external_id, new.date, new.amount, new.currency, new.description,
                                  new.merchant, new.status, new.merchant_key, new.search_text),
-         import_id = CASE WHEN NOT $11 THEN import_id END
-     FROM unnest(${CONTENT_ARRAYS}, $10::uuid[]) AS new (${CONTENT_COLUMNS}, id)
+         flag_reason = coalesce(transactions.flag_reason, new.flag_reason),
+         previous_amount = coalesce(transactions.previous_amount, new.previous_amount),
+         review = coalesce(transactions.review, new.review),
+         import_id = CASE WHEN NOT $14 THEN import_id END
+     FROM unnest(${CONTENT_ARRAYS}, ${FLAG_ARRAYS}, $13::uuid[])
+       AS new (${CONTENT_COLUMNS}, ${FLAG_COLUMNS}, id)
      WHERE transactions.id = new.id`,
-    [...listColumnValues(transactions, [...CONTENT_FIELDS, "id"]), isSync],
+    [...listColumnValues(transactions, [...CONTENT_FIELDS, ...FLAG_FIELDS, "id"]), isSync],
   );
 }
 

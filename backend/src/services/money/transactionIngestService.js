@@ -7,6 +7,7 @@ import {
   getMerchantKey,
   getSearchText,
   isFlagCandidate,
+  listRepricedTransactions,
   MAX_BOOKING_DELAY_DAYS,
   NEW_MERCHANT_DAYS,
   reconcileTransactions,
@@ -86,16 +87,20 @@ async function planIngest(dependencies, { userId, accountId, transactions, syncP
   );
   const addedCount = unseenAdditions.length;
   const counts = { addedCount, knownCount: transactions.length - addedCount };
-  return { ...changes, unseenAdditions, accountIds, counts };
+  const repricedRows = listRepricedTransactions(storedTransactions, changes.replacements);
+  return { ...changes, uncheckedRows: [...unseenAdditions, ...repricedRows], accountIds, counts };
 }
 
+/** An addition with an id replaces that stored row, which is then no part of its history. */
 async function findFlags(database, { userId, accountIds, additions, today }) {
   const windowStart = getFlagWindowStart(today);
   const candidates = additions.filter((addition) => isFlagCandidate(addition, windowStart));
   if (candidates.length === 0) return new Map();
 
   const merchantKeys = [...new Set(candidates.map(({ merchantKey }) => merchantKey))];
-  const history = await listMerchantHistory(database, { userId, merchantKeys, windowStart });
+  const storedRows = await listMerchantHistory(database, { userId, merchantKeys, windowStart });
+  const replacedIds = new Set(additions.map(({ id }) => id));
+  const history = storedRows.filter(({ id }) => !replacedIds.has(id));
   const hasBaseline =
     additions.some(({ date }) => date < windowStart) ||
     (await hasTransactions(database, accountIds));
@@ -119,16 +124,16 @@ export async function ingestTransactions(
 ) {
   return runWithUserLock(dependencies, userId, async (lockedDependencies) => {
     const { database } = lockedDependencies;
-    const { additions, replacements, droppedIds, knownIds, unseenAdditions, accountIds, counts } =
+    const { additions, replacements, droppedIds, knownIds, uncheckedRows, accountIds, counts } =
       await planIngest(lockedDependencies, { userId, accountId, transactions, syncPeriod });
     const flags = await findFlags(database, {
       userId,
       accountIds,
-      additions: unseenAdditions,
+      additions: uncheckedRows,
       today,
     });
-    const applyFlag = (addition) =>
-      flags.has(addition) ? { ...addition, ...flags.get(addition), review: "pending" } : addition;
+    const applyFlag = (row) =>
+      flags.has(row) ? { ...row, ...flags.get(row), review: "pending" } : row;
 
     await insertTransactions(database, {
       accountId,
@@ -136,7 +141,7 @@ export async function ingestTransactions(
       transactions: additions.map(applyFlag),
     });
     await replaceTransactions(database, {
-      transactions: replacements,
+      transactions: replacements.map(applyFlag),
       isSync: Boolean(syncPeriod),
     });
     await deleteDroppedTransactions(database, droppedIds);
