@@ -10,6 +10,9 @@ const RETRY_BACKOFF_FACTOR = 4;
 /** Open banking permits this many reads in 24 hours that the user did not ask for. */
 export const MAX_UNATTENDED_READS = 4;
 
+/** Tells the member's phones that a bank has answered or failed, so that they refetch. */
+export const CONNECTION_UPDATE_EVENT = "connection:update";
+
 /** The address at which a bank's consent page returns to the app. */
 export const CONSENT_RETURN_URL = "bideworth://bank-consent";
 

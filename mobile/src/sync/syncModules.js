@@ -1,4 +1,5 @@
 import { appLockModule } from "./appLock";
+import { bankUpdatesModule } from "./bankUpdates";
 import { dayQueueModule } from "./dayQueue";
 import { dayTrackingModule } from "./dayTracking";
 import { localFilesModule } from "./localFiles";
@@ -20,6 +21,7 @@ import { socketConnectionModule } from "./socketConnection";
  */
 export const SYNC_MODULES = [
   appLockModule,
+  bankUpdatesModule,
   dayQueueModule,
   dayTrackingModule,
   localFilesModule,

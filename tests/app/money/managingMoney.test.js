@@ -1,4 +1,5 @@
 import { DAY_MS } from "@bideworth/domain/calendar";
+import { isSocketConnected } from "@bideworth/mobile/src/services/socket";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { SectionList } from "react-native";
 import {
@@ -98,4 +99,12 @@ test("the net worth screen shows the change since the first stored balance", asy
   await app.launchAs(member);
   await pressButton(/Net worth/);
   expect(await screen.findByText("Up £50.00 since 12 Oct")).toBeOnTheScreen();
+});
+
+test("a bank's sync reaches an open Home without a refresh", async () => {
+  const member = await app.backend.createMember();
+  await app.launchAs(member);
+  await waitFor(() => expect(isSocketConnected()).toBe(true));
+  await linkBank(app, member, "thames");
+  expect(await screen.findByText("Everyday")).toBeOnTheScreen();
 });

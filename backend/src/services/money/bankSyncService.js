@@ -1,6 +1,10 @@
 import { addDays, addMilliseconds, getUtcDate, SECOND_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
-import { getNextSyncAt, MAX_UNATTENDED_READS } from "@bideworth/domain/money";
+import {
+  CONNECTION_UPDATE_EVENT,
+  getNextSyncAt,
+  MAX_UNATTENDED_READS,
+} from "@bideworth/domain/money";
 import {
   reattachAccount,
   upsertAccount,
@@ -145,4 +149,5 @@ export async function syncConnection(dependencies, { connectionId, userIpAddress
   } catch (error) {
     await recordSyncFailure(dependencies, connection, error);
   }
+  dependencies.realtime.emitToUser(connection.userId, CONNECTION_UPDATE_EVENT, {});
 }
