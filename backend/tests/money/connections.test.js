@@ -54,15 +54,23 @@ test("a consent state works once", async () => {
   );
 });
 
+test("a consent state expires after an hour", async () => {
+  const { client } = await server.createMember();
+  const { connectionId, consentUrl } = await startLink(client);
+  server.clock.advanceTime(HOUR_MS);
+  const { body } = await completeLink(client, connectionId, consentUrl);
+  assert.equal(body.code, "consent_state_invalid");
+});
+
 test("another user cannot complete a consent", async () => {
   const { connectionId, consentUrl } = await startLink((await server.createMember()).client);
   const stranger = await server.createMember();
   assert.equal((await completeLink(stranger.client, connectionId, consentUrl)).status, 404);
 });
 
-test("the bank's callback redirects to the app with its parameters", async () => {
-  const { headers } = await server.anonymousClient.get("/connections/callback?state=abc");
-  assert.equal(headers.location, "bideworth://bank-consent?state=abc");
+test("the bank's callback redirects to the app with its parameters unchanged", async () => {
+  const { headers } = await server.anonymousClient.get("/connections/callback?state=abc&state=abc");
+  assert.equal(headers.location, "bideworth://bank-consent?state=abc&state=abc");
 });
 
 test("an expired consent is a Priority Action", async () => {
@@ -90,6 +98,14 @@ test("a consent that ends within a week is a Priority Action", async () => {
 test("a failed first link revokes its consent", async (context) => {
   const { mock } = context.mock.method(server.dependencies.bankProvider, "revokeConsent");
   await linkBank((await server.createMember()).client, { institutionId: "harbour" });
+  assert.equal(mock.callCount(), 1);
+});
+
+test("reconnecting revokes the consent that it replaces", async (context) => {
+  const { mock } = context.mock.method(server.dependencies.bankProvider, "revokeConsent");
+  const { client } = await server.createMember();
+  const { connectionId } = await linkBank(client, { institutionId: "thames" });
+  await linkBank(client, { connectionId });
   assert.equal(mock.callCount(), 1);
 });
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
+import { linkBank } from "../support/bankLinking.js";
 import {
   createTransaction,
   fetchBody,
@@ -168,6 +169,36 @@ test("a refresh after the trial has ended gets plan_required", async () => {
   const { client } = await bank.createLinkedMember();
   server.clock.advanceTime(20 * DAY_MS);
   assert.equal((await client.post("/connections/refresh")).body.code, "plan_required");
+});
+
+test("an account that the bank no longer lists can be deleted", async () => {
+  const member = await bank.createLinkedMember();
+  bank.isListed = false;
+  await bank.refreshBanks(member);
+  assert.equal((await member.client.delete(`/accounts/${member.accountId}`)).status, 204);
+});
+
+test("an account that the bank lists again is not doubled", async () => {
+  const member = await bank.createLinkedMember();
+  for (const isListed of [false, true]) {
+    bank.isListed = isListed;
+    await bank.refreshBanks(member);
+  }
+  const { accounts } = await fetchBody(member, "/accounts");
+  assert.deepEqual(
+    accounts.map(({ connectionId }) => connectionId),
+    [member.connectionId],
+  );
+});
+
+test("a read under a replaced consent cannot overwrite the new credentials", async () => {
+  const member = await bank.createLinkedMember();
+  const [earlierRead] = bank.reads;
+  server.clock.advanceTime(DAY_MS);
+  await linkBank(member.client, { connectionId: member.connectionId });
+  await earlierRead.saveCredentials({ isReplaced: true });
+  await bank.refreshBanks(member);
+  assert.equal(bank.reads.at(-1).credentials.isReplaced, undefined);
 });
 
 test("disconnecting keeps the account's history", async () => {

@@ -21,7 +21,8 @@ export function createTransaction(fields) {
 
 /**
  * Makes every fake bank return one account with `bank.balance` and `bank.transactions`, or throw
- * `bank.errors[institutionId]`. `bank.reads` holds the parameters of each read.
+ * `bank.errors[institutionId]`. `bank.reads` holds the parameters of each read. With `bank.isListed`
+ * false, they return no account.
  */
 export function setUpScriptedBank(server) {
   const bank = {
@@ -42,11 +43,18 @@ export function setUpScriptedBank(server) {
   };
 
   beforeEach(() => {
-    Object.assign(bank, { balance: "100.00", transactions: [], errors: {}, reads: [] });
+    Object.assign(bank, {
+      balance: "100.00",
+      transactions: [],
+      isListed: true,
+      errors: {},
+      reads: [],
+    });
   });
   mock.method(server.dependencies.bankProvider, "fetchAccounts", async (read) => {
     bank.reads.push(read);
     if (bank.errors[read.institutionId]) throw bank.errors[read.institutionId];
+    if (!bank.isListed) return [];
     return [{ ...ACCOUNT, balance: bank.balance, transactions: bank.transactions }];
   });
   return bank;

@@ -33,3 +33,8 @@ export function isDebtType(accountType) {
 export function isAccountInView(account) {
   return !account.mergedIntoId && !account.hidden;
 }
+
+/** Returns true for the member's own bank account that no connection updates any more. */
+export function isDisconnectedAccount({ institutionId, connectionId }) {
+  return Boolean(institutionId) && !connectionId;
+}

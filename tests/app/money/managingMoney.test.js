@@ -63,7 +63,7 @@ test("Home counts a hidden account", async () => {
   expect(await screen.findByText("1 hidden account isn’t counted.")).toBeOnTheScreen();
 });
 
-test("a disconnected bank's accounts stay", async () => {
+test("a disconnected bank's accounts stay, marked as not connected", async () => {
   await launchWithBank();
   await pressButton("See all accounts");
   await pressButton(/Connected/);
@@ -71,7 +71,7 @@ test("a disconnected bank's accounts stay", async () => {
   await screen.findByText("Disconnect Thames Bank?");
   await pressButton("Disconnect now");
   await waitFor(() => expect(screen.queryByText("Connected")).not.toBeOnTheScreen());
-  expect(screen.getByText("Everyday")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Everyday/ })).toHaveTextContent(/Not connected/);
 });
 
 test("a search without the accent finds only that merchant", async () => {

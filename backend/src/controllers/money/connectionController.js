@@ -26,7 +26,8 @@ function readCallbackParameters(callbackUrl) {
 export function addConsentCallbackRoute(router) {
   // Banks redirect only to HTTPS addresses. Browsers carry the fragment across this redirect.
   router.get("/connections/callback", (request, response) => {
-    response.redirect(`${CONSENT_RETURN_URL}?${new URLSearchParams(request.query)}`);
+    const { search } = new URL(request.originalUrl, CONSENT_RETURN_URL);
+    response.redirect(CONSENT_RETURN_URL + search);
   });
 }
 

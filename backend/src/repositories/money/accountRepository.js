@@ -67,6 +67,20 @@ export async function reattachAccount(
   );
 }
 
+/** Detaches the connection's other accounts: closed ones, and ones that the consent no longer covers. */
+export async function detachUnlistedAccounts(database, { connectionId, listedAccounts }) {
+  await database.query(
+    `UPDATE accounts SET connection_id = NULL
+     WHERE connection_id = $1
+       AND (account_number, currency) NOT IN (SELECT * FROM unnest($2::text[], $3::text[]))`,
+    [
+      connectionId,
+      listedAccounts.map(({ accountNumber }) => accountNumber),
+      listedAccounts.map(({ currency }) => currency),
+    ],
+  );
+}
+
 /** Updates the fields that are defined. */
 export async function updateAccount(
   database,

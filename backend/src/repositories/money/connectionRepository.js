@@ -45,11 +45,15 @@ export async function updatePendingConsent(
   );
 }
 
-/** Clears the connection's consent state. Returns false when consentStateHash does not match it. */
-export async function consumeConsentState(database, { connectionId, consentStateHash }) {
+/** Clears the connection's consent state. Returns false when it differs or is too old. */
+export async function consumeConsentState(
+  database,
+  { connectionId, consentStateHash, startedAfter },
+) {
   const { rowCount } = await database.query(
-    "UPDATE bank_connections SET consent_state_hash = NULL WHERE id = $1 AND consent_state_hash = $2",
-    [connectionId, consentStateHash],
+    `UPDATE bank_connections SET consent_state_hash = NULL
+     WHERE id = $1 AND consent_state_hash = $2 AND link_started_at > $3`,
+    [connectionId, consentStateHash, startedAfter],
   );
   return rowCount === 1;
 }
@@ -68,11 +72,16 @@ export async function updateGrantedConsent(
   );
 }
 
-export async function updateConnectionCredentials(database, { connectionId, credentials }) {
-  await database.query("UPDATE bank_connections SET credentials = $2 WHERE id = $1", [
-    connectionId,
-    credentials,
-  ]);
+/** Changes nothing once the consent that ends at consentExpiresAt has been replaced or discarded. */
+export async function updateConnectionCredentials(
+  database,
+  { connectionId, credentials, consentExpiresAt },
+) {
+  await database.query(
+    `UPDATE bank_connections SET credentials = $2
+     WHERE id = $1 AND consent_expires_at = $3 AND credentials IS NOT NULL`,
+    [connectionId, credentials, consentExpiresAt],
+  );
 }
 
 export async function markLinkFailed(database, { connectionId, problemCode }) {

@@ -6,6 +6,7 @@ import {
   MAX_UNATTENDED_READS,
 } from "@bideworth/domain/money";
 import {
+  detachUnlistedAccounts,
   reattachAccount,
   upsertAccount,
   upsertDailyBalance,
@@ -45,6 +46,7 @@ function fetchBankAccounts({ database, config, bankProvider }, connection, userI
       updateConnectionCredentials(database, {
         connectionId: connection.id,
         credentials: encryptJson(config.encryptionKey, credentials),
+        consentExpiresAt: connection.consentExpiresAt,
       }),
   });
 }
@@ -80,6 +82,7 @@ async function storeSyncResult(dependencies, { connection, bankAccounts, readAt 
   for (const bankAccount of bankAccounts) {
     flaggedCount += await storeBankAccount(dependencies, { connection, bankAccount, readAt });
   }
+  await detachUnlistedAccounts(database, { connectionId, listedAccounts: bankAccounts });
   const nextSyncAt = getNextSyncAt({ ...currentConnection, failedSyncCount: 0 }, readAt);
   await markSyncSucceeded(database, { connectionId, lastSyncAt: readAt, nextSyncAt });
   if (flaggedCount > 0 && connection.lastSyncAt !== null) {

@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS } from "@bideworth/domain/calendar";
+import { addMilliseconds, DAY_MS, HOUR_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
 import { describeConnection, getConnectionState } from "@bideworth/domain/money";
 import { listAccounts } from "../../repositories/money/accountRepository.js";
@@ -18,6 +18,8 @@ import { assertFeature } from "../plans/entitlementService.js";
 import { failFirstLink, revokeBankConsent } from "./bankConsentService.js";
 import { runWithUserLock } from "./moneyLock.js";
 import { enqueueConnectionSync } from "./syncSchedulingService.js";
+
+const CONSENT_STATE_LIFETIME_MS = HOUR_MS;
 
 async function getOwnedConnection({ database }, { userId, connectionId }) {
   const connection = await findConnection(database, connectionId);
@@ -88,7 +90,8 @@ export async function acceptConsent(
   const { database, clock, config, bankProvider } = dependencies;
   const connection = await getOwnedConnection(dependencies, { userId, connectionId });
   const consentStateHash = hashToken(callbackParameters.state ?? "");
-  if (!(await consumeConsentState(database, { connectionId, consentStateHash }))) {
+  const startedAfter = addMilliseconds(clock.getNow(), -CONSENT_STATE_LIFETIME_MS);
+  if (!(await consumeConsentState(database, { connectionId, consentStateHash, startedAfter }))) {
     throw new AppError(
       "consent_state_invalid",
       `state is not pending for connectionId ${connectionId}`,
@@ -116,6 +119,8 @@ export async function acceptConsent(
     consentExpiresAt: consent.consentExpiresAt,
     linkStartedAt: clock.getNow(),
   });
+  // `connection` still holds the consent that this one replaces, if any.
+  await revokeBankConsent(dependencies, connection);
 }
 
 /** Accepts the consent and syncs at once, because some banks serve old rows for only minutes. */

@@ -8,7 +8,7 @@ export default function AmountField({ reading: { amount, error }, currency, ...f
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
   const hintKey =
-    fieldProps.value.trim() === "" ? "money.manual.currentBalance" : "money.property.readAs";
+    fieldProps.value.trim() === "" ? "money.manual.currentBalance" : "money.manual.readAs";
   return (
     <TextField
       inputMode="decimal"

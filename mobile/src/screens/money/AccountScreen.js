@@ -1,4 +1,4 @@
-import { getOwnedBalance } from "@bideworth/domain/money";
+import { getOwnedBalance, isDisconnectedAccount } from "@bideworth/domain/money";
 import { useTranslation } from "react-i18next";
 import { describeAccountSource } from "../../components/money/accountAppearance";
 import AccountSettings from "../../components/money/AccountSettings";
@@ -13,12 +13,10 @@ import useAccount from "../../hooks/money/useAccount";
 import useMoneyFormatter from "../../hooks/useMoneyFormatter";
 import { formatInstant } from "../../utils/dates";
 
-function AccountSummary({ account, connection, scope }) {
+function AccountSummary({ account, connection }) {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
   const { balance, currency, sharePct, balanceUpdatedAt, institutionName } = account;
-  const isUnreported = connection && new Date(balanceUpdatedAt) < new Date(connection.lastSyncAt);
-  const isDisconnected = !scope.partner && Boolean(institutionName) && !account.connectionId;
 
   return (
     <>
@@ -33,9 +31,12 @@ function AccountSummary({ account, connection, scope }) {
         ]}
       />
       {connection && <ConnectionProblem connection={connection} />}
-      {isUnreported && <Notice tone="warning" text={t("money.account.unreported")} />}
-      {isDisconnected && (
-        <Notice icon="unlink" text={t("money.account.disconnected", { institutionName })} />
+      {isDisconnectedAccount(account) && (
+        <Notice
+          tone="warning"
+          icon="unlink"
+          text={t("money.account.disconnected", { institutionName })}
+        />
       )}
     </>
   );
@@ -57,7 +58,7 @@ export default function AccountScreen({ route }) {
         {() =>
           account ? (
             <>
-              <AccountSummary account={account} connection={connection} scope={scope} />
+              <AccountSummary account={account} connection={connection} />
               {!scope.partner && <AccountSettings account={account} property={property} />}
               <RecentTransactions
                 transactions={transactions}
