@@ -76,12 +76,15 @@ export function parseAmount(text, currency) {
   return (affixes.includes("-") ? value.neg() : value).toFixed(decimals);
 }
 
-/** Returns the signed balance. For a debt, "owed" or "credit" decides the sign, not the typed text. */
-export function parseBalance({ balanceText, currency, type, direction }) {
-  const amount = parseAmount(balanceText, currency);
+/** Returns the signed balance. For a debt, "owed" or "credit" decides the sign, not the amount's own. */
+export function applyDebtDirection(amount, { type, direction }) {
   if (!isDebtType(type)) return amount;
   const magnitude = amount.replace("-", "");
   return direction === "owed" ? `-${magnitude}` : magnitude;
+}
+
+export function parseBalance({ balanceText, currency, type, direction }) {
+  return applyDebtDirection(parseAmount(balanceText, currency), { type, direction });
 }
 
 /** Like parseAmount, for a value that must be above zero. */

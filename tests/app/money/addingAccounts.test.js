@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { fillField, openTab, pressButton, pressElement } from "../../support/interactions";
-import { pullToRefresh } from "../../support/moneySteps";
+import { addAccount, pullToRefresh } from "../../support/moneySteps";
 import { setUpTestApp } from "../../support/testApp";
 
 const app = setUpTestApp();
@@ -38,6 +38,21 @@ test("a typed AED account is converted into net worth", async () => {
   await startManualAccount("AED", "4.039,75");
   await pressButton("Save");
   expect(await screen.findByText("£800.00")).toBeOnTheScreen();
+});
+
+test("a typed balance shows how it was read", async () => {
+  await startManualAccount("EUR", "12.345");
+  expect(screen.getByText("Read as €12,345.00")).toBeOnTheScreen();
+});
+
+test("marking an owed card as in credit needs no retyped balance", async () => {
+  await addAccount(member, { name: "Visa", type: "card", balance: "-40" });
+  await pullToRefresh();
+  await pressButton(/^Visa/);
+  await pressButton("Edit name or balance");
+  await openTab("In credit");
+  await pressButton("Save");
+  expect(await screen.findByText("£40.00")).toBeOnTheScreen();
 });
 
 test.each([

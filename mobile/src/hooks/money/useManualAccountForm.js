@@ -1,10 +1,20 @@
-import { parseBalance } from "@bideworth/domain/money";
+import { applyDebtDirection, parseBalance } from "@bideworth/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { createAccount, saveAccountChanges } from "../../services/accountService";
 import useAction from "../useAction";
 import useBackGuard from "../useBackGuard";
 import useCurrentUser from "../useCurrentUser";
+
+/** Returns `{ amount }` or `{ error }` for the typed balance, and neither while it is empty. */
+function readBalance(fields) {
+  if (fields.balanceText.trim() === "") return {};
+  try {
+    return { amount: parseBalance(fields) };
+  } catch (error) {
+    return { error };
+  }
+}
 
 /** Adds an account by hand, or edits `account`. An empty balance leaves an existing one unchanged. */
 export default function useManualAccountForm(account) {
@@ -22,19 +32,32 @@ export default function useManualAccountForm(account) {
     ...changes,
   };
 
+  const reading = readBalance(fields);
+  const keptBalance = account && applyDebtDirection(account.balance, fields);
+
   async function saveAccount() {
+    if (reading.error) throw reading.error;
     const { name, type, currency, owner } = fields;
-    const balance = account && fields.balanceText.trim() === "" ? undefined : parseBalance(fields);
+    const balance = reading.amount ?? (changes?.direction && keptBalance);
     if (account) await saveAccountChanges(account.id, { name, owner, balance });
     else await createAccount({ name, type, currency, owner, balance });
     navigation.goBack();
   }
 
+  const saveAction = useAction(saveAccount, { hasInlineError: true });
+
+  function updateFields(nextChanges) {
+    saveAction.clearError();
+    setChanges({ ...changes, ...nextChanges });
+  }
+
   return {
     fields,
-    updateFields: (nextChanges) => setChanges({ ...changes, ...nextChanges }),
+    typedBalance: reading.amount,
+    keptBalance,
+    updateFields,
     canSave: fields.name.trim() !== "" && (Boolean(account) || fields.balanceText.trim() !== ""),
-    saveAction: useAction(saveAccount, { hasInlineError: true }),
+    saveAction,
     backGuard: useBackGuard({ isDirty: changes !== null }),
   };
 }

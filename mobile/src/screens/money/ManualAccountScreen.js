@@ -1,5 +1,6 @@
 import { isDebtType, MANUAL_ACCOUNT_TYPES, MAX_ACCOUNT_NAME_LENGTH } from "@bideworth/domain/money";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import CurrencyPicker from "../../components/money/CurrencyPicker";
 import OwnerPicker from "../../components/money/OwnerPicker";
 import Button from "../../components/ui/Button";
@@ -12,6 +13,12 @@ import TextField from "../../components/ui/TextField";
 import useManualAccountForm from "../../hooks/money/useManualAccountForm";
 import useMoneyFormatter from "../../hooks/useMoneyFormatter";
 
+// The decimal keypad has no minus sign, which an overdraft needs.
+const SIGNED_KEYBOARD_TYPE = Platform.select({
+  ios: "numbers-and-punctuation",
+  default: "numeric",
+});
+
 export default function ManualAccountScreen({ route }) {
   const { t } = useTranslation();
   const account = route.params?.account;
@@ -21,6 +28,13 @@ export default function ManualAccountScreen({ route }) {
   const isAmountError = saveAction.error?.code?.startsWith("amount_");
   const createOptions = (values, textKey) =>
     values.map((value) => ({ value, label: t(`${textKey}.${value}`) }));
+
+  function getBalanceHint() {
+    const isEmpty = fields.balanceText.trim() === "";
+    const balance = isEmpty ? form.keptBalance : form.typedBalance;
+    const textKey = isEmpty ? "money.manual.currentBalance" : "money.manual.readAs";
+    return balance && t(textKey, { amount: formatMoney(balance, fields.currency) });
+  }
 
   return (
     <Screen
@@ -63,14 +77,8 @@ export default function ManualAccountScreen({ route }) {
       {!account?.connectionId && (
         <TextField
           label={t("money.manual.balance", { currency: fields.currency })}
-          // The decimal keypad has no minus sign, which an overdraft needs.
-          keyboardType={isDebtType(fields.type) ? "decimal-pad" : "numbers-and-punctuation"}
-          hint={
-            account &&
-            t("money.manual.currentBalance", {
-              amount: formatMoney(account.balance, account.currency),
-            })
-          }
+          keyboardType={isDebtType(fields.type) ? "decimal-pad" : SIGNED_KEYBOARD_TYPE}
+          hint={getBalanceHint()}
           errorText={isAmountError ? saveAction.errorText : null}
           value={fields.balanceText}
           onChangeText={(balanceText) => updateFields({ balanceText })}
