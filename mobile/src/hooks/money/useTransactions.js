@@ -21,11 +21,12 @@ function useDebouncedText(text) {
 export default function useTransactions({
   accountId,
   ownerId,
+  query: initialQuery = "",
   isFlaggedOnly: opensFlagged = false,
 } = {}) {
   const fullScope = useMoneyScope(ownerId);
   const scope = accountId ? { ...fullScope, ownerFilter: undefined } : fullScope;
-  const [queryText, setQueryText] = useState("");
+  const [queryText, setQueryText] = useState(initialQuery);
   const [isFlaggedOnly, setIsFlaggedOnly] = useState(opensFlagged);
   const [isLoadingMore, setIsLoadingMore] = useState(false);
   const query = useDebouncedText(queryText.trim());
