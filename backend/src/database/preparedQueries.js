@@ -5,3 +5,9 @@ export function queryPreparedRows(database, { name, text }, values) {
   const namingDatabase = { query: (config) => database.query({ ...config, name }) };
   return queryRows(namingDatabase, text, values);
 }
+
+/** Like queryRow, for a prepared statement. */
+export async function queryPreparedRow(database, statement, values) {
+  const [row = null] = await queryPreparedRows(database, statement, values);
+  return row;
+}

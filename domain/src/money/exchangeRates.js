@@ -26,12 +26,13 @@ const PEGS_BY_ANCHOR = {
   },
 };
 
-const PEGGED_RATES = Object.entries(PEGS_BY_ANCHOR).flatMap(([anchorCurrency, pegs]) =>
-  Object.entries(pegs).map(([currency, unitsPerAnchor]) => ({
-    currency,
-    anchorCurrency,
-    unitsPerAnchor,
-  })),
+const PEGS_BY_CURRENCY = new Map(
+  Object.entries(PEGS_BY_ANCHOR).flatMap(([anchorCurrency, pegs]) =>
+    Object.entries(pegs).map(([currency, unitsPerAnchor]) => [
+      currency,
+      { anchorCurrency, unitsPerAnchor },
+    ]),
+  ),
 );
 
 export const customRateSchema = z
@@ -48,25 +49,46 @@ export const customRateSchema = z
     "currency must differ from anchorCurrency",
   );
 
+function findAnchoredRate(rates, { anchorCurrency, unitsPerAnchor }) {
+  const anchorRate = findRatePerEuro(rates, anchorCurrency);
+  return anchorRate && Big(anchorRate).times(unitsPerAnchor).toFixed();
+}
+
+/** Returns the units of currency per euro, from `rates` or else through its peg, or null. */
+export function findRatePerEuro(rates, currency) {
+  if (currency === "EUR") return "1";
+  const peg = PEGS_BY_CURRENCY.get(currency);
+  return rates[currency] || (peg ? findAnchoredRate(rates, peg) : null);
+}
+
 /**
- * Returns ratesPerEuro plus EUR, the pegged currencies and customRates. A rate that is already
- * known is never replaced. customRate: `{ currency, anchorCurrency, unitsPerAnchor }`.
+ * Returns ratesPerEuro plus customRates, which never replace a known rate.
+ * customRate: `{ currency, anchorCurrency, unitsPerAnchor }`.
  */
-export function completeRates(ratesPerEuro, customRates = []) {
-  const rates = { ...ratesPerEuro, EUR: "1" };
-  for (const { currency, anchorCurrency, unitsPerAnchor } of [...PEGGED_RATES, ...customRates]) {
-    if (rates[anchorCurrency] && !rates[currency]) {
-      rates[currency] = Big(rates[anchorCurrency]).times(unitsPerAnchor).toFixed();
-    }
+export function addCustomRates(ratesPerEuro, customRates) {
+  const rates = { ...ratesPerEuro };
+  for (const customRate of customRates) {
+    const { currency } = customRate;
+    rates[currency] = findRatePerEuro(rates, currency) ?? findAnchoredRate(rates, customRate);
   }
   return rates;
 }
 
+/** Returns the currencies whose reference rates convert `currencies`: each one, or its peg's anchor. */
+export function listReferenceCurrencies(currencies) {
+  return [
+    ...new Set(
+      currencies.map((currency) => PEGS_BY_CURRENCY.get(currency)?.anchorCurrency ?? currency),
+    ),
+  ];
+}
+
 /** Returns amount in toCurrency as an unrounded Big, or null when either currency has no rate. */
-export function convertAmount(amount, { fromCurrency, toCurrency, rates }) {
+export function convertAmount(amount, { fromCurrency, toCurrency, rates = {} }) {
   if (fromCurrency === toCurrency) return Big(amount);
-  if (!rates[fromCurrency] || !rates[toCurrency]) return null;
-  return Big(amount).times(rates[toCurrency]).div(rates[fromCurrency]);
+  const fromRate = findRatePerEuro(rates, fromCurrency);
+  const toRate = findRatePerEuro(rates, toCurrency);
+  return fromRate && toRate ? Big(amount).times(toRate).div(fromRate) : null;
 }
 
 /** Returns the `{ currency, anchorCurrency }` pairs that converting currencies to baseCurrency lacks. */
@@ -77,9 +99,10 @@ export function listMissingRates({ currencies, baseCurrency, rates }) {
   if (foreignCurrencies.length === 0) return [];
 
   const requiredCurrencies = [baseCurrency, ...foreignCurrencies];
-  const anchorCurrency = requiredCurrencies.find((currency) => rates[currency]) ?? "EUR";
+  const anchorCurrency =
+    requiredCurrencies.find((currency) => findRatePerEuro(rates, currency)) ?? "EUR";
   return requiredCurrencies
-    .filter((currency) => !rates[currency])
+    .filter((currency) => !findRatePerEuro(rates, currency))
     .map((currency) => ({ currency, anchorCurrency }));
 }
 
@@ -101,9 +124,7 @@ export function isPlausibleRateChange(previousRate, nextRate) {
 /** Returns the date of the oldest of referenceRates that converting between currencies uses, or null. */
 export function getOldestRateDate(referenceRates, currencies) {
   if (new Set(currencies).size < 2) return null;
-  const referenceCurrencies = currencies.map(
-    (currency) => PEGGED_RATES.find((peg) => peg.currency === currency)?.anchorCurrency ?? currency,
-  );
+  const referenceCurrencies = listReferenceCurrencies(currencies);
   const rateDates = referenceRates
     .filter((rate) => referenceCurrencies.includes(rate.currency))
     .map((rate) => rate.rateDate);

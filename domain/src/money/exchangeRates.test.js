@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
-  completeRates,
+  addCustomRates,
+  findRatePerEuro,
   getOldestRateDate,
   isPlausibleRateChange,
   isRateStale,
@@ -10,17 +11,17 @@ import {
 
 const PREVIOUS_RATE = { ratePerEuro: "160", rateDate: "2026-03-02" };
 
-test("completeRates derives AED from its USD peg", () => {
-  assert.equal(completeRates({ USD: "1.1" }).AED, "4.03975");
+test("findRatePerEuro derives AED from its USD peg", () => {
+  assert.equal(findRatePerEuro({ USD: "1.1" }, "AED"), "4.03975");
 });
 
-test("completeRates omits a peg whose anchor has no rate", () => {
-  assert.equal(completeRates({}).AED, undefined);
+test("findRatePerEuro returns null for a peg whose anchor has no rate", () => {
+  assert.equal(findRatePerEuro({}, "AED"), null);
 });
 
-test("completeRates prefers a reference rate to a custom rate", () => {
+test("addCustomRates prefers a reference rate to a custom rate", () => {
   const customRate = { currency: "USD", anchorCurrency: "EUR", unitsPerAnchor: "2" };
-  assert.equal(completeRates({ USD: "1.1" }, [customRate]).USD, "1.1");
+  assert.equal(addCustomRates({ USD: "1.1" }, [customRate]).USD, "1.1");
 });
 
 test("listMissingRates asks for the base currency when it has no rate", () => {

@@ -1,7 +1,7 @@
 import Big from "big.js";
 import { isAccountInView } from "./accounts.js";
 import { getCurrencyDecimals } from "./currencies.js";
-import { completeRates, convertAmount } from "./exchangeRates.js";
+import { convertAmount } from "./exchangeRates.js";
 import { groupItems } from "./groupItems.js";
 
 /** Returns the user's share of the account's balance, unrounded, as a decimal string. */
@@ -21,14 +21,13 @@ function sumValues(values) {
  * out for lack of a rate. The total is rounded once, after summing.
  */
 export function calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }) {
-  const rates = completeRates(ratesPerEuro);
   const values = [];
   const excludedAccountIds = [];
   for (const account of accounts.filter(isAccountInView)) {
     const value = convertAmount(getOwnedBalance(account), {
       fromCurrency: account.currency,
       toCurrency: baseCurrency,
-      rates,
+      rates: ratesPerEuro,
     });
     if (value === null) excludedAccountIds.push(account.id);
     else values.push(value);

@@ -1,3 +1,4 @@
+import { queryPreparedRow } from "../../database/preparedQueries.js";
 import { queryRow, queryRows } from "../../database/queries.js";
 
 async function querySessionIds(database, text, values) {
@@ -16,11 +17,8 @@ export async function insertSession(database, { userId, tokenHash, deviceName, c
 }
 
 export async function findSessionByTokenHash(database, tokenHash) {
-  return queryRow(
-    database,
-    "SELECT id, user_id, last_seen_at FROM sessions WHERE token_hash = $1",
-    [tokenHash],
-  );
+  const text = "SELECT id, user_id, last_seen_at FROM sessions WHERE token_hash = $1";
+  return queryPreparedRow(database, { name: "find_session", text }, [tokenHash]);
 }
 
 export async function findLogoutKey(database, sessionId) {

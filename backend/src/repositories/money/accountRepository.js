@@ -1,4 +1,5 @@
-import { queryRow, queryRows } from "../../database/queries.js";
+import { queryPreparedRows } from "../../database/preparedQueries.js";
+import { queryRow } from "../../database/queries.js";
 
 /** Selects the accounts of user $1. The aliases and the cast let the rows be nested as JSON. */
 export const ACCOUNTS_QUERY = `
@@ -10,7 +11,7 @@ export const ACCOUNTS_QUERY = `
   FROM accounts WHERE user_id = $1 ORDER BY creation_order`;
 
 export async function listAccounts(database, userId) {
-  return queryRows(database, ACCOUNTS_QUERY, [userId]);
+  return queryPreparedRows(database, { name: "list_accounts", text: ACCOUNTS_QUERY }, [userId]);
 }
 
 export async function findAccount(database, accountId) {

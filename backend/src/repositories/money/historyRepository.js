@@ -33,7 +33,7 @@ export async function listBalancesOnDates(database, { accountIds, dates }) {
 }
 
 /** Returns each currency's last rate on or before each date, or else its first rate. */
-export async function listRatesOnDates(database, dates) {
+export async function listRatesOnDates(database, { currencies, dates }) {
   return queryRows(
     database,
     `SELECT sample.date, currency, coalesce(
@@ -41,8 +41,9 @@ export async function listRatesOnDates(database, dates) {
         WHERE currency = latest.currency AND rate_date <= sample.date ORDER BY rate_date DESC LIMIT 1),
        (SELECT rate_per_euro FROM exchange_rates WHERE currency = latest.currency ORDER BY rate_date LIMIT 1)
      ) AS rate_per_euro
-     FROM unnest($1::date[]) AS sample (date) CROSS JOIN exchange_rates AS latest WHERE is_latest`,
-    [dates],
+     FROM unnest($1::date[]) AS sample (date) CROSS JOIN exchange_rates AS latest
+     WHERE is_latest AND currency = ANY($2::text[])`,
+    [dates, currencies],
   );
 }
 

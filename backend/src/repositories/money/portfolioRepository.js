@@ -1,4 +1,4 @@
-import { queryPreparedRows } from "../../database/preparedQueries.js";
+import { queryPreparedRow } from "../../database/preparedQueries.js";
 import { ACCOUNTS_QUERY } from "./accountRepository.js";
 import { SYNCED_CONNECTIONS_QUERY } from "./connectionRepository.js";
 import { CUSTOM_RATES_QUERY, LATEST_RATES_QUERY } from "./exchangeRateRepository.js";
@@ -8,20 +8,17 @@ function selectAsJson(query) {
   return `(SELECT coalesce(json_agg(item), '[]') FROM (${query}) AS item)`;
 }
 
-const PORTFOLIO_STATEMENT = {
-  name: "find_portfolio",
-  text: `SELECT base_currency,
-                ${selectAsJson(ACCOUNTS_QUERY)} AS accounts,
-                ${selectAsJson(SYNCED_CONNECTIONS_QUERY)} AS connections,
-                ${selectAsJson(LATEST_RATES_QUERY)} AS reference_rates,
-                ${selectAsJson(CUSTOM_RATES_QUERY)} AS custom_rates,
-                ${selectAsJson(FLAG_COUNTS_QUERY)} AS flag_counts,
-                ${selectAsJson(OPEN_ACTIONS_QUERY)} AS disputed_charges
-         FROM users WHERE id = $1`,
-};
+/** Selects everything about the money of user $1 except the transaction list, as one row. */
+export const PORTFOLIO_QUERY = `
+  SELECT base_currency AS "baseCurrency",
+         ${selectAsJson(ACCOUNTS_QUERY)} AS accounts,
+         ${selectAsJson(SYNCED_CONNECTIONS_QUERY)} AS connections,
+         ${selectAsJson(LATEST_RATES_QUERY)} AS "referenceRates",
+         ${selectAsJson(CUSTOM_RATES_QUERY)} AS "customRates",
+         ${selectAsJson(FLAG_COUNTS_QUERY)} AS "flagCounts",
+         ${selectAsJson(OPEN_ACTIONS_QUERY)} AS "disputedCharges"
+  FROM users WHERE id = $1`;
 
-/** Returns everything about the user's money except the transaction list, in one round trip. */
 export async function findPortfolio(database, userId) {
-  const [portfolio] = await queryPreparedRows(database, PORTFOLIO_STATEMENT, [userId]);
-  return portfolio;
+  return queryPreparedRow(database, { name: "find_portfolio", text: PORTFOLIO_QUERY }, [userId]);
 }

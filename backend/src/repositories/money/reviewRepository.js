@@ -12,8 +12,9 @@ export const FLAG_COUNTS_QUERY = `
 export const OPEN_ACTIONS_QUERY = `
   SELECT transactions.id, date, amount::text, transactions.currency, merchant,
          institution_name AS "institutionName"
-  FROM accounts JOIN transactions ON account_id = accounts.id
-  WHERE user_id = $1 AND has_open_action ORDER BY date DESC, transactions.id`;
+  FROM transactions JOIN accounts ON accounts.id = account_id
+  WHERE has_open_action AND account_id = ANY(ARRAY(SELECT id FROM accounts WHERE user_id = $1))
+  ORDER BY date DESC, transactions.id`;
 
 export async function findTransaction(database, transactionId) {
   return queryRow(database, "SELECT account_id, merchant_key FROM transactions WHERE id = $1", [

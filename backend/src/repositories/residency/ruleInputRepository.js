@@ -1,7 +1,7 @@
 import { queryRows } from "../../database/queries.js";
 
-// Every Home request runs this, so it is one prepared statement.
-const SETTINGS_QUERY = {
+// Home's statement nests this one's text.
+export const SETTINGS_QUERY = {
   name: "find_residency_settings",
   text: `
     SELECT tracking_start_date AS "trackingStartDate", citizenships,

@@ -1,5 +1,4 @@
 import { addMilliseconds, DAY_MS } from "@bideworth/domain/calendar";
-import { findAdvisorOverview } from "../../repositories/advisor/overviewRepository.js";
 
 const COMPLETED_TASK_VISIBILITY_MS = DAY_MS;
 
@@ -13,12 +12,13 @@ function listUnreadItems(link) {
   return [{ type: "advisor_message", id: threadId, count: 0, advisor, unreadCount }];
 }
 
-/** Returns the advisor's part of Home. A finished task stays in Priority Actions for a day. */
-export async function getAdvisorHomeItems({ database, clock }, { userId }) {
-  const { link, invites, tasks } = await findAdvisorOverview(database, {
-    userId,
-    completedAfter: addMilliseconds(clock.getNow(), -COMPLETED_TASK_VISIBILITY_MS),
-  });
+/** Returns the overview's completedAfter for Home, where a finished task stays for a day. */
+export function getCompletedTaskCutoff(now) {
+  return addMilliseconds(now, -COMPLETED_TASK_VISIBILITY_MS);
+}
+
+/** Returns the advisor's part of Home, from an advisor overview. */
+export function getAdvisorHomeItems({ link, invites, tasks }) {
   const taskItems = tasks.map(createTaskItem);
   return {
     advisorInvites: invites,

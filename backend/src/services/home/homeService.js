@@ -4,18 +4,17 @@ import {
   findDuplicateAccounts,
   isAccountInView,
 } from "@bideworth/domain/money";
-import { getAdvisorHomeItems } from "../advisor/advisorHomeService.js";
-import { getViewAndPortfolio, isPartnerScope } from "../money/moneyViewService.js";
+import { findHomeInputs } from "../../repositories/home/homeRepository.js";
+import { getAdvisorHomeItems, getCompletedTaskCutoff } from "../advisor/advisorHomeService.js";
+import { createOwnView, getViewAndPortfolio, isPartnerScope } from "../money/moneyViewService.js";
 import { summarizeNetWorth } from "../money/netWorthService.js";
 import { listViewTransactions } from "../money/transactionService.js";
 import { getResidencyIssues } from "../residency/residencyService.js";
 
 const RECENT_TRANSACTION_COUNT = 10;
 
-/** Returns the part of Home that a partner may see too, with its view and portfolio. Two queries. */
-export async function getHomeMoney(dependencies, { today, ...scope }) {
-  const { view, portfolio } = await getViewAndPortfolio(dependencies, scope);
-  const money = {
+async function describeMoney(dependencies, { view, portfolio, today }) {
+  return {
     partner: view.partner,
     netWorth: summarizeNetWorth(portfolio, { accounts: view.accounts, today }),
     accounts: view.accounts,
@@ -23,7 +22,12 @@ export async function getHomeMoney(dependencies, { today, ...scope }) {
       rowCount: RECENT_TRANSACTION_COUNT,
     }),
   };
-  return { money, view, portfolio };
+}
+
+/** Returns the part of Home that a partner may see too, with its view and portfolio. */
+export async function getHomeMoney(dependencies, { today, ...scope }) {
+  const { view, portfolio } = await getViewAndPortfolio(dependencies, scope);
+  return { money: await describeMoney(dependencies, { view, portfolio, today }), view, portfolio };
 }
 
 function countFlaggedCharges({ view, portfolio }) {
@@ -50,12 +54,20 @@ export async function getHome(dependencies, parameters) {
   if (isPartnerScope(parameters)) return (await getHomeMoney(dependencies, parameters)).money;
 
   const { userId, today } = parameters;
-  const [{ money, view, portfolio }, residencyIssues, advisorItems] = await Promise.all([
-    getHomeMoney(dependencies, parameters),
-    getResidencyIssues(dependencies, { userId, today }),
-    getAdvisorHomeItems(dependencies, { userId }),
-  ]);
   const now = dependencies.clock.getNow();
+  const { portfolio, residencySettings, advisorOverview } = await findHomeInputs(
+    dependencies.database,
+    {
+      userId,
+      completedAfter: getCompletedTaskCutoff(now),
+    },
+  );
+  const view = createOwnView(portfolio.accounts, parameters);
+  const [money, residencyIssues] = await Promise.all([
+    describeMoney(dependencies, { view, portfolio, today }),
+    getResidencyIssues(dependencies, { userId, today, settings: residencySettings }),
+  ]);
+  const advisorItems = getAdvisorHomeItems(advisorOverview);
   const connections = portfolio.connections.map((connection) =>
     describeConnection(connection, now),
   );

@@ -38,6 +38,10 @@ function selectAccounts(storedAccounts, scope) {
   );
 }
 
+export function createOwnView(storedAccounts, scope) {
+  return createView(selectAccounts(storedAccounts, scope));
+}
+
 async function getPartnerView({ database }, scope) {
   const { userId, ownerId } = scope;
   const share = await findActiveShare(database, { ownerId, viewerId: userId });
@@ -55,7 +59,7 @@ async function getPartnerView({ database }, scope) {
 
 export async function getMoneyView(dependencies, scope) {
   if (isPartnerScope(scope)) return getPartnerView(dependencies, scope);
-  return createView(selectAccounts(await listAccounts(dependencies.database, scope.userId), scope));
+  return createOwnView(await listAccounts(dependencies.database, scope.userId), scope);
 }
 
 /** Returns the view and the caller's own portfolio, whose currency and rates apply to any view. */
@@ -63,6 +67,6 @@ export async function getViewAndPortfolio(dependencies, scope) {
   const portfolio = await findPortfolio(dependencies.database, scope.userId);
   const view = isPartnerScope(scope)
     ? await getPartnerView(dependencies, scope)
-    : createView(selectAccounts(portfolio.accounts, scope));
+    : createOwnView(portfolio.accounts, scope);
   return { view, portfolio };
 }

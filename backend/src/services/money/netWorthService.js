@@ -1,11 +1,12 @@
 import {
+  addCustomRates,
   calculateNetWorth,
-  completeRates,
   getOldestRateDate,
   groupItems,
   isRateStale,
   listHistoryDates,
   listMissingRates,
+  listReferenceCurrencies,
   splitNetWorth,
 } from "@bideworth/domain/money";
 import {
@@ -17,7 +18,7 @@ import { getViewAndPortfolio } from "./moneyViewService.js";
 
 function getRatesPerEuro({ referenceRates, customRates }) {
   const entries = referenceRates.map((rate) => [rate.currency, rate.ratePerEuro]);
-  return completeRates(Object.fromEntries(entries), customRates);
+  return addCustomRates(Object.fromEntries(entries), customRates);
 }
 
 /** Returns the total of accounts in the portfolio's currency, with the rates that are old, missing or typed. */
@@ -45,9 +46,14 @@ export function listSubtotals(portfolio, { accounts, field }) {
 /** Returns `{ date, total }` for each of dates, at that date's balances and rates. */
 async function listPastTotals(database, { view, portfolio, dates }) {
   const accountIds = [...view.accountsByMemberId.keys()];
+  const currencies = listReferenceCurrencies([
+    portfolio.baseCurrency,
+    ...view.accounts.map(({ currency }) => currency),
+    ...portfolio.customRates.map(({ anchorCurrency }) => anchorCurrency),
+  ]);
   const [balances, rates] = await Promise.all([
     listBalancesOnDates(database, { accountIds, dates }),
-    listRatesOnDates(database, dates),
+    listRatesOnDates(database, { currencies, dates }),
   ]);
   const accountsById = new Map(view.accounts.map((account) => [account.id, account]));
   const ratesByDate = groupItems(rates, (rate) => rate.date);

@@ -48,8 +48,9 @@ async function getCurrentResidency(database, { userId, today, settings }) {
   return { ...createResidency(settings, dayRecords), today };
 }
 
-export async function getResidencyIssues({ database }, { userId, today }) {
-  const inputs = { userId, today, settings: await findResidencySettings(database, userId) };
+/** `settings` is the findResidencySettings row, which Home reads with its other inputs. */
+export async function getResidencyIssues({ database }, { userId, today, settings }) {
+  const inputs = { userId, today, settings };
   const cacheKey = JSON.stringify(inputs);
   const issues =
     issuesCache.get(cacheKey) ?? listResidencyIssues(await getCurrentResidency(database, inputs));
