@@ -1,4 +1,5 @@
 import { addDays } from "../../calendar/index.js";
+import { getAreaExemption } from "./exemptions.js";
 import { listRecordDates } from "./presence.js";
 import { listUkDates } from "./unitedKingdom.js";
 
@@ -32,7 +33,7 @@ export function listCountedDates(rule, { records, taxYear, ukStatus }) {
     records.filter(
       (record, index) =>
         isCounted(countryCode, record, records[index - 1]) &&
-        !exemptions.includes(record.exemption),
+        !(record.exemption && exemptions.includes(getAreaExemption(records, index))),
     ),
   );
 }

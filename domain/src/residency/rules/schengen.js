@@ -1,6 +1,7 @@
 // The short-stay rule: at most 90 days in any 180. It is immigration law, not tax law.
 import { addDays, getDayDifference } from "../../calendar/index.js";
 import { isObserved } from "../dayRecords.js";
+import { getAreaExemption } from "./exemptions.js";
 import { listRecordDates, sortRecords } from "./presence.js";
 import { findFirstExcessDate } from "./rollingWindow.js";
 import { countDatesBefore, countDatesBetween } from "./sortedDates.js";
@@ -54,10 +55,20 @@ function getWindowStart(date) {
 /** Returns the ascending dates that count in any window that ends on or after sinceDate. */
 export function listSchengenDates(records, sinceDate) {
   const firstDate = getWindowStart(sinceDate);
-  const countedRecords = records
-    .filter((record) => record.date >= firstDate && record.exemption !== "visa_status")
-    .filter(({ date, countryCodes }) => countryCodes.some((code) => isInSchengen(code, date)));
-  return listRecordDates(sortRecords(countedRecords));
+  // getAreaExemption reads the previous date's record.
+  const previousDate = addDays(firstDate, -1);
+  const areaRecords = sortRecords(
+    records.filter(
+      ({ date, countryCodes }) =>
+        date >= previousDate && countryCodes.some((code) => isInSchengen(code, date)),
+    ),
+  );
+  return listRecordDates(
+    areaRecords.filter(
+      ({ date }, index) =>
+        date >= firstDate && getAreaExemption(areaRecords, index) !== "visa_status",
+    ),
+  );
 }
 
 export function countSchengenDays(dates, asOfDate) {

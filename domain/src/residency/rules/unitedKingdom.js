@@ -2,6 +2,7 @@
 // ukStatus: { wasResidentInPriorThreeYears, tieCount }. Without it only the 183-day test applies.
 import { getStartYear } from "../limits.js";
 import { COUNTRY_RULES } from "./countryRules.js";
+import { getAreaExemption } from "./exemptions.js";
 import { countPriorYears, evaluateFixedYear } from "./taxYearTests.js";
 
 // Indexed by tie count. A leaver was resident in any of the three prior tax years.
@@ -27,7 +28,8 @@ export function listUkDates(records, { taxYear, ukStatus }) {
   const dates = [];
   const exceptionalCountsByYear = {};
   let qualifyingDayCount = 0;
-  for (const { date, countryCodes, exemption } of records) {
+  for (const [index, { date, countryCodes }] of records.entries()) {
+    const exemption = getAreaExemption(records, index);
     if (countryCodes.at(-1) !== "GB") {
       if (date >= taxYear.firstDate) qualifyingDayCount += 1;
       if (qualifyingDayCount > UNDEEMED_DAY_COUNT && isDeemingApplied(ukStatus)) dates.push(date);
