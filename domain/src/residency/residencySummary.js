@@ -1,7 +1,13 @@
 // residency: the response of GET /residency, plus `today`.
 import { getYear } from "../calendar/index.js";
 import { isObserved } from "./dayRecords.js";
-import { getLimit, getLimitPeriod, getLimitStatus, isWarningStatus } from "./limits.js";
+import {
+  DEFAULT_LIMIT,
+  getLimit,
+  getLimitPeriod,
+  getLimitStatus,
+  isWarningStatus,
+} from "./limits.js";
 import { COUNTRY_RULES, getTaxCountryCode, listLimitCodes } from "./rules/countryRules.js";
 import { indexPresence, selectRecords } from "./rules/presence.js";
 import { summarizeRule } from "./ruleSummary.js";
@@ -38,6 +44,20 @@ function isSameAsLimit(rule, limit) {
   );
 }
 
+/**
+ * The default target is not reached until the country's test is met too, since that can count fewer
+ * days. A member's own number may follow a threshold that the app does not evaluate.
+ */
+function combineTarget(limit, rule) {
+  const isRuleOpen =
+    limit.maxDays === DEFAULT_LIMIT.maxDays && rule.isReachable && !rule.firstMetDate;
+  const ruleNeededDayCount = isRuleOpen ? rule.remainingDayCount + 1 : 0;
+  return {
+    neededDayCount: Math.max(limit.neededDayCount, ruleNeededDayCount),
+    isRuleBinding: ruleNeededDayCount > limit.neededDayCount,
+  };
+}
+
 function buildSummary(countryCode, context) {
   const limit = summarizeLimit(countryCode, context);
   const summary = { ...limit, limitStatus: limit.status, rule: null, isRuleBinding: false };
@@ -55,6 +75,7 @@ function buildSummary(countryCode, context) {
       rule.status === "over"
         ? limit.excessDayCount === 0
         : rule.remainingDayCount < limit.remainingDayCount,
+    ...(limit.isTarget && combineTarget(limit, rule)),
   };
 }
 
@@ -64,8 +85,9 @@ function createContext({ year, ...residency }) {
 
 /**
  * Returns a country's limit and counts for `year`, with its own test as `rule` (null without one).
- * status and remainingDayCount are the stricter of the two, and isRuleBinding is true when that is
- * the test. remainingDayCount is null while rule.isLimitUnknown.
+ * status, remainingDayCount and a target's neededDayCount are the stricter of the two, and
+ * isRuleBinding is true when that is the test.
+ * remainingDayCount is null while rule.isLimitUnknown.
  */
 export function summarizeCountry({ countryCode, ...residency }) {
   return buildSummary(countryCode, createContext(residency));

@@ -55,6 +55,32 @@ test("a target does not warn when the test is met", () => {
   );
 });
 
+/** 184 days in Cyprus, of which its test leaves out the day of departure. */
+function getCyprusTarget(maxDays) {
+  const records = [
+    createDayRecords("CY", "2026-01-01", 183),
+    createDayRecords("CY", "2026-07-03", 1, { countryCodes: ["CY", "GR"] }),
+  ];
+  const limits = [{ ...DEFAULT_LIMIT, countryCode: "CY", maxDays, isTarget: true }];
+  return getSummary("CY", records, { limits });
+}
+
+test("the default target is not reached until the country's test is met", () => {
+  assert.equal(getCyprusTarget(DEFAULT_LIMIT.maxDays).neededDayCount, 1);
+});
+
+test("a member's own target is reached by its own count", () => {
+  assert.equal(getCyprusTarget(60).neededDayCount, 0);
+});
+
+test("a Swiss stay warns while a return would meet the test", () => {
+  assert.equal(getSummary("CH", createDayRecords("CH", "2026-07-15", 75)).status, "near");
+});
+
+test("a Swiss stay stops warning once the absence has ended it", () => {
+  assert.equal(getSummary("CH", createDayRecords("CH", "2026-07-01", 75)).status, "within");
+});
+
 test("a plan across New Year counts toward a rolling test's warning", () => {
   const stays = [
     createDayRecords("AE", "2026-06-01", 100),

@@ -81,21 +81,24 @@ function listTaxChecks(countryCode, limits) {
     );
 }
 
-function getTiming(date, { trip, existingDates }) {
-  const isOverOnArrival = date === trip.firstDate && existingDates.includes(date);
-  if (date < trip.firstDate || isOverOnArrival) return "before";
-  return date > trip.lastDate ? "after" : "during";
+function locateExcess(date, { trip, existingDates }) {
+  if (date > trip.firstDate) return { date, timing: date > trip.lastDate ? "after" : "during" };
+  const isOverWithoutTrip = existingDates.some((existingDate) => existingDate <= trip.firstDate);
+  // A return adds the absence before it to a continuous stay, so a trip can cause an earlier date.
+  return isOverWithoutTrip
+    ? { date, timing: "before" }
+    : { date: trip.firstDate, timing: "during" };
 }
 
 function findExcess({ kind, countryCode }, { trip, withTrip, withoutTrip }) {
   const listExcessDates = DATE_LISTERS_BY_KIND[kind];
-  const existingDates = listExcessDates(countryCode, withoutTrip);
+  const existingDates = listExcessDates(countryCode, withoutTrip).filter(Boolean);
   // A later excess that the trip does not move is not its effect.
-  const date = listExcessDates(countryCode, withTrip)
+  const excessDate = listExcessDates(countryCode, withTrip)
     .filter(Boolean)
-    .find((excessDate) => excessDate <= trip.lastDate || !existingDates.includes(excessDate));
-  if (!date) return null;
-  const timing = getTiming(date, { trip, existingDates });
+    .find((date) => date <= trip.lastDate || !existingDates.includes(date));
+  if (!excessDate) return null;
+  const { date, timing } = locateExcess(excessDate, { trip, existingDates });
   const canLeaveEarlier = timing === "during" && date > trip.firstDate && date > withTrip.today;
   return {
     kind,

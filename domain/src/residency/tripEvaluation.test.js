@@ -87,6 +87,13 @@ test("a trip across New Year can meet a rolling test within the limit", () => {
   ]);
 });
 
+test("a return that joins a short absence to a Swiss stay is over on arrival", () => {
+  const dayRecords = createDayRecords("CH", "2026-07-20", 80);
+  assert.deepEqual(listExcesses(["CH", "2026-10-25", "2026-10-27"], { dayRecords }), [
+    ["rule", "during", "2026-10-25", null],
+  ]);
+});
+
 test("a visitor's trip is checked against Schengen", () => {
   assert.deepEqual(listExcesses(["AT", "2027-01-01", "2027-04-10"], { isSchengenShown: true }), [
     ["schengen", "during", "2027-04-01", "2027-03-31"],

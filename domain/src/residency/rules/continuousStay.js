@@ -1,4 +1,5 @@
 import { addDays, addMonths, getDayDifference } from "../../calendar/index.js";
+import { isNearLimit } from "../limits.js";
 import { countDatesThrough, groupIntoRanges } from "./sortedDates.js";
 import { createTestResult } from "./testResult.js";
 
@@ -31,5 +32,10 @@ export function evaluateContinuousStay(test, { dates, sinceDate, asOfDate }) {
   });
   // A return would add the current absence to the stay, so those days are not left.
   const daysUntilTrigger = Math.max(0, getDayDifference(asOfDate, triggerDate));
-  return { ...result, remainingDayCount: Math.min(result.remainingDayCount, daysUntilTrigger) };
+  const remainingDayCount = Math.min(result.remainingDayCount, daysUntilTrigger);
+  return {
+    ...result,
+    remainingDayCount,
+    isNear: isNearLimit(result.maxDays - remainingDayCount, result.maxDays),
+  };
 }

@@ -5,7 +5,12 @@ import { formatShortDate, getToday } from "../../utils/dates";
 export function describeRemainingDays(t, summary) {
   const { status, rule, isRuleBinding, remainingDayCount: count } = summary;
   const test = getTestName(summary.countryCode);
+  const formatRuleDays = (dayCount) =>
+    t(rule.dayType === "midnight" ? "residency.nights" : "residency.days", { count: dayCount });
   if (status === "target") {
+    if (isRuleBinding) {
+      return t("residency.rule.needed", { days: formatRuleDays(summary.neededDayCount), test });
+    }
     return summary.neededDayCount > 0
       ? t("residency.daysNeeded", { count: summary.neededDayCount })
       : t("residency.targetReached");
@@ -17,8 +22,7 @@ export function describeRemainingDays(t, summary) {
   }
   if (count === null) return t("residency.rule.lowestLimit", { maxDays: UK_LOWEST_MAX_DAYS });
   if (!isRuleBinding) return t("residency.daysLeft", { count });
-  const days = t(rule.dayType === "midnight" ? "residency.nights" : "residency.days", { count });
-  return t("residency.rule.left", { days, test });
+  return t("residency.rule.left", { days: formatRuleDays(count), test });
 }
 
 function getCountTextKey(rule) {
