@@ -42,6 +42,7 @@ export function renderDayReportCsv({ countryCode, days, stays, edits }) {
     "Recorded (UTC)": (day) => day.recordedDate,
     "Exemption claimed": (day) => EXEMPTION_LABELS[day.exemption],
     Note: (day) => day.note,
+    Document: (day) => day.documentName,
     "Later edits": (day) => describeEdits(edits, day.date),
   };
   const data = days.map((day) => Object.values(gettersByColumn).map((getValue) => getValue(day)));

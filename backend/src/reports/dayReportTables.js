@@ -102,6 +102,14 @@ export function createEditTable({ edits }) {
   };
 }
 
+function describeEvidence({ exemption, note, documentName }) {
+  // A note of many short lines would be taller than a page.
+  const singleLineNote = note?.replace(/\s+/g, " ");
+  return [EXEMPTION_LABELS[exemption], singleLineNote, documentName && `Document: ${documentName}`]
+    .filter(Boolean)
+    .join("\n");
+}
+
 export function createDayTable({ days }) {
   const entries = days.map((day) => ({
     date: day.date,
@@ -110,8 +118,7 @@ export function createDayTable({ days }) {
       day.countryCodes ? formatBoolean(isCountedDay(day)) : "",
       SOURCE_LABELS[day.source] ?? "",
       describeRecordedDate(day),
-      // A note of many short lines would be taller than a page.
-      [EXEMPTION_LABELS[day.exemption], day.note?.replace(/\s+/g, " ")].filter(Boolean).join(". "),
+      describeEvidence(day),
     ],
   }));
   return {

@@ -6,6 +6,7 @@ import { summarizeCountry } from "@bideworth/domain/residency";
 import Papa from "papaparse";
 import { extractText } from "unpdf";
 import { getResidencyWarnings } from "../../src/services/residency/residencyService.js";
+import { uploadDocument } from "../support/documentUploads.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 import { TEST_DATE } from "../support/testTime.js";
 
@@ -161,6 +162,15 @@ test("a report leaves out the note of a day spent elsewhere", async () => {
   const member = await createTraveller(["FR", "2026-01-01", "2026-01-01"]);
   await saveNote(member, "2026-01-01", "Clinic");
   assert.equal((await getCsvRows(member, "ES/2026"))[0].Note, "");
+});
+
+test("both reports name a day's linked document", async () => {
+  const member = await server.createMember({ plan: "expert" });
+  const { id: documentId } = await uploadDocument(member.client, { name: "IB3166.pdf" });
+  await member.client.put("/days/2026-01-01").send({ countryCodes: ["ES"] });
+  await member.client.put("/days/2026-01-01/details").send({ note: null, documentId });
+  assert.equal((await getCsvRows(member, "ES/2026"))[0].Document, "IB3166.pdf");
+  assert.match(await getPdfText(member, "ES/2026"), /Document: IB3166\.pdf/);
 });
 
 test("the PDF lists a later edit with its old and new value", async () => {

@@ -89,9 +89,17 @@ function groupDays(days) {
 
 /**
  * Returns one country's record for one tax year up to today. Planned days are left out, and so are
- * the notes of days spent elsewhere. A day's countryCodes are null when it has no record.
+ * the notes and documents of days spent elsewhere.
+ * A day's countryCodes are null when it has no record.
  */
-export function buildDayReport({ countryCode, startYear, revisions, notes, ...residency }) {
+export function buildDayReport({
+  countryCode,
+  startYear,
+  revisions,
+  notes,
+  documents,
+  ...residency
+}) {
   const { limits, today } = residency;
   const period = getReportPeriod({ countryCode, limits, startYear });
   const asOfDate = clampDate(today, period);
@@ -108,7 +116,9 @@ export function buildDayReport({ countryCode, startYear, revisions, notes, ...re
 
   const recordsByDate = indexByDate(presence.records);
   const presentDates = new Set(listRecordDates(records));
-  const notesByDate = indexByDate(notes.filter(({ date }) => presentDates.has(date)));
+  const [notesByDate, documentsByDate] = [notes, documents].map((entries) =>
+    indexByDate(entries.filter(({ date }) => presentDates.has(date))),
+  );
   const recordedDates = indexRecordedDates(revisions);
   const days = listDates(period.firstDate, asOfDate)
     .filter((date) => date < today || recordsByDate.has(date))
@@ -119,6 +129,7 @@ export function buildDayReport({ countryCode, startYear, revisions, notes, ...re
       ...getDayCounts(date),
       isPresent: presentDates.has(date),
       note: notesByDate.get(date)?.note,
+      documentName: documentsByDate.get(date)?.name,
       recordedDate: recordsByDate.has(date) ? recordedDates.get(date) : undefined,
     }));
 

@@ -1,4 +1,4 @@
-import { queryRow } from "../../database/queries.js";
+import { queryRow, queryRows } from "../../database/queries.js";
 
 export async function findDayDocumentId(database, { userId, date }) {
   const row = await queryRow(
@@ -7,6 +7,16 @@ export async function findDayDocumentId(database, { userId, date }) {
     [userId, date],
   );
   return row?.documentId ?? null;
+}
+
+/** Returns `{ date, name }` for each date that has a linked document. */
+export async function listDayDocuments(database, { userId, firstDate, lastDate }) {
+  return queryRows(
+    database,
+    `SELECT date, name FROM day_documents JOIN documents ON documents.id = document_id
+     WHERE day_documents.user_id = $1 AND date BETWEEN $2 AND $3`,
+    [userId, firstDate, lastDate],
+  );
 }
 
 /** Returns false when documentId is not one of the user's documents. */

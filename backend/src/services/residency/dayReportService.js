@@ -8,6 +8,7 @@ import {
 } from "@bideworth/domain/residency";
 import { renderDayReportCsv } from "../../reports/dayReportCsv.js";
 import { findUser } from "../../repositories/auth/userRepository.js";
+import { listDayDocuments } from "../../repositories/residency/dayDocumentRepository.js";
 import { listDayNotes, listDayRevisions } from "../../repositories/residency/dayRepository.js";
 import { runInWorker } from "../../utils/workerPool.js";
 import { getResidency } from "./residencyService.js";
@@ -39,12 +40,21 @@ export async function createDayReportFile(
   const period = getReportPeriod({ countryCode, limits: residency.limits, startYear });
   assertRecordablePeriod(period, today);
 
-  const [{ displayName, email }, revisions, notes] = await Promise.all([
+  const [{ displayName, email }, revisions, notes, documents] = await Promise.all([
     findUser(database, userId),
     listDayRevisions(database, { userId, ...period }),
     listDayNotes(database, { userId, ...period }),
+    listDayDocuments(database, { userId, ...period }),
   ]);
-  const report = buildDayReport({ ...residency, countryCode, startYear, revisions, notes, today });
+  const report = buildDayReport({
+    ...residency,
+    countryCode,
+    startYear,
+    revisions,
+    notes,
+    documents,
+    today,
+  });
   const { mimeType, renderReport } = FORMATS[format];
   return {
     name: getReportFileName({ countryCode, period, format }),
