@@ -1,7 +1,7 @@
 import { MESSAGE_PAGE_SIZE, mergeMessages } from "@bideworth/domain/advisor";
 import { create } from "zustand";
 import { ADVISOR_RESOURCE } from "../services/advisorService";
-import { readJson, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
+import { readJson, removeKeys, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
 import { getCacheKey, useResponseCacheStore } from "./responseCacheStore";
 
 const STORAGE_KEY = `${USER_KEY_PREFIX}thread`;
@@ -39,6 +39,11 @@ export async function storeMessages(incomingMessages) {
 
 export async function loadStoredMessages() {
   useThreadStore.setState({ messages: (await readJson(STORAGE_KEY)) ?? [] });
+}
+
+export async function removeStoredMessages() {
+  useThreadStore.setState({ messages: [] });
+  await removeKeys(STORAGE_KEY);
 }
 
 export function setDraft(draft) {

@@ -15,6 +15,7 @@ import {
   saveProfile,
   useSessionStore,
 } from "../stores/sessionStore";
+import { removeStoredMessages } from "../stores/threadStore";
 import { showErrorToast } from "../utils/toasts";
 import { unlockApp } from "./appLock";
 import { addPendingLogout, sendPendingLogouts } from "./pendingLogouts";
@@ -38,7 +39,7 @@ export async function restoreAppState() {
 async function closeSession() {
   await removeSecret(SESSION_TOKEN_KEY);
   useSessionStore.setState({ user: null });
-  await clearResponseCache();
+  await Promise.all([clearResponseCache(), removeStoredMessages()]);
 }
 
 async function clearUserData() {

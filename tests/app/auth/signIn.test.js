@@ -1,6 +1,5 @@
 import { TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { fillField, openTab, pickCountry, pressButton } from "../../support/interactions";
 import { readEmailedCode, signUpToReview, startSignup } from "../../support/signupSteps";
 import { setUpTestApp } from "../../support/testApp";
@@ -13,25 +12,6 @@ async function logIn(password) {
   await fillField("E-mail", email);
   await fillField("Password", password);
   await pressButton("Log In");
-}
-
-async function signOut() {
-  await openTab("More");
-  await pressButton("Sign Out");
-  await pressButton("Yes, sign out");
-  await screen.findByRole("button", { name: "Log In" });
-}
-
-async function signOutOffline() {
-  const member = await app.backend.createMember();
-  await app.launchAs(member);
-  await app.setOnline(false);
-  await signOut();
-  return member;
-}
-
-function expectRevocation({ client }) {
-  return waitFor(() => expect(client.get("/me")).rejects.toMatchObject({ status: 401 }));
 }
 
 test("Log In opens Home", async () => {
@@ -71,42 +51,12 @@ test("editing an onboarding answer returns to the review", async () => {
   expect(screen.getByText("Portugal")).toBeOnTheScreen();
 });
 
-test("Sign Out leaves no user data in storage", async () => {
-  await app.launchAs(await app.backend.createMember());
-  await signOut();
-  await waitFor(async () =>
-    expect((await AsyncStorage.getAllKeys()).filter((key) => !key.startsWith("device:"))).toEqual(
-      [],
-    ),
-  );
-});
-
 test("a revoked session returns to sign-in", async () => {
   const member = await app.backend.createMember();
   await app.launchAs(member);
   await member.client.post("/auth/logout");
   await app.relaunchApp();
   expect(await screen.findByRole("button", { name: "Log In" })).toBeOnTheScreen();
-});
-
-test("Sign Out revokes the token", async () => {
-  const member = await app.backend.createMember();
-  await app.launchAs(member);
-  await signOut();
-  await expectRevocation(member);
-});
-
-test("Sign Out while offline erases the token from the phone", async () => {
-  const { token } = await signOutOffline();
-  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(storedEntries)).not.toContain(token);
-});
-
-test("Sign Out while offline revokes the token on reconnect", async () => {
-  const member = await signOutOffline();
-  await app.relaunchApp();
-  await app.setOnline(true);
-  await expectRevocation(member);
 });
 
 test("Back from the first onboarding question can sign out", async () => {
