@@ -5,6 +5,7 @@ import { createHmac, randomInt } from "node:crypto";
 import { CODE_LENGTH, CODE_LIFETIME_MS, CODE_RESEND_DELAY_MS } from "@bideworth/domain/auth";
 import { addMilliseconds, DAY_MS, HOUR_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
+import { hash } from "@node-rs/argon2";
 import { sendEmail } from "../../emails/sendEmail.js";
 import {
   deleteChallengesSentBefore,
@@ -83,11 +84,11 @@ function assertResendAllowed({ clock }, challenge) {
   }
 }
 
-/** Sends the first code and returns the challenge's token. userId and passwordHash are stored with it. */
+/** Sends the first code and returns the challenge's token. userId and password's hash are stored with it. */
 export async function startChallenge(
   dependencies,
   challengeType,
-  { email, userId, passwordHash, ipAddress },
+  { email, userId, password, ipAddress },
 ) {
   const { purpose } = challengeType;
   const token = createToken();
@@ -96,6 +97,8 @@ export async function startChallenge(
     email,
     ipAddress,
   });
+  // Hashing is expensive, so it comes after the rate limits of issueCode.
+  const passwordHash = password && (await hash(password));
   await sendEmail(dependencies, email, content);
   await insertChallenge(dependencies.database, { ...codeFields, purpose, userId, passwordHash });
   return token;

@@ -1,5 +1,4 @@
 import { AppError } from "@bideworth/domain/errors";
-import { hash } from "@node-rs/argon2";
 import { createNoAccountEmail, createResetCodeEmail } from "../../emails/authEmails.js";
 import { findCredentialsByEmail } from "../../repositories/auth/userRepository.js";
 import { runUserTransaction } from "./authTransaction.js";
@@ -15,7 +14,7 @@ const RESET_CHALLENGE = {
 };
 
 export async function startPasswordReset(dependencies, { email, newPassword, ipAddress }) {
-  const challengeFields = { email, passwordHash: await hash(newPassword), ipAddress };
+  const challengeFields = { email, password: newPassword, ipAddress };
   return { resetToken: await startChallenge(dependencies, RESET_CHALLENGE, challengeFields) };
 }
 

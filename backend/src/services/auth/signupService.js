@@ -1,5 +1,4 @@
 import { AppError } from "@bideworth/domain/errors";
-import { hash } from "@node-rs/argon2";
 import { createExistingAccountEmail, createSignupCodeEmail } from "../../emails/authEmails.js";
 import { insertUser } from "../../repositories/auth/userRepository.js";
 import { confirmChallenge, resendCode, startChallenge } from "./emailChallengeService.js";
@@ -13,14 +12,8 @@ const SIGNUP_CHALLENGE = {
 };
 
 export async function startSignup(dependencies, { email, password, ipAddress }) {
-  const passwordHash = await hash(password);
-  return {
-    signupToken: await startChallenge(dependencies, SIGNUP_CHALLENGE, {
-      email,
-      passwordHash,
-      ipAddress,
-    }),
-  };
+  const challengeFields = { email, password, ipAddress };
+  return { signupToken: await startChallenge(dependencies, SIGNUP_CHALLENGE, challengeFields) };
 }
 
 export async function resendSignupCode(dependencies, { signupToken, email, ipAddress }) {
