@@ -3,8 +3,10 @@ import { readdir } from "node:fs/promises";
 import { test } from "node:test";
 import { seedDatabase } from "@bideworth/dev-backend/seed/seedDatabase.js";
 import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
+import { AppError } from "@bideworth/domain/errors";
 import { EXCLUDED_TABLES } from "../../src/repositories/settings/userDataTables.js";
 import { listFiles } from "../../src/repositories/vault/fileRepository.js";
+import { REVOKE_CONSENT_JOB } from "../../src/services/settings/userDeletionService.js";
 import { createAuthSteps } from "../support/authSteps.js";
 import { linkBank } from "../support/bankLinking.js";
 import { uploadDocument } from "../support/documentUploads.js";
@@ -80,6 +82,23 @@ test("deletion revokes bank consents", async (context) => {
   await requestDeletion(client);
   const call = await waitUntil(() => mock.calls[0]);
   assert.equal(call.arguments[0].institutionId, "thames");
+});
+
+test("a revocation that the bank fails is retried", async (context) => {
+  const { client } = await server.createMember();
+  await linkBank(client, { institutionId: "alpen" });
+  const { mock } = context.mock.method(dependencies.bankProvider, "revokeConsent");
+  mock.mockImplementationOnce(() => Promise.reject(new AppError("bank_unavailable", "HTTP 503")));
+  await requestDeletion(client);
+  const retry = await waitUntil(async () => {
+    await database.query(
+      `SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
+       FROM graphile_worker.jobs WHERE task_identifier = $1`,
+      [REVOKE_CONSENT_JOB],
+    );
+    return mock.calls[1];
+  });
+  assert.equal(retry.arguments[0].institutionId, "alpen");
 });
 
 test("deletion is confirmed by e-mail", async () => {
