@@ -1,6 +1,6 @@
 import { TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
 import { screen } from "@testing-library/react-native";
-import { fillField, openTab, pickCountry, pressButton } from "../../support/interactions";
+import { fillField, pickCountry, pressButton } from "../../support/interactions";
 import { readEmailedCode, signUpToReview, startSignup } from "../../support/signupSteps";
 import { setUpTestApp } from "../../support/testApp";
 
