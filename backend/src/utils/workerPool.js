@@ -1,6 +1,7 @@
 import { availableParallelism } from "node:os";
 import { MINUTE_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
+import pLimit from "p-limit";
 import { Piscina } from "piscina";
 
 // Decoding one large image can take 1 GB of memory.
@@ -13,16 +14,19 @@ const pool = new Piscina({
   maxThreads: Math.min(availableParallelism(), MAX_THREAD_COUNT),
   idleTimeout: 5 * MINUTE_MS,
 });
+// Long tasks share half of the threads, so that short ones never wait behind them.
+const limitLongTasks = pLimit(Math.ceil(pool.maxThreads / 2));
 
 /**
  * Calls moduleUrl's exportName(input) on a worker thread. A Buffer arrives there as a Uint8Array.
  * After timeoutMs, including time in the queue, terminates the thread and throws file_too_complex.
  */
-export async function runInWorker({ moduleUrl, exportName, input, timeoutMs }) {
+export async function runInWorker({ moduleUrl, exportName, input, timeoutMs, isLongRunning }) {
   const signal = AbortSignal.timeout(timeoutMs);
   try {
     const task = { moduleUrl: String(moduleUrl), exportName, input };
-    const { result, appError } = await pool.run(task, { signal });
+    const runTask = () => pool.run(task, { signal });
+    const { result, appError } = await (isLongRunning ? limitLongTasks(runTask) : runTask());
     if (appError) throw new AppError(appError.code, appError.message, appError.details);
     return result;
   } catch (error) {

@@ -1,0 +1,2 @@
+export { extractAttachmentText } from "./extractAttachmentText.js";
+export { summarizeAttachment } from "./summarizeAttachment.js";

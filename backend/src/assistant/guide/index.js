@@ -1,0 +1,1 @@
+export { searchTaxGuide } from "./searchTaxGuide.js";

@@ -1,0 +1,72 @@
+import { createGuideSource } from "./sources.js";
+
+export const COUNTRY_NOTES = [
+  {
+    id: "es-beckham",
+    title: "Spain’s Beckham law",
+    topics: `beckham, modelo 149, spain special regime, spain flat rate, spain expat tax, spain tax break,
+      move spain tax`,
+    text: "If you move to Spain for qualifying work and weren’t resident there in the previous five years, you can choose a special regime for your first year of residence and the next five. Employment income, including pay for work abroad, is taxed at 24% up to €600,000 and 47% above that. You apply on Modelo 149 within six months of starting the work.",
+    source: createGuideSource("es-beckham"),
+  },
+  {
+    id: "pt-ifici",
+    title: "Portugal’s NHR and its successor, IFICI",
+    topics: `nhr, ifici, non habitual, portugal special regime, portugal flat rate, portugal expat tax,
+      portugal tax break, move portugal tax`,
+    text: "Portugal closed its non-habitual resident (NHR) regime from 1 January 2024, though it runs on for people already in it and a transitional group. Its successor, IFICI, taxes earnings from qualifying work at 20% for 10 years. You must not have been resident in Portugal in any of the previous five years. Other Portuguese income follows the normal rules.",
+    source: createGuideSource("pt-nhr-ifici"),
+  },
+  {
+    id: "it-impatriati",
+    title: "Italy’s regime for incoming workers",
+    topics: "impatriati, italy special regime, italy expat tax, italy tax break, move italy tax",
+    text: "Qualifying workers who move to Italy are taxed on only 50% of their earnings there, on up to €600,000 a year. You must not have been resident in Italy in the previous three tax years, or longer if you stay with the same employer or group. You also commit to staying tax resident for four years.",
+    source: createGuideSource("it-impatriati"),
+  },
+  {
+    id: "nl-expat-scheme",
+    title: "The Dutch expat scheme (30% ruling)",
+    topics: `30 ruling, netherlands expat scheme, netherlands expat tax, netherlands tax break,
+      move netherlands tax`,
+    text: "A Dutch employer can pay part of your wage tax free for up to five years if it recruited you from abroad and you earn above a set salary. The share was up to 30% through 2026 and is 27% from 2027, unless yours began by the end of 2023. You must have lived more than 150 km from the Dutch border for more than 16 of the 24 months before you started.",
+    source: createGuideSource("nl-30-percent-ruling"),
+  },
+  {
+    id: "cy-non-dom",
+    title: "Cyprus non-dom status",
+    topics: `cyprus non dom, cyprus nondom, cyprus non domiciled, cyprus dividend tax, cyprus 60 day,
+      special defence contribution, move cyprus tax`,
+    text: "A Cyprus resident who isn’t domiciled there pays no Special Defence Contribution on dividends and interest, though the health contribution still applies. The status normally ends once you have been resident for 17 of the last 20 years. You can be resident with 60 days there if you keep a home in Cyprus, work or hold an office there, and spend no more than 183 days in any other single country.",
+    source: createGuideSource("cy-non-dom"),
+  },
+  {
+    id: "ae-certificate",
+    title: "A UAE tax residency certificate",
+    topics: `uae certificate, uae tax certificate, uae trc, emaratax, uae prove resident, uae income tax,
+      uae tax free, move uae tax`,
+    text: "The UAE has no personal income tax, but the country you left may ask for a certificate that you are resident there. You qualify with 183 days in 12 consecutive months, or with 90 days if you hold a residence permit and have a permanent home, a job or a business there. Apply on EmaraTax. A domestic certificate and one for a named treaty have different tests, so ask for the one you need.",
+    source: createGuideSource("ae-tax-residency"),
+  },
+  {
+    id: "de-exit-tax",
+    title: "Germany’s exit tax",
+    topics: "germany exit tax, leave germany, wegzugsteuer, wegzugsbesteuerung",
+    text: "Leaving Germany can count as selling your shares in any company of which you held at least 1% at some time in the last five years. It applies if you were fully taxable there for at least seven of the last twelve years. You can ask to pay in seven yearly instalments, normally against security, and the tax can lapse if you return within seven years.",
+    source: createGuideSource("leaving-germany-exit-tax"),
+  },
+  {
+    id: "fr-exit-tax",
+    title: "France’s exit tax",
+    topics: "france exit tax, leave france",
+    text: "France taxes unrealised gains on shares when you leave if you were resident for at least 6 of the previous 10 years, and your household’s holdings are worth more than €800,000 or carry at least 50% of a company’s profits. Payment can often be deferred. Gains that you deferred earlier can fall due without those thresholds.",
+    source: createGuideSource("leaving-france-exit-tax"),
+  },
+  {
+    id: "ca-departure-tax",
+    title: "Canada’s departure tax",
+    topics: "canada exit tax, canada departure tax, leave canada, deemed disposition, t1243, t1161",
+    text: "When you stop being resident, Canada treats most of what you own as sold at its market value that day. Canadian real estate and registered plans are among the exceptions. You report the gains on Form T1243 with your return for that year, and can choose to defer the tax, which may need security.",
+    source: createGuideSource("leaving-canada-departure-tax"),
+  },
+];

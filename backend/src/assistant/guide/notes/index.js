@@ -1,0 +1,8 @@
+// A note is `{ id, title, topics, text, source }`. `topics` lists, with commas between them, the
+// ways in which members ask about it. A question matches when it has every word of one topic.
+import { COUNTRY_NOTES } from "./countryNotes.js";
+import { GENERAL_NOTES } from "./generalNotes.js";
+import { UK_NOTES } from "./ukNotes.js";
+import { US_NOTES } from "./usNotes.js";
+
+export const NOTES = [...GENERAL_NOTES, ...UK_NOTES, ...US_NOTES, ...COUNTRY_NOTES];

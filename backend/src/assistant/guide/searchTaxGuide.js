@@ -1,0 +1,78 @@
+import MiniSearch from "minisearch";
+import { NOTES } from "./notes/index.js";
+import { getFuzziness, listSearchWords, listTranspositions, stemWord } from "./searchTerms.js";
+
+const MAX_RESULT_COUNT = 2;
+const NAME_SPECIFICITY = 10;
+
+// The first word of each line stands for the others.
+const SYNONYM_LINES = [
+  "uk britain british england scotland wales kingdom london",
+  "us usa america american americans irs",
+  "uae dubai emirates dhabi",
+  "spain spanish",
+  "portugal portuguese",
+  "italy italian",
+  "netherlands dutch holland",
+  "germany german",
+  "france french",
+  "canada canadian",
+  "abroad overseas",
+  "tax taxation taxable",
+  "move relocate relocating",
+  "sell sold",
+  "two 2",
+];
+const CANONICAL_WORDS = new Map(
+  SYNONYM_LINES.map((line) => line.split(" ")).flatMap((words) =>
+    words.map((word) => [word, words[0]]),
+  ),
+);
+
+function getTerm(word) {
+  return stemWord(CANONICAL_WORDS.get(word) ?? word);
+}
+
+const TOPICS = NOTES.flatMap((note) =>
+  note.topics.split(",").map((topic) => ({ note, words: listSearchWords(topic) })),
+);
+const topicIndex = new MiniSearch({ fields: ["text"], processTerm: getTerm });
+topicIndex.addAll(TOPICS.map(({ words }, id) => ({ id, text: words.join(" ") })));
+
+const TOPIC_WORDS = new Set([...TOPICS.flatMap(({ words }) => words), ...CANONICAL_WORDS.keys()]);
+const KNOWN_TERMS = new Set(
+  [...TOPIC_WORDS, ...NOTES.flatMap(({ text }) => listSearchWords(text))].map(getTerm),
+);
+const spellingIndex = new MiniSearch({ fields: ["id"] });
+spellingIndex.addAll([...TOPIC_WORDS].map((word) => ({ id: word })));
+
+function correctSpelling(word) {
+  if (KNOWN_TERMS.has(getTerm(word))) return word;
+  const transposition = listTranspositions(word).find((candidate) => TOPIC_WORDS.has(candidate));
+  // A typo seldom changes the first letter, but a different word often does: tension, pension.
+  const [nearest] = spellingIndex.search(word, {
+    fuzzy: getFuzziness,
+    filter: ({ id }) => id[0] === word[0],
+  });
+  return transposition ?? nearest?.id ?? word;
+}
+
+/** A one-word topic is a name, such as FBAR, and says more than any phrase of common words. */
+function getSpecificity({ words }) {
+  return words.length === 1 ? NAME_SPECIFICITY : words.length;
+}
+
+/** Returns the notes that answer query as `[{ id, title, text, source }]`, best first. */
+export function searchTaxGuide(query) {
+  const matchedTopics = topicIndex
+    .search(listSearchWords(query).map(correctSpelling).join(" "))
+    .filter(({ id, terms }) => terms.length === TOPICS[id].words.length)
+    .map(({ id }) => TOPICS[id]);
+  const maxSpecificity = Math.max(...matchedTopics.map(getSpecificity));
+  const notes = matchedTopics
+    .filter((topic) => getSpecificity(topic) === maxSpecificity)
+    .map(({ note }) => note);
+  return [...new Set(notes)]
+    .slice(0, MAX_RESULT_COUNT)
+    .map(({ id, title, text, source }) => ({ id, title, text, source }));
+}
