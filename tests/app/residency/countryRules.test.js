@@ -8,9 +8,9 @@ const app = setUpTestApp();
 const UK_STAY = { countryCode: "GB", firstDate: "2026-05-01", lastDate: "2026-05-14" };
 const SPANISH_STAY = { countryCode: "ES", firstDate: "2026-01-01", lastDate: "2026-06-29" };
 
-async function openResidency(stay) {
+async function openResidency(...stays) {
   const member = await app.backend.createMember({ answers: { taxResidence: "AE" } });
-  await uploadStay(member, stay);
+  for (const stay of stays) await uploadStay(member, stay);
   await app.launchAs(member);
   await openTab("Residency");
 }
@@ -28,6 +28,12 @@ test("14 UK nights warn, with no days left, until the ties are given", async () 
   expect(await screen.findByRole("button", { name: /United Kingdom/ })).toHaveTextContent(
     /Limit can be as low as 15 nights.*Near limit/,
   );
+});
+
+test("a country that warns is listed above one with more days", async () => {
+  await openResidency({ ...SPANISH_STAY, lastDate: "2026-03-01" }, UK_STAY);
+  const [firstCard] = await screen.findAllByRole("button", { name: /Spain|United Kingdom/ });
+  expect(firstCard).toHaveTextContent(/United Kingdom/);
 });
 
 test("the UK ties answers set the nights left", async () => {

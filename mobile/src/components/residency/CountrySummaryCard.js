@@ -45,7 +45,7 @@ export default function CountrySummaryCard({ summary }) {
           <Text variant="figure">{maxDays}</Text>
         </Touchable>
       </Inline>
-      <LimitBar {...summary} />
+      <LimitBar {...summary} status={summary.limitStatus} />
       <Text variant="detail">{describeRemainingDays(t, summary)}</Text>
       {explanation.hasNoYearlyCount && (
         <Text variant="detail">{t("residency.country.noYearlyCount")}</Text>

@@ -14,6 +14,8 @@ import { describeRemainingDays, describeRuleCount } from "./limitText";
 export default function LimitCard({ summary, onPress }) {
   const { t } = useTranslation();
   const { countryCode, plannedDayCount, status, rule } = summary;
+  // The limit's bar can be nearly empty while the test warns.
+  const hasRuleBar = status !== summary.limitStatus && !rule.isLimitUnknown;
   const notes = [
     summary.yearStart !== DEFAULT_LIMIT.yearStart &&
       t("residency.countedFrom", { date: formatDate(summary.firstDate) }),
@@ -28,7 +30,7 @@ export default function LimitCard({ summary, onPress }) {
         detail={describeRemainingDays(t, summary)}
         counts={summary}
       />
-      <LimitBar {...summary} />
+      <LimitBar {...summary} status={summary.limitStatus} />
       {(status !== "within" || notes.length > 0) && (
         <Inline isSpread>
           {status !== "within" && <LimitStatusPill status={status} />}
@@ -41,6 +43,7 @@ export default function LimitCard({ summary, onPress }) {
           <Text variant="detail">{describeRuleCount(t, rule)}</Text>
         </Inline>
       )}
+      {hasRuleBar && <LimitBar {...rule} />}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
 import { useTranslation } from "react-i18next";
-import { FlatList, Linking } from "react-native";
+import { FlatList, Linking, StyleSheet } from "react-native";
 import { formatDateRange } from "../../utils/dates";
 import Notice from "../ui/Notice";
 import OptionCard from "../ui/OptionCard";
@@ -16,6 +16,7 @@ export default function PhotoTripList({ trips, excludedTripIds, isAccessLimited,
       hasFooter
       data={trips}
       extraData={excludedTripIds}
+      ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
           <QuestionHeading
@@ -47,3 +48,5 @@ export default function PhotoTripList({ trips, excludedTripIds, isAccessLimited,
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: 12 } });

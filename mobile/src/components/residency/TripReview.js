@@ -11,13 +11,17 @@ function TripEffects({ trip, preview: { dayWrites, replacedRecords } }) {
   const replacedCodes = new Set(replacedRecords.flatMap((record) => record.countryCodes));
   replacedCodes.delete(trip.countryCode);
   const replacedNames = [...replacedCodes].map(getCountryName).join(", ") || t("residency.atSea");
+  const plannedNote =
+    plannedDayCount === dayWrites.length
+      ? t("residency.trip.allPlannedNote")
+      : t("residency.trip.plannedNote", { count: plannedDayCount });
 
   return (
     <>
       <Notice
         icon="calendar"
         title={t("residency.days", { count: dayWrites.length })}
-        text={plannedDayCount > 0 && t("residency.trip.plannedNote", { count: plannedDayCount })}
+        text={plannedDayCount > 0 && plannedNote}
       />
       {replacedRecords.length > 0 && (
         <Notice

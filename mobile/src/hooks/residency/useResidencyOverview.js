@@ -1,6 +1,7 @@
 import { addDays, getYear } from "@bideworth/domain/calendar";
 import {
   countEmptyDates,
+  isWarningStatus,
   listUnassignedDates,
   MAX_YEARS_AHEAD,
   MAX_YEARS_BACK,
@@ -16,9 +17,16 @@ function needsUkTies({ countryCode, isTarget, rule }) {
   return countryCode === "GB" && !isTarget && !rule.ukStatus;
 }
 
+function moveWarningsFirst(summaries) {
+  return [
+    ...summaries.filter(({ status }) => isWarningStatus(status)),
+    ...summaries.filter(({ status }) => !isWarningStatus(status)),
+  ];
+}
+
 function buildOverview(residency, year) {
   const { dayRecords, trackingStartDate, today } = residency;
-  const summaries = summarizeCountries({ ...residency, year });
+  const summaries = moveWarningsFirst(summarizeCountries({ ...residency, year }));
   return {
     summaries,
     unansweredUkRule: summaries.find(needsUkTies)?.rule,
