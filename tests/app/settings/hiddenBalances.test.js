@@ -1,3 +1,4 @@
+import { TEST_DATE } from "@bideworth/backend/tests/support/testTime.js";
 import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
 import { MEMBER_ROUTES } from "@bideworth/mobile/src/navigation/routes";
 import { useResponseCacheStore } from "@bideworth/mobile/src/stores/responseCacheStore";
@@ -28,6 +29,32 @@ const app = setUpTestApp();
 let member;
 let screenParams;
 
+/** Banks and advisors also write amounts in free text. */
+async function addAmountsInText({ backend, client, userId }) {
+  const { accounts } = (await client.get("/accounts")).data;
+  await backend.callFunction(
+    "@bideworth/backend/src/services/money/transactionIngestService.js",
+    "ingestTransactions",
+    {
+      userId,
+      accountId: accounts.find(({ name }) => name === "Travel card").id,
+      transactions: [
+        { date: TEST_DATE, amount: "-160.00", merchant: "Cash EUR 200.00", description: "CASH" },
+      ],
+      today: TEST_DATE,
+    },
+  );
+  const { link } = (await client.get("/advisor")).data;
+  const advisor = await backend.callFunction(
+    "@bideworth/dev-backend/seed/seedAdvisor.js",
+    "issueTestAdvisorToken",
+  );
+  await backend.createClient(advisor.token).post(`/advisor-api/threads/${link.threadId}/tasks`, {
+    kind: "document_request",
+    title: "Receipt for the £4,200 deposit",
+  });
+}
+
 async function fetchSeededData(client) {
   const fetchData = async (path) => (await client.get(path)).data;
   const { accounts, properties } = await fetchData("/accounts");
@@ -51,7 +78,9 @@ beforeAll(async () => {
   await backend.callFunction("@bideworth/dev-backend/seed/seedDatabase.js", "seedDatabase");
   const credentials = { email: TEST_LOGINS.member.email, password: TEST_PASSWORD };
   member = (await backend.createClient().post("/auth/login", credentials)).data;
-  screenParams = getScreenParams(await fetchSeededData(backend.createClient(member.token)));
+  const client = backend.createClient(member.token);
+  await addAmountsInText({ backend, client, userId: member.user.id });
+  screenParams = getScreenParams(await fetchSeededData(client));
 });
 
 beforeEach(() => app.launchAs(member));
@@ -111,7 +140,7 @@ test("the table lists every tab and registered screen", () => {
 });
 
 test("the sweep finds amounts while balances are shown", async () => {
-  const names = ["Home", "Account", "Accounts", "EditAccount", "NetWorth", "Transactions"];
+  const names = ["Home", "Account", "Accounts", "EditAccount", "NetWorth", "Transactions", "Vault"];
   expect(Object.keys(await collectAmounts(names))).toEqual(names);
 });
 

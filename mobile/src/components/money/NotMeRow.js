@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import useAmountMask from "../../hooks/chat/useAmountMask";
 import useNotMeAction from "../../hooks/money/useNotMeAction";
 import useMoneyFormatter from "../../hooks/useMoneyFormatter";
 import { formatShortDate } from "../../utils/dates";
@@ -7,9 +8,10 @@ import Row from "../ui/Row";
 
 export default function NotMeRow({ charge }) {
   const { t } = useTranslation();
+  const maskText = useAmountMask();
   const formatMoney = useMoneyFormatter();
   const { isDone, markDone } = useNotMeAction(charge.id);
-  const title = t("money.notMe.title", { merchant: charge.merchant });
+  const title = t("money.notMe.title", { merchant: maskText(charge.merchant) });
   return (
     <Row
       icon="call"

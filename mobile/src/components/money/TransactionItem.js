@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import useAmountMask from "../../hooks/chat/useAmountMask";
 import useDisclosure from "../../hooks/useDisclosure";
 import { formatDate } from "../../utils/dates";
 import Money from "../ui/Money";
@@ -11,14 +12,16 @@ import TransactionRow from "./TransactionRow";
 
 function TransactionSheet({ disclosure, transaction }) {
   const { t } = useTranslation();
+  const maskText = useAmountMask();
+  const formatBankText = (text) => maskText(text || t("money.transactions.unnamed"));
   const facts = {
     date: formatDate(transaction.date, "dddd D MMMM YYYY"),
     account: transaction.accountName,
     status: t(`money.transactions.statuses.${transaction.status}`),
-    description: transaction.description || t("money.transactions.unnamed"),
+    description: formatBankText(transaction.description),
   };
   return (
-    <Sheet disclosure={disclosure} title={transaction.merchant || t("money.transactions.unnamed")}>
+    <Sheet disclosure={disclosure} title={formatBankText(transaction.merchant)}>
       <Money variant="figure" amount={transaction.amount} currency={transaction.currency} />
       {transaction.review === "not_me" && (
         <Notice tone="danger" icon="flag" title={t("money.transactions.disowned")} />

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import useAmountMask from "../../hooks/chat/useAmountMask";
 import { formatShortDate } from "../../utils/dates";
 import Money from "../ui/Money";
 import Row from "../ui/Row";
@@ -6,6 +7,7 @@ import Row from "../ui/Row";
 /** `detail` replaces the date. */
 export default function TransactionRow({ transaction, detail, onPress }) {
   const { t } = useTranslation();
+  const maskText = useAmountMask();
   const isCredit = Number(transaction.amount) > 0;
   const details = [
     transaction.status === "pending" && t("money.transactions.statuses.pending"),
@@ -15,7 +17,7 @@ export default function TransactionRow({ transaction, detail, onPress }) {
     <Row
       icon={isCredit ? "arrow-down" : "arrow-up"}
       tone={isCredit ? "success" : "primary"}
-      title={transaction.merchant || t("money.transactions.unnamed")}
+      title={maskText(transaction.merchant || t("money.transactions.unnamed"))}
       detail={details.filter(Boolean).join(" · ")}
       trailing={
         <Money
