@@ -4,12 +4,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logoImage from "../../assets/splash.png";
 import { AUTH_PALETTE } from "../../constants/palettes";
 import { PaletteContext } from "../../contexts/PaletteContext";
+import useIsCompactHeight from "../../hooks/useIsCompactHeight";
 import Card from "../ui/Card";
 import Text from "../ui/Text";
 
 /** The dark page of the sign-in screens: the logo, a title, and children in a card. */
 export default function AuthLayout({ title, text, children }) {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
   return (
     <PaletteContext value={AUTH_PALETTE}>
       <StatusBar style="light" />
@@ -20,9 +22,13 @@ export default function AuthLayout({ title, text, children }) {
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 24 }]}
+          contentContainerStyle={[
+            styles.content,
+            { paddingTop: isCompact ? 20 : "12%", paddingBottom: insets.bottom + 24 },
+            !children && styles.centered,
+          ]}
         >
-          <Image source={logoImage} aria-hidden style={styles.logo} />
+          {!isCompact && <Image source={logoImage} aria-hidden style={styles.logo} />}
           <Text role="heading" variant="stepTitle" isCentered>
             {title}
           </Text>
@@ -48,7 +54,8 @@ const styles = StyleSheet.create({
   },
   topDisc: { top: -120, left: -100 },
   bottomDisc: { bottom: -100, right: -120 },
-  content: { gap: 8, paddingHorizontal: 20, paddingTop: "12%" },
+  content: { gap: 8, paddingHorizontal: 20 },
+  centered: { flexGrow: 1, justifyContent: "center" },
   logo: { width: 88, height: 88, alignSelf: "center" },
   card: { gap: 14, marginTop: 14, paddingHorizontal: 18, paddingVertical: 18 },
 });

@@ -35,12 +35,12 @@ export default function PasswordPrompt({
         title={t(`${textKey}.heading`)}
         text={t(`${textKey}.text`)}
       />
+      {children}
       <PasswordField
         {...form.getFieldProps("password")}
         enterKeyHint="go"
         onSubmitEditing={() => form.canSubmit && onSubmit()}
       />
-      {children}
     </Screen>
   );
 }

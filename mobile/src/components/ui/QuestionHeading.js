@@ -1,14 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import useIsKeyboardVisible from "../../hooks/useIsKeyboardVisible";
+import { StyleSheet, View } from "react-native";
+import useIsCompactHeight from "../../hooks/useIsCompactHeight";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
-const MIN_FULL_SIZE_HEIGHT = 700;
-
 /** A question's icon, title and text. It shrinks on a short screen and while the keyboard is open. */
 export default function QuestionHeading({ icon, tone, title, text, style }) {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = useIsKeyboardVisible() || height / fontScale < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useIsCompactHeight();
 
   return (
     <View style={[styles.heading, style]}>

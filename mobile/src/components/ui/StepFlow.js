@@ -30,7 +30,9 @@ export default function StepFlow({ flow, views, textKey, textValues }) {
       footer={
         <>
           <ErrorText text={flow.errorText} isCentered />
-          <ProgressDots activeIndex={flow.stepIndex} dotCount={flow.stepCount} />
+          {flow.stepCount > 1 && (
+            <ProgressDots activeIndex={flow.stepIndex} dotCount={flow.stepCount} />
+          )}
           <Button
             label={t(flow.isLastStep ? `${textKey}.finish` : "common.continue")}
             disabled={!flow.canContinue}
