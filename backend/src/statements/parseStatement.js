@@ -51,8 +51,8 @@ function decodeText(buffer) {
  *
  * `answers` settles what a CSV file leaves ambiguous; see importChoicesSchema for its keys. A missing
  * dateOrder, decimalSeparator, dateColumn or amountColumn throws `statement_ambiguous`. A missing
- * purchaseSign or feeMode is listed in the result's `openQuestions`, and until they are answered
- * the amounts are provisional.
+ * purchaseSign, creditSign or feeMode is listed in the result's `openQuestions`, and until they are
+ * answered the amounts are provisional.
  */
 export function parseStatement(bytes, answers = {}) {
   const buffer = Buffer.from(bytes);

@@ -80,6 +80,28 @@ test("a balance that rises with the debit column is a debt", () => {
   assert.equal(parseAccount(text).closingBalance, "-5.00");
 });
 
+const NEGATIVE_CREDIT_CSV =
+  "Date,Text,Debit,Credit\n2026-03-01,Acme,,-40.00\n2026-03-02,Shop,5.00,";
+
+test("a file's only credit, when negative, leaves creditSign open", () => {
+  assert.deepEqual(listOpenQuestionTypes(NEGATIVE_CREDIT_CSV), ["creditSign"]);
+});
+
+test("a negative credit is a reversal when creditSign is positive", () => {
+  assert.equal(parseField(NEGATIVE_CREDIT_CSV, "amount", { creditSign: "positive" })[0], "-40.00");
+});
+
+test("a tax beside a fee is charged with it", () => {
+  const text = "Date,Amount,Fee,Tax\n2026-03-01,-50.00,-1.00,-2.00";
+  assert.deepEqual(parseField(text, "amount", { feeMode: "separate" }), ["-53.00"]);
+});
+
+test("a negative fee among positive ones is a refund", () => {
+  const text =
+    "Date,Amount,Fee\n2026-03-01,-5.00,1.00\n2026-03-02,-5.00,1.00\n2026-03-03,5.00,-1.00";
+  assert.equal(parseField(text, "amount", { feeMode: "separate" })[2], "6.00");
+});
+
 test("a fee with no running balance leaves feeMode open", () => {
   assert.deepEqual(listOpenQuestionTypes("Date,Amount,Fee\n2026-03-01,-5.00,0.50"), ["feeMode"]);
 });

@@ -9,6 +9,7 @@ const answersSchema = z
     dateOrder: z.enum(["day_first", "month_first", "year_first"]),
     decimalSeparator: z.enum([".", ","]),
     purchaseSign: z.enum(["negative", "positive"]),
+    creditSign: z.enum(["negative", "positive"]),
     balanceSign: z.enum(["owed", "credit"]),
     feeMode: z.enum(["separate", "included"]),
     dateColumn: columnIndexSchema,

@@ -35,7 +35,11 @@ function detectMoneyColumns(columns, answer) {
   const matchesRole = (column, role) => getHeaderRank(role, column.words) >= 0;
   const [balance] = findColumns(columns, "balance", ["number"]);
   const [fee] = findColumns(columns, "fee", ["number"]);
-  const pool = columns.filter((column) => column !== fee && !matchesRole(column, "balance"));
+  // Beside a fee, a tax is another charge. Alone, it is the VAT within the amount.
+  const [tax] = fee ? findColumns(columns, "tax", ["number"]) : [];
+  const pool = columns.filter(
+    (column) => ![fee, tax].includes(column) && !matchesRole(column, "balance"),
+  );
 
   // One column named "Debit/Credit" holds signed amounts.
   const oneWayPool = pool.filter(
@@ -47,11 +51,12 @@ function detectMoneyColumns(columns, answer) {
   const namedColumns = findColumns(otherPool, "amount", ["number"]);
   // With amounts in two currencies, the debit and credit columns could hold either.
   if (debit && (credit || namedColumns.length === 0) && areColumnsEqual(namedColumns)) {
-    return { debit, credit, amount: namedColumns[0], balance, fee };
+    return { debit, credit, amount: namedColumns[0], balance, fee, tax };
   }
 
   const candidates = [
     namedColumns,
+    pool.filter((column) => column.kind === "number" && !oneWayPool.includes(column)),
     findColumns(pool, "amount", ["text"]).slice(0, 1),
     pool.filter(({ kind }) => kind === "number"),
     findColumns(pool, "amount", ["empty"]).slice(0, 1),
@@ -59,7 +64,7 @@ function detectMoneyColumns(columns, answer) {
   if (!candidates) throw new AppError("statement_unrecognized", "No column holds amounts");
   const chosen = chooseAmountColumns(candidates, { balance, answer });
   const isNetAmount = /\bnet/.test(chosen.amount?.words);
-  return { balance, fee: isNetAmount ? undefined : fee, ...chosen };
+  return isNetAmount ? { balance, ...chosen } : { balance, fee, tax, ...chosen };
 }
 
 /** A currency that most rows lack, or that stands apart from a billed amount, is the merchant's. */

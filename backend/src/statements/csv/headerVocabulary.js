@@ -20,7 +20,7 @@ const HEADER_VOCABULARY = {
       createContainsPattern(`book*, post, posted, posting, completed, finished, cleared, clearing, buchung*,
         abschluss*, boek*, *bokfor*, bogfor*, kirjaus*, compta*, contab*, registrazione, lanc*,
         ksiegowania, zauctovani, konyveles*, de fin, finalizacion, completamento, conclusao,
-        zrealizowania, processed, verrekening, обработки, проводки`),
+        zrealizowania, clearance, processed, verrekening, обработки, проводки`),
     ],
   },
   date: {
@@ -38,7 +38,7 @@ const HEADER_VOCABULARY = {
       createEqualsPattern("balance, saldo, solde"),
       createContainsPattern(`*balance, bal, *saldo*, solde, kontostand, disponible, zustatek, zostatok, sold,
         *egyenleg, bakiye, stanje, likutis, atlikums, jaak, stada, υπολοιπο, салдо, остаток,
-        залишок, الرصيد`),
+        залишок, guthaben, الرصيد`),
     ],
     exclude: createContainsPattern(
       "opening, previous, begin*, anfang*, before, voor, vor, avant, antes, anterior, przed",
@@ -50,6 +50,7 @@ const HEADER_VOCABULARY = {
         kosten, avgift, gebyr, oplata, prowizja, poplatek, dij`),
     ],
   },
+  tax: { patterns: [createEqualsPattern("tax, taxes, steuer, steuern")] },
   debit: {
     patterns: [
       createContainsPattern(`debit*, debet*, dr, out, outflow, withdrawal*, spent, expense*, soll, belastung*,
@@ -151,7 +152,7 @@ const HEADER_VOCABULARY = {
   memo: {
     patterns: [
       createContainsPattern(`memo, payment reference, mededeling*, communication*, message, melding, viesti,
-        meddelande, zprava*, dettagli`),
+        meddelande, zprava*, dettagli, mas datos`),
       createEqualsPattern("reference"),
     ],
   },

@@ -10,7 +10,7 @@ import { expandTransfers } from "./expandTransfers.js";
 import { readAmounts } from "./readAmounts.js";
 import { findNoteBalances, findNoteCurrency, findNoteIban } from "./readNotes.js";
 import { getHeaderWords, readTable } from "./readTable.js";
-import { applyFees, applyPurchaseSign, parseDirection } from "./signs.js";
+import { applyCreditSign, applyFees, applyPurchaseSign, parseDirection } from "./signs.js";
 
 function readCurrencyCell({ cells, rowNumber }, indexes) {
   const text = cells[indexes.currency];
@@ -48,7 +48,7 @@ function readRows(table, answers) {
   const iban = findNoteIban(table.preambleRows);
 
   const rows = transactionRows.map((row, index) => {
-    const { amount, fee, balance, currency } = values[index];
+    const { amount, fee, isNegatedCredit, balance, currency } = values[index];
     const { merchant, description } = describeRow(row, indexes, amount);
     return {
       identifier: row.cells[indexes.account] ?? iban,
@@ -59,6 +59,7 @@ function readRows(table, answers) {
       direction: row.cells[indexes.direction] && parseDirection(row.cells[indexes.direction]),
       amount,
       fee,
+      isNegatedCredit,
       balance,
       merchant,
       description,
@@ -92,7 +93,9 @@ function createStatement(rows, { noteBalances, defaultBalanceSign }) {
 function readStatements(table, answers) {
   if (table.rows.length === 0) return { statements: [] };
   const { rows, noteBalances, hasExplicitDirection } = readRows(table, answers);
-  const signed = hasExplicitDirection ? { rows } : applyPurchaseSign(rows, answers.purchaseSign);
+  const signed = hasExplicitDirection
+    ? applyCreditSign(rows, answers.creditSign)
+    : applyPurchaseSign(rows, answers.purchaseSign);
   const net = applyFees(signed.rows, answers.feeMode);
   const groups = groupByAccount(net.rows);
   const balanceOptions = {

@@ -24,9 +24,15 @@ function splitMoneyCells({ cells, rowNumber }, indexes) {
     debit: splitCell(indexes.debit, "amount"),
     credit: splitCell(indexes.credit, "amount"),
     fee: splitCell(indexes.fee, "amount"),
+    tax: splitCell(indexes.tax, "amount"),
     // Banks put words such as "Pending" in the balance column.
     balance: /\d/.test(cells[indexes.balance] ?? "") ? splitCell(indexes.balance, "balance") : null,
   };
+}
+
+/** Either amount can be null. */
+function addAmounts(first, second) {
+  return first && second ? formatAmount(Big(first).plus(second)) : (first ?? second);
 }
 
 /** Returns how the file as a whole shows the direction of money. */
@@ -56,7 +62,7 @@ function readSignedAmount({ cells, rowNumber }, numbers, { indexes, style, conve
       number && (isNegated ? negateAmount(convertNumber(number)) : convertNumber(number));
     const debit = readColumn(numbers.debit, !style.hasNegativeDebits);
     const credit = readColumn(numbers.credit, style.hasNegativeCredits);
-    return debit && credit ? formatAmount(Big(credit).plus(debit)) : (debit ?? credit);
+    return addAmounts(debit, credit);
   }
 
   if (!numbers.amount) throw createRowError({ rowNumber, field: "amount" });
@@ -72,8 +78,8 @@ function readSignedAmount({ cells, rowNumber }, numbers, { indexes, style, conve
 
 /**
  * Reads the money columns under one number format. Returns `values`, which holds
- * `{ amount, fee, balance, currency }` for each of rows, with the `decimalSeparator` and
- * `hasExplicitDirection`, which is false when only a sign says which way money moved.
+ * `{ amount, fee, isNegatedCredit, balance, currency }` for each of rows, with the `decimalSeparator`
+ * and `hasExplicitDirection`, which is false when only a sign says which way money moved.
  */
 export function readAmounts(rows, indexes, { currency, decimalSeparatorAnswer }) {
   const numbersByRow = rows.map((row) => splitMoneyCells(row, indexes));
@@ -92,7 +98,8 @@ export function readAmounts(rows, indexes, { currency, decimalSeparatorAnswer })
     };
     return {
       amount: readSignedAmount(row, numbers, { indexes, style, convertNumber }),
-      fee: convertNumber(numbers.fee),
+      fee: addAmounts(convertNumber(numbers.fee), convertNumber(numbers.tax)),
+      isNegatedCredit: style.hasNegativeCredits && numbers.credit?.isNegative,
       balance: convertNumber(numbers.balance),
       currency: (numbers.debit ?? numbers.credit ?? numbers.amount).currency,
     };

@@ -78,15 +78,34 @@ export function applyPurchaseSign(rows, answer) {
 }
 
 /**
+ * When a file's only credit is negative, either the bank writes credits so or a credit was taken
+ * back. Returns `{ rows, question }`, as applyPurchaseSign does.
+ */
+export function applyCreditSign(rows, answer) {
+  const credits = rows.filter(({ isNegatedCredit }) => isNegatedCredit);
+  if (credits.length !== 1) return { rows };
+  const reversal = { ...credits[0], amount: negateAmount(credits[0].amount) };
+  const reversedRows = rows.with(rows.indexOf(credits[0]), reversal);
+  const stepDifference = countAccountSteps(reversedRows) - countAccountSteps(rows);
+  // A card's balance falls with a repayment as a current account's does with a reversal.
+  if (stepDifference < 0 || answer === "negative") return { rows };
+  if (answer === "positive") return { rows: reversedRows };
+  return { rows, question: createQuestion("creditSign", ["negative", "positive"], reversal) };
+}
+
+/**
  * A fee column is either charged on top of the amount or already part of it. The running balance
  * shows which. Returns `{ rows, question }`, as applyPurchaseSign does.
  */
 export function applyFees(rows, answer) {
   const example = rows.find(({ fee }) => Number(fee) !== 0);
   if (!example) return { rows };
+  // A fee with the less usual sign is a refund.
+  const countFees = (sign) => countItems(rows, ({ fee }) => Math.sign(fee) === sign);
+  const chargeSign = countFees(-1) > countFees(1) ? -1 : 1;
   const netRows = rows.map((row) => ({
     ...row,
-    amount: formatAmount(Big(row.amount).minus(Big(row.fee ?? 0).abs())),
+    amount: formatAmount(Big(row.amount).minus(Big(row.fee ?? 0).times(chargeSign))),
   }));
   const stepDifference = countAccountSteps(netRows) - countAccountSteps(rows);
   if (stepDifference !== 0) return { rows: stepDifference > 0 ? netRows : rows };

@@ -10,6 +10,7 @@ import StatementQuestion from "./StatementQuestion";
 const ICONS = {
   amountColumn: "grid",
   balanceSign: "card",
+  creditSign: "swap-vertical",
   dateColumn: "grid",
   dateOrder: "calendar",
   decimalSeparator: "calculator",
