@@ -1,14 +1,17 @@
+import { isUtf8 } from "node:buffer";
 import { AppError } from "@bideworth/domain/errors";
 import { MAX_STATEMENT_BYTES } from "@bideworth/domain/statements";
-import { detect as detectEncoding } from "chardet";
+import chardet from "chardet";
 import iconv from "iconv-lite";
 import { combineStatements } from "./combineStatements.js";
 import { parseCsv } from "./csv/parseCsv.js";
 import { parseCamt } from "./parseCamt.js";
 import { parseMt940 } from "./parseMt940.js";
 import { parseOfx } from "./parseOfx.js";
+import { assertRowCount } from "./statementErrors.js";
 
 const SIGNATURE_SEARCH_LENGTH = 4096;
+const ENCODING_SAMPLE_BYTES = 16_384;
 
 // The other downloads that banks offer, by their first four bytes. Each has its own advice.
 const ERROR_CODES_BY_MAGIC_NUMBER = {
@@ -17,10 +20,11 @@ const ERROR_CODES_BY_MAGIC_NUMBER = {
   d0cf11e0: "statement_is_workbook",
 };
 
+// rowPattern counts the rows of a file before it is parsed.
 const FORMATS = [
-  { format: "ofx", signature: /<OFX[\s>]/i, parseText: parseOfx },
+  { format: "ofx", signature: /<OFX[\s>]/i, rowPattern: /<STMTTRN>/gi, parseText: parseOfx },
   { format: "camt053", signature: /[<:]BkToCstmr(Stmt|AcctRpt)[\s>]/, parseText: parseCamt },
-  { format: "mt940", signature: /^ *:(60[FM]|61):/m, parseText: parseMt940 },
+  { format: "mt940", signature: /^ *:(60[FM]|61):/m, rowPattern: /^:61:/gm, parseText: parseMt940 },
   { format: "csv", signature: /^/, parseText: parseCsv },
 ];
 
@@ -34,6 +38,13 @@ function assertSupportedFile(buffer) {
   const magicNumber = buffer.toString("hex", 0, 4);
   const errorCode = ERROR_CODES_BY_MAGIC_NUMBER[magicNumber];
   if (errorCode) throw new AppError(errorCode, `magicNumber ${magicNumber} is not a text format`);
+}
+
+/** chardet is slower than the parsers, so it reads only the bytes around the first non-ASCII one. */
+function detectEncoding(buffer) {
+  if (isUtf8(buffer)) return "utf8";
+  const start = Math.max(buffer.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0);
+  return chardet.detect(buffer.subarray(start, start + ENCODING_SAMPLE_BYTES));
 }
 
 function decodeText(buffer) {
@@ -59,7 +70,8 @@ export function parseStatement(bytes, answers = {}) {
   assertSupportedFile(buffer);
   const text = decodeText(buffer).replace(/\r\n?/g, "\n");
   const start = text.slice(0, SIGNATURE_SEARCH_LENGTH);
-  const { format, parseText } = FORMATS.find(({ signature }) => signature.test(start));
+  const { format, rowPattern, parseText } = FORMATS.find(({ signature }) => signature.test(start));
+  if (rowPattern) assertRowCount(text.match(rowPattern)?.length ?? 0);
   const { statements, openQuestions = [], layoutKey = format } = parseText(text, answers);
   return { format, layoutKey, openQuestions, accounts: combineStatements(statements) };
 }

@@ -76,8 +76,9 @@ test("positive purchases make a balance that rises with them a debt", () => {
 });
 
 test("a balance that rises with the debit column is a debt", () => {
-  const text = "Date,Text,Debit,Credit,Balance\n2026-03-01,A,2.00,,2.00\n2026-03-02,B,3.00,,5.00";
-  assert.equal(parseAccount(text).closingBalance, "-5.00");
+  const text =
+    "Date,Text,Debit,Credit,Balance\n2026-03-01,A,2.00,,2.00\n2026-03-02,B,3.00,,5.00\n2026-03-03,C,1.00,,6.00";
+  assert.equal(parseAccount(text).closingBalance, "-6.00");
 });
 
 const NEGATIVE_CREDIT_CSV =

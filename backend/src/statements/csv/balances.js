@@ -4,6 +4,7 @@ import { formatAmount, negateAmount, sumAmounts } from "../statementValues.js";
 
 // Floating point is exact enough to compare readings of a file. No amount is calculated with it.
 const TOLERANCE = 0.0005;
+const BALANCE_SIGN_SAMPLE_SIZE = 500;
 
 function countForwardSteps(rows, sign = 1) {
   return countItems(rows, ({ amount, balance }, index) => {
@@ -79,11 +80,12 @@ function getRunningBalances(rows) {
  * when they lower it, or null when rows do not show it.
  */
 export function inferBalanceSign(rows) {
-  const orders = listChronologicalOrders(rows);
+  const orders = listChronologicalOrders(rows.slice(0, BALANCE_SIGN_SAMPLE_SIZE));
   const countSteps = (sign) => Math.max(...orders.map((order) => countForwardSteps(order, sign)));
   const stepDifference = countSteps(1) - countSteps(-1);
-  if (stepDifference === 0) return null;
-  return stepDifference > 0 ? "credit" : "owed";
+  if (stepDifference > 0) return "credit";
+  // One step can be a coincidence, which would turn savings into a debt.
+  return stepDifference < -1 ? "owed" : null;
 }
 
 /** Returns `{ opening, closing }` for one account's booked rows, with a debt negative. */
