@@ -81,6 +81,19 @@ test("a balance that rises with the debit column is a debt", () => {
   assert.equal(parseAccount(text).closingBalance, "-6.00");
 });
 
+const LOAN_CSV = `Date,Text,Amount,Balance
+2026-03-01,Repayment,-900.00,9100.00
+2026-04-01,Repayment,-900.00,8200.00`;
+
+test("a positive balance that the rows explain could still be a debt", () => {
+  assert.equal(parseAccount(LOAN_CSV).isBalanceSignOpen, true);
+});
+
+test("an owed balance that falls with negative rows makes them repayments", () => {
+  const { closingBalance, transactions } = parseAccount(LOAN_CSV, { balanceSign: "owed" });
+  assert.deepEqual([closingBalance, transactions[0].amount], ["-8200.00", "900.00"]);
+});
+
 const NEGATIVE_CREDIT_CSV =
   "Date,Text,Debit,Credit\n2026-03-01,Acme,,-40.00\n2026-03-02,Shop,5.00,";
 

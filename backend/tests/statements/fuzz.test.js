@@ -29,6 +29,8 @@ const answersArbitrary = fc.record(
   {
     dateOrder: fc.constantFrom("day_first", "month_first", "year_first"),
     purchaseSign: fc.constantFrom("negative", "positive"),
+    creditSign: fc.constantFrom("negative", "positive"),
+    balanceSign: fc.constantFrom("owed", "credit"),
     decimalSeparator: fc.constantFrom(".", ","),
     amountColumn: fc.nat(6),
     dateColumn: fc.nat(6),

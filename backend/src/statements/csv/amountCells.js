@@ -25,6 +25,8 @@ const CURRENCY_TOKEN_PATTERN =
 const WORD_LIKE_CODES = ["ALL", "BOB", "CHE", "CUP", "MAD", "PEN", "SOS", "TOP"];
 
 const CELL_PATTERN = /^(\D*?)((?:\d|(?<!\p{L})[.,](?=\d))[\d.,'’\s]*)(\D*)$/u;
+// Most cells have this form, which needs none of the patterns below.
+const PLAIN_CELL_PATTERN = /^-?[1-9]\d{0,12}[.,]\d\d$/;
 const DIRECTION_PATTERN = /(?<![A-Z])(?:(DR|DB|D|S)|CR|C|H)(?![A-Z$])\.?|\+/;
 const MINUS_PATTERN = /[-−–(]/;
 // Each captures the integer part and the fraction. Groups of two are Indian lakhs.
@@ -58,6 +60,10 @@ export function isBlankAmount(cell) {
  * "12.00 CR", or null. `mark` is "debit" or "credit" when the cell has DR, CR or a plus sign.
  */
 export function splitAmountCell(cell) {
+  if (PLAIN_CELL_PATTERN.test(cell)) {
+    const isNegative = cell.startsWith("-");
+    return { digits: isNegative ? cell.slice(1) : cell, isNegative, mark: null, currency: null };
+  }
   const match =
     cell.length <= MAX_AMOUNT_LENGTH && CELL_PATTERN.exec(cell.replace(/[.,][-–]$/, ""));
   if (!match) return null;
@@ -85,6 +91,7 @@ export function isAmountCell(cell) {
  * decimalSeparator decides only for digits that read both ways, such as "2.000".
  */
 export function convertToAmount({ digits, isNegative }, decimalSeparator = ".") {
+  if (PLAIN_CELL_PATTERN.test(digits)) return (isNegative ? "-" : "") + digits.replace(",", ".");
   const [, integer, fraction = ""] =
     NUMBER_PATTERNS[decimalSeparator].exec(digits) ??
     NUMBER_PATTERNS[decimalSeparator === "." ? "," : "."].exec(digits);

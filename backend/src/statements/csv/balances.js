@@ -7,11 +7,11 @@ const TOLERANCE = 0.0005;
 const BALANCE_SIGN_SAMPLE_SIZE = 500;
 
 function countForwardSteps(rows, sign = 1) {
-  return countItems(rows, ({ amount, balance }, index) => {
-    const previousBalance = rows[index - 1]?.balance ?? null;
-    if (balance === null || previousBalance === null || Number(amount) === 0) return false;
-    const change = Number(balance) - Number(previousBalance);
-    return Math.abs(change - sign * Number(amount)) < TOLERANCE;
+  const balances = rows.map(({ balance }) => parseFloat(balance));
+  return countItems(rows, (row, index) => {
+    const amount = parseFloat(row.amount);
+    if (index === 0 || amount === 0) return false;
+    return Math.abs(balances[index] - balances[index - 1] - sign * amount) < TOLERANCE;
   });
 }
 
@@ -59,11 +59,10 @@ function findSequenceEnds(rows) {
 function getRunningBalances(rows) {
   const hasBalance = ({ balance }) => balance !== null;
   if (!rows.some(hasBalance)) return {};
-  const sortedRows = findMaxItem(listChronologicalOrders(rows), (order) =>
-    countForwardSteps(order),
-  );
-  const isOutOfOrder = rows.every(hasBalance) && countForwardSteps(sortedRows) < rows.length - 1;
-  const sequenceEnds = isOutOfOrder && findSequenceEnds(rows);
+  const orders = listChronologicalOrders(rows);
+  const unbrokenOrder = orders.find((order) => countForwardSteps(order) === rows.length - 1);
+  const sortedRows = unbrokenOrder ?? findMaxItem(orders, (order) => countForwardSteps(order));
+  const sequenceEnds = !unbrokenOrder && rows.every(hasBalance) && findSequenceEnds(rows);
   if (sequenceEnds) return sequenceEnds;
 
   const firstIndex = sortedRows.findIndex(hasBalance);

@@ -91,7 +91,10 @@ function chooseDateOrder(cells, answer) {
 export function parseDateCells(cells, dateOrderAnswer) {
   const distinctCells = [...new Set(cells)];
   const texts = [...new Set(distinctCells.map(stripTime))];
-  const dateOrder = chooseDateOrder(texts, dateOrderAnswer);
+  const dateOrder = chooseDateOrder(
+    texts.filter((text) => YEAR_LAST_PATTERN.test(text)),
+    dateOrderAnswer,
+  );
   const parseText = (text) =>
     isSerialDateCell(text)
       ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { describeTransaction } from "../statementValues.js";
+import { describeTransaction, negateAmount } from "../statementValues.js";
 import { assertRowCount, createRowError } from "../statementErrors.js";
 import { groupByAccount, splitByAccountNumber } from "./accountGroups.js";
 import { parseCurrency } from "./amountCells.js";
@@ -72,14 +72,24 @@ function readRows(table, answers) {
   return { rows: splitByAccountNumber(rows, numberColumns), noteBalances, hasExplicitDirection };
 }
 
-function createStatement(rows, { noteBalances, defaultBalanceSign }) {
-  const bookedRows = rows.filter(({ status }) => status === "booked");
-  const balanceSign = inferBalanceSign(bookedRows) ?? defaultBalanceSign;
+const listBookedRows = (rows) => rows.filter(({ status }) => status === "booked");
+
+/** A lender can sign a whole statement from its own side: the debt positive, a repayment negative. */
+function applyLenderSigns(rows, balanceSignAnswer) {
+  if (balanceSignAnswer !== "owed" || inferBalanceSign(listBookedRows(rows)) !== "credit")
+    return rows;
+  return rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
+}
+
+function createStatement(accountRows, { noteBalances, isInverted, balanceSignAnswer }) {
+  const rows = applyLenderSigns(accountRows, balanceSignAnswer);
+  const bookedRows = listBookedRows(rows);
+  const balanceSign = inferBalanceSign(bookedRows) ?? (isInverted ? "owed" : balanceSignAnswer);
   return {
     identifier: rows[0].identifier,
     currency: rows[0].currency,
     ...getBalances(bookedRows, noteBalances, balanceSign),
-    isBalanceSignOpen: !balanceSign,
+    isBalanceSignOpen: !balanceSignAnswer && balanceSign !== "owed",
     transactions: rows.map(({ date, amount, merchant, description, status }) => ({
       date,
       amount,
@@ -101,7 +111,8 @@ function readStatements(table, answers) {
   const balanceOptions = {
     // Notes do not say which of several accounts they describe.
     noteBalances: groups.length === 1 ? noteBalances : {},
-    defaultBalanceSign: signed.isInverted ? "owed" : answers.balanceSign,
+    isInverted: signed.isInverted,
+    balanceSignAnswer: answers.balanceSign,
   };
   return {
     statements: groups.map((group) => createStatement(group, balanceOptions)),

@@ -13,6 +13,7 @@ import { parseDirection } from "./signs.js";
 /** Returns splitAmountCell's result for each money column of a row, or null for a blank cell. */
 function splitMoneyCells({ cells, rowNumber }, indexes) {
   const splitCell = (index, field) => {
+    if (index === undefined) return null;
     const cell = cells[index] ?? "";
     if (isBlankAmount(cell)) return null;
     const number = splitAmountCell(cell);
@@ -28,6 +29,14 @@ function splitMoneyCells({ cells, rowNumber }, indexes) {
     // Banks put words such as "Pending" in the balance column.
     balance: /\d/.test(cells[indexes.balance] ?? "") ? splitCell(indexes.balance, "balance") : null,
   };
+}
+
+function listNumbers(numbersByRow) {
+  const allNumbers = [];
+  for (const numbers of numbersByRow) {
+    for (const role in numbers) if (numbers[role]) allNumbers.push(numbers[role]);
+  }
+  return allNumbers;
 }
 
 /** Either amount can be null. */
@@ -83,10 +92,10 @@ function readSignedAmount({ cells, rowNumber }, numbers, { indexes, style, conve
  */
 export function readAmounts(rows, indexes, { currency, decimalSeparatorAnswer }) {
   const numbersByRow = rows.map((row) => splitMoneyCells(row, indexes));
-  const decimalSeparator = chooseDecimalSeparator(
-    numbersByRow.flatMap((numbers) => Object.values(numbers).filter(Boolean)),
-    { currency, answer: decimalSeparatorAnswer },
-  );
+  const decimalSeparator = chooseDecimalSeparator(listNumbers(numbersByRow), {
+    currency,
+    answer: decimalSeparatorAnswer,
+  });
   const style = detectSignStyle(rows, numbersByRow, indexes);
 
   const values = rows.map((row, index) => {
