@@ -78,6 +78,14 @@ test("a file with no currency or balance asks for both", async () => {
   expect(await listAccounts()).toMatchObject([{ currency: "AED", balance: "1250.50" }]);
 });
 
+test("the import also opens from Accounts", async () => {
+  await importStatement();
+  await pressButton("Done");
+  await pressButton("See all accounts");
+  await pressButton(/Import a statement/);
+  expect(await screen.findByText("Earlier imports")).toBeOnTheScreen();
+});
+
 test("an unreadable row is named", async () => {
   await chooseFile(`${HEADER}\n2026-09-01,Bakery,-4.00,96.00\n2026-09-02,Cinema,nine,87.00`);
   expect(await screen.findByText(/We can’t read the amount on row 3/)).toBeOnTheScreen();

@@ -29,7 +29,7 @@ export async function captureImport(driver) {
   const { captureScreen, pressButton, waitForText } = driver;
   await openImport(driver, TEST_LOGINS.member);
   await chooseFile(driver, "movimientos-septiembre.csv", CURRENT_ACCOUNT_CSV);
-  await captureAnswer(driver, "account", /EUR/);
+  await captureAnswer(driver, "account", /Cuenta corriente/);
   await captureAnswer(driver, "date-order", /1 September/);
   await waitForText("Closing balance");
   await captureScreen("preview");

@@ -20,16 +20,13 @@ const INSTRUCTIONS = [
 function ImportRow({ statementImport, onUndo }) {
   const { t } = useTranslation();
   const { fileName, accounts, createdAt } = statementImport;
-  const details = [
-    accounts.map(({ name }) => name).join(", "),
-    t("statements.transactionCount", { count: sumAddedCounts(accounts) }),
-    formatInstant(createdAt),
-  ];
+  const accountNames = accounts.map(({ name }) => name).join(", ");
+  const countText = t("statements.transactionCount", { count: sumAddedCounts(accounts) });
   return (
     <Row
       icon="document-text"
       title={fileName}
-      detail={details.join(" · ")}
+      detail={`${accountNames}\n${countText} · ${formatInstant(createdAt)}`}
       trailing={
         <LinkButton
           label={t("common.undo")}

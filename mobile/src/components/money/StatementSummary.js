@@ -9,11 +9,25 @@ import Pill from "../ui/Pill";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
+function BalanceLine({ label, amount, currency }) {
+  const { t } = useTranslation();
+  return (
+    <Inline isSpread>
+      <Text color="textSecondary">{label}</Text>
+      {amount ? (
+        <Money variant="headerTitle" amount={amount} currency={currency} />
+      ) : (
+        <Text color="textSecondary">{t("statements.preview.noBalance")}</Text>
+      )}
+    </Inline>
+  );
+}
+
 /** What importing one account of a file will do: its period, counts and balance. */
 export default function StatementSummary({ account, fileName }) {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
-  const { currency, firstDate, lastDate, closingBalance } = account;
+  const { currency, firstDate, lastDate, closingBalance, knownCount } = account;
   return (
     <>
       <Card>
@@ -30,20 +44,21 @@ export default function StatementSummary({ account, fileName }) {
             tone="success"
             label={t("statements.preview.added", { count: account.addedCount })}
           />
-          {account.accountId ? (
-            <Pill label={t("statements.preview.known", { count: account.knownCount })} />
-          ) : (
-            <Pill tone="secondary" label={t("statements.account.new")} />
-          )}
+          {knownCount > 0 && <Pill label={t("statements.preview.known", { count: knownCount })} />}
+          {!account.accountId && <Pill tone="secondary" label={t("statements.account.new")} />}
         </Inline>
-        <Inline isSpread>
-          <Text color="textSecondary">{t("statements.preview.closingBalance")}</Text>
-          {closingBalance ? (
-            <Money variant="headerTitle" amount={closingBalance} currency={currency} />
-          ) : (
-            <Text variant="strong">{t("statements.preview.noBalance")}</Text>
-          )}
-        </Inline>
+        <BalanceLine
+          label={t("statements.preview.closingBalance")}
+          amount={closingBalance}
+          currency={currency}
+        />
+        {!(closingBalance && account.updatesBalance) && (
+          <BalanceLine
+            label={t("statements.preview.accountBalance")}
+            amount={account.accountBalance}
+            currency={currency}
+          />
+        )}
       </Card>
       {account.hasBalanceMismatch && (
         <Notice
@@ -58,9 +73,7 @@ export default function StatementSummary({ account, fileName }) {
       )}
       {!account.updatesBalance && (
         <Notice
-          title={t("statements.preview.keptBalance.title", {
-            amount: formatMoney(account.accountBalance, currency),
-          })}
+          title={t("statements.preview.keptBalance.title")}
           text={t(`statements.preview.keptBalance.${closingBalance ? "older" : "missing"}`)}
         />
       )}
