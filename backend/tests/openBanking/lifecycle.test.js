@@ -169,6 +169,15 @@ for (const { id: institutionId } of bank.institutions) {
       assert.equal((await fetchAmounts(member)).length, ROWS.length);
     });
 
+    test("an early renewal deletes the consent that it replaces", async () => {
+      const member = await createLinkedMember();
+      await linkBank(member, { connectionId: member.connectionId });
+      assert.deepEqual(
+        [...bank.consents.values()].map(({ status }) => status),
+        ["deleted", "valid"],
+      );
+    });
+
     test("a disconnect deletes the consent at the bank", async () => {
       const { client, connectionId } = await createLinkedMember();
       clock.advanceTime(DAY_MS);

@@ -83,6 +83,13 @@ for (const [institutionId, createPage] of Object.entries(PAGE_FACTORIES)) {
       });
     });
 
+    test("a response that stalls after its headers times out", async () => {
+      bank.interceptRequests(/consents/, (request, response) => response.status(201).write("{"));
+      await assert.rejects(startConsentWithSettings({ timeoutSeconds: 0.3 }), {
+        code: "bank_unavailable",
+      });
+    });
+
     test("a next link to another origin is not followed", async (testContext) => {
       const otherOrigin = await startOtherOrigin(testContext);
       await assert.rejects(

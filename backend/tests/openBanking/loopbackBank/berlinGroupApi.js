@@ -90,10 +90,8 @@ function addConsentRoutes(router, bank, { baseUrl, flow }) {
     const successUrl = new URL(consent.successUrl);
     if (flow === "confirmation") {
       consent.confirmationCode = randomUUID();
-      successUrl.search = new URLSearchParams({
-        state: query.state,
-        code: consent.confirmationCode,
-      });
+      successUrl.searchParams.append("state", query.state);
+      successUrl.searchParams.append("code", consent.confirmationCode);
     } else {
       bank.approveConsent(consent);
     }
