@@ -29,7 +29,7 @@ function createDriver(page) {
     fillField,
     waitForText,
     pressButton: (name) => pressElement("button", name),
-    openTab: (name) => pressElement("tab", name),
+    openTab: (name) => pressElement("tab", new RegExp(`^${name}`)),
     async pickCountry(name, role = "radio") {
       await fillField("Search countries", name);
       await pressElement(role, name);

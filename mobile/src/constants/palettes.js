@@ -15,7 +15,7 @@ export const LIGHT_PALETTE = {
   field: "#FFFFFF",
   fieldBorder: "#9E868E",
   text: "#1A0F14",
-  textSecondary: "#75666B",
+  textSecondary: "#736469",
   label: "#1A0F14",
   link: "#B83B5B",
   primary: "#B83B5B",

@@ -23,6 +23,7 @@ export default function TabBar({ state, navigation, insets }) {
   const unreadCount = useUnreadMessageCount();
   if (useIsKeyboardVisible()) return null;
 
+  const unreadText = t("advisor.unreadCount", { count: unreadCount });
   const barStyle = {
     bottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
     backgroundColor: colors.card,
@@ -42,8 +43,7 @@ export default function TabBar({ state, navigation, insets }) {
             key={key}
             role="tab"
             aria-selected={isSelected}
-            aria-label={label}
-            aria-valuetext={hasBadge ? t("advisor.unreadCount", { count: unreadCount }) : undefined}
+            aria-label={hasBadge ? `${label}, ${unreadText}` : label}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}

@@ -45,7 +45,7 @@ function waitForSentCount(expectedCount) {
 test("a new message shows on the tab until the thread is opened", async () => {
   await app.launchAs(member);
   await advisor.sendText("Hello");
-  const unreadTab = { name: "Advisor", value: { text: "1 unread message" } };
+  const unreadTab = { name: "Advisor, 1 unread message" };
   await screen.findByRole("tab", unreadTab);
   await pressButton(/1 unread message/);
   await waitFor(() => expect(screen.queryByRole("tab", unreadTab)).not.toBeOnTheScreen());

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
-import { BackHandler, Keyboard, StyleSheet } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "../../constants/layout";
 import { PaletteContext } from "../../contexts/PaletteContext";
@@ -8,7 +8,24 @@ import useThemeColors from "../../hooks/useThemeColors";
 import Text from "./Text";
 
 function Backdrop(backdropProps) {
-  return <BottomSheetBackdrop {...backdropProps} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessibilityLabel={t("common.closeSheet")}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+// The library's own background and handle are announced as sliders, which they are not.
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle({ indicatorStyle }) {
+  return <View style={[indicatorStyle, styles.handle]} />;
 }
 
 function OpenSheet({ title, onClose, children }) {
@@ -36,11 +53,15 @@ function OpenSheet({ title, onClose, children }) {
       onDismiss={() => modalRef.current && onClose()}
       // An accessible container would hide its children from VoiceOver.
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       topInset={insets.top + GUTTER}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.card }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.fieldBorder }]}
+      backgroundComponent={Background}
+      backgroundStyle={{ backgroundColor: colors.card }}
+      handleComponent={Handle}
+      handleIndicatorStyle={{ backgroundColor: colors.fieldBorder }}
     >
       <BottomSheetScrollView
         accessibilityViewIsModal
@@ -64,7 +85,7 @@ export default function Sheet({ disclosure, ...sheetProps }) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: 22, borderTopRightRadius: 22 },
-  handle: { width: 34, height: 4 },
+  background: { borderTopLeftRadius: 22, borderTopRightRadius: 22, pointerEvents: "none" },
+  handle: { width: 34, height: 4, alignSelf: "center", marginVertical: 10, borderRadius: 2 },
   content: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 4 },
 });

@@ -58,7 +58,13 @@ export default function TourScreen({ navigation }) {
         </>
       }
     >
-      <ScrollView horizontal pagingEnabled showsHorizontalScrollIndicator={false} {...pagerProps}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        {...pagerProps}
+      >
         {SLIDES.map((slide, index) => (
           <TourSlide
             key={slide.id}
