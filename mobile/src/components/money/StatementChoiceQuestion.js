@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import useAmountMask from "../../hooks/chat/useAmountMask";
 import useHideBalances from "../../hooks/useHideBalances";
 import { formatDate } from "../../utils/dates";
 import Card from "../ui/Card";
@@ -47,6 +48,7 @@ function getOptionTexts(t, question, { value, date, header, examples }, maskAmou
 export default function StatementChoiceQuestion({ flow, question }) {
   const { t } = useTranslation();
   const { hideBalances } = useHideBalances();
+  const maskText = useAmountMask();
   const [value, setValue] = useState(null);
   const { type, example, options, transaction } = question;
   const maskAmount = (text) => (hideBalances ? t("common.hiddenAmount") : text);
@@ -68,7 +70,7 @@ export default function StatementChoiceQuestion({ flow, question }) {
           <Row
             icon="document-text"
             tone="info"
-            title={transaction.description || t("statements.noDescription")}
+            title={maskText(transaction.description) || t("statements.noDescription")}
             detail={formatDate(transaction.date)}
             value={maskAmount(transaction.amount)}
           />
