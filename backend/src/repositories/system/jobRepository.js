@@ -8,3 +8,8 @@ export async function enqueueJob(
     [name, JSON.stringify(payload), jobKey, runAt, maxAttempts],
   );
 }
+
+/** Makes the jobs of a stopped worker pool available now, instead of after four hours. */
+export async function unlockPoolJobs(database, poolId) {
+  await database.query("SELECT graphile_worker.force_unlock_workers($1)", [[poolId]]);
+}
