@@ -3,7 +3,9 @@ import { beforeEach, test } from "node:test";
 import { DAY_MS } from "@bideworth/domain/calendar";
 import { listAlerts } from "../../src/services/settings/alertService.js";
 import { linkBank } from "../support/bankLinking.js";
+import { terminateBlockedQueries } from "../support/databaseFaults.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
+import { waitUntil } from "../support/waitUntil.js";
 
 const CONSENT_DAYS = 90;
 
@@ -54,6 +56,22 @@ test("a limit warns once while its state stays the same", async () => {
   await server.runJob("send_limit_warnings");
   server.clock.advanceTime(DAY_MS);
   assert.deepEqual(await runAndListTitles("send_limit_warnings"), ["Check your day count"]);
+});
+
+test("a warning whose delivery job could not be stored is delivered by the next check", async () => {
+  await reachSpanishLimit();
+  const lockClient = await server.database.connect();
+  await lockClient.query("BEGIN; LOCK graphile_worker.jobs IN SHARE MODE");
+  await Promise.all([
+    server.runJob("send_limit_warnings"),
+    waitUntil(() => terminateBlockedQueries(server.database, "add_job")),
+  ]);
+  await lockClient.query("ROLLBACK");
+  lockClient.release();
+
+  await server.runJob("send_limit_warnings");
+  const { subject } = await waitUntil(() => server.inbox.listEmails(member.email)[0]);
+  assert.equal(subject, "Check your day count");
 });
 
 test("a limit warns again when it is exceeded", async () => {

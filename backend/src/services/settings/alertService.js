@@ -1,4 +1,5 @@
 import { ALERT_TYPES, DEFAULT_ALERT_TARGETS } from "@bideworth/domain/alerts";
+import { runInTransaction } from "../../database/queries.js";
 import {
   insertAlert,
   listDisabledAlertTypes,
@@ -40,7 +41,12 @@ export async function sendAlert(
 export async function sendStateAlerts(dependencies, { userId, type, currentAlerts }) {
   const currentKeys = currentAlerts.map((alert) => alert.dedupeKey);
   await releaseDedupeKeys(dependencies.database, { userId, type, currentKeys });
-  for (const alert of currentAlerts) await sendAlert(dependencies, { ...alert, userId, type });
+  for (const alert of currentAlerts) {
+    // An alert stored without its job would hold its dedupeKey and never be delivered.
+    await runInTransaction(dependencies.database, (database) =>
+      sendAlert({ ...dependencies, database }, { ...alert, userId, type }),
+    );
+  }
 }
 
 /** Returns the newest alerts as `{ id, type, title, body, target, createdAt, isRead }`. */
