@@ -56,6 +56,8 @@ CREATE TABLE messages (
 CREATE TABLE tasks (
   id uuid PRIMARY KEY,
   thread_id uuid NOT NULL REFERENCES advisor_links ON DELETE CASCADE,
+  -- Chosen by the advisor's console, so that a retried assignment is stored once.
+  client_id uuid,
   title text NOT NULL,
   kind text NOT NULL CHECK (kind IN ('general', 'document_request')),
   document_id uuid UNIQUE REFERENCES documents ON DELETE SET NULL,
@@ -63,6 +65,6 @@ CREATE TABLE tasks (
   after_sequence integer NOT NULL,
   created_at timestamptz NOT NULL,
   completed_at timestamptz,
-  status text GENERATED ALWAYS AS (CASE WHEN completed_at IS NULL THEN 'open' ELSE 'done' END) STORED
+  status text GENERATED ALWAYS AS (CASE WHEN completed_at IS NULL THEN 'open' ELSE 'done' END) STORED,
+  UNIQUE (thread_id, client_id)
 );
-CREATE INDEX tasks_thread_index ON tasks (thread_id);

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
 import { DAY_MS } from "@bideworth/domain/calendar";
@@ -124,6 +125,60 @@ test("the advisor cannot download a document that the member deleted", async () 
   await uploadDocument();
   await member.client.delete(`/documents/${task.documentId}`).expect(204);
   await advisor.client.get(`${advisorTaskPath}/document`).expect(404);
+});
+
+test("deleting an unreviewed file reopens its request", async () => {
+  const { member, task, uploadDocument } = await createAssignedTask("document_request");
+  await uploadDocument();
+  await member.client.delete(`/documents/${task.documentId}`).expect(204);
+  assert.deepEqual(await getHomeTasks(member), { issueCount: 1, statuses: ["open"] });
+});
+
+test("deleting an unreviewed file unlinks it from its day", async () => {
+  const { member, task, uploadDocument } = await createAssignedTask("document_request");
+  const detailsPath = "/days/2026-10-01/details";
+  await uploadDocument();
+  await member.client
+    .put(detailsPath)
+    .send({ note: null, documentId: task.documentId })
+    .expect(204);
+  await member.client.delete(`/documents/${task.documentId}`).expect(204);
+  assert.equal((await member.client.get(detailsPath)).body.documentId, null);
+});
+
+test("deleting a rejected file leaves its request open", async () => {
+  const { member, task, uploadDocument, rejectDocument } =
+    await createAssignedTask("document_request");
+  await uploadDocument();
+  await rejectDocument();
+  await member.client.delete(`/documents/${task.documentId}`).expect(204);
+  assert.deepEqual(await listDocumentStatuses(member), ["requested"]);
+});
+
+test("deleting a reviewed file leaves its task done", async () => {
+  const { member, advisor, task, advisorTaskPath, uploadDocument } =
+    await createAssignedTask("document_request");
+  await uploadDocument();
+  await advisor.client.post(`${advisorTaskPath}/review`).expect(200);
+  await member.client.delete(`/documents/${task.documentId}`).expect(204);
+  assert.deepEqual(await getHomeTasks(member), { issueCount: 0, statuses: ["done"] });
+});
+
+test("deleting a file after the link has ended leaves no request", async () => {
+  const { member, task, uploadDocument } = await createAssignedTask("document_request");
+  await uploadDocument();
+  await member.client.delete("/advisor");
+  await member.client.delete(`/documents/${task.documentId}`).expect(204);
+  assert.deepEqual(await listDocumentStatuses(member), []);
+});
+
+test("concurrent assignments with one clientId store one request", async () => {
+  const { member, advisor } = await createThread(server);
+  const body = { clientId: randomUUID(), title: "Tax return", kind: "document_request" };
+  const assignTask = () =>
+    advisor.client.post(`${advisor.threadPath}/tasks`).send(body).expect(201);
+  await Promise.all([assignTask(), assignTask()]);
+  assert.deepEqual(await listDocumentStatuses(member), ["requested"]);
 });
 
 test("withdrawing a request removes it from the vault", async () => {

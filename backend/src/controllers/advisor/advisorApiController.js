@@ -19,6 +19,7 @@ import { addThreadRoutes } from "./threadController.js";
 
 const inviteBodySchema = z.object({ email: emailSchema });
 const taskBodySchema = z.object({
+  clientId: z.uuid().optional(),
   title: createTextSchema(200),
   kind: z.enum(["general", "document_request"]).default("general"),
 });

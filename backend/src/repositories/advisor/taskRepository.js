@@ -12,6 +12,13 @@ export async function findTask(database, taskId) {
   return queryRow(database, `${SELECT_TASKS} WHERE tasks.id = $1`, [taskId]);
 }
 
+export async function findTaskByClientId(database, { threadId, clientId }) {
+  return queryRow(database, `${SELECT_TASKS} WHERE thread_id = $1 AND tasks.client_id = $2`, [
+    threadId,
+    clientId,
+  ]);
+}
+
 export async function listThreadTasks(database, threadId) {
   return queryRows(database, `${SELECT_TASKS} WHERE thread_id = $1 ORDER BY created_at, title`, [
     threadId,
@@ -20,12 +27,13 @@ export async function listThreadTasks(database, threadId) {
 
 export async function insertTask(
   database,
-  { taskId, threadId, title, kind, documentId, afterSequence, createdAt },
+  { taskId, threadId, clientId, title, kind, documentId, afterSequence, createdAt },
 ) {
   await database.query(
-    `INSERT INTO tasks (id, thread_id, title, kind, document_id, after_sequence, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [taskId, threadId, title, kind, documentId, afterSequence, createdAt],
+    `INSERT INTO tasks
+       (id, thread_id, client_id, title, kind, document_id, after_sequence, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+    [taskId, threadId, clientId, title, kind, documentId, afterSequence, createdAt],
   );
 }
 

@@ -63,9 +63,11 @@ export async function attachDocumentFile(database, { documentId, file, updatedAt
   );
 }
 
+/** Also unlinks its days, so that the next file does not become their evidence. */
 export async function detachDocumentFile(database, documentId) {
   await database.query(
-    `UPDATE documents
+    `WITH deleted_links AS (DELETE FROM day_documents WHERE document_id = $1)
+     UPDATE documents
      SET file_id = NULL, name = request_title, status = 'requested', rejection_reason = NULL
      WHERE id = $1`,
     [documentId],

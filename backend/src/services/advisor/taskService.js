@@ -5,6 +5,7 @@ import { lockLink } from "../../repositories/advisor/linkRepository.js";
 import {
   deleteTasks,
   findTask,
+  findTaskByClientId,
   insertTask,
   listThreadTasks,
   updateTaskCompletion,
@@ -34,34 +35,39 @@ export async function listTasks(dependencies, { participant, threadId }) {
 }
 
 /** A task of kind "document_request" also adds a requested document to the member's vault. */
-export async function assignTask(dependencies, { participant, threadId, title, kind }) {
+async function createTask(dependencies, link, { clientId, title, kind }) {
+  const { userId } = link;
   const taskId = randomUUID();
-  const { userId } = await runInTransaction(dependencies.database, async (client) => {
-    const transactionDependencies = { ...dependencies, database: client };
+  const document =
+    kind === "document_request"
+      ? await requestDocument(dependencies, { userId, taskId, title })
+      : null;
+  await insertTask(dependencies.database, {
+    taskId,
+    threadId: link.id,
+    clientId,
+    title,
+    kind,
+    documentId: document?.id,
+    afterSequence: link.lastSequence,
+    createdAt: dependencies.clock.getNow(),
+  });
+  const target = document ? "vault" : "advisor";
+  await sendAlert(dependencies, { userId, type: "task", dedupeKey: taskId, target });
+  return { id: taskId };
+}
+
+/** Repeating the optional draft.clientId returns the task stored first. */
+export async function assignTask(dependencies, { participant, threadId, ...draft }) {
+  const assignment = await runInTransaction(dependencies.database, async (client) => {
     const link = await lockLink(client, threadId);
     assertThreadAccess(link, participant);
-    const document =
-      kind === "document_request"
-        ? await requestDocument(transactionDependencies, { userId: link.userId, taskId, title })
-        : null;
-    await insertTask(client, {
-      taskId,
-      threadId,
-      title,
-      kind,
-      documentId: document?.id,
-      afterSequence: link.lastSequence,
-      createdAt: dependencies.clock.getNow(),
-    });
-    await sendAlert(transactionDependencies, {
-      userId: link.userId,
-      type: "task",
-      dedupeKey: taskId,
-      target: document ? "vault" : "advisor",
-    });
-    return link;
+    const task =
+      (await findTaskByClientId(client, { threadId, clientId: draft.clientId })) ??
+      (await createTask({ ...dependencies, database: client }, link, draft));
+    return { userId: link.userId, taskId: task.id };
   });
-  return publishTask(dependencies, { userId, taskId });
+  return publishTask(dependencies, assignment);
 }
 
 /** Finishes or reopens a general task, on any plan. */

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { AppError } from "@bideworth/domain/errors";
-import { addFileExtension, hasStoredFile, isAwaitingUpload } from "@bideworth/domain/vault";
+import { addFileExtension, hasStoredFile } from "@bideworth/domain/vault";
 import { runInTransaction } from "../../database/queries.js";
+import { lockAcceptedLink } from "../../repositories/advisor/linkRepository.js";
+import { findTask, updateTaskCompletion } from "../../repositories/advisor/taskRepository.js";
 import {
   detachDocumentFile,
   findDocument,
@@ -54,15 +56,30 @@ export async function renameDocument({ database }, { userId, documentId, name })
   return getDocument({ database }, { userId, documentId });
 }
 
-/** Deletes a stored document. A rejected one becomes a request again, because its task is open. */
-export async function removeDocument({ database }, { userId, documentId }) {
-  await runInTransaction(database, async (client) => {
+/** Returns the task for which the member's current advisor still needs document, or null. */
+async function findPendingTask(database, { link, document }) {
+  if (document.status === "reviewed") return null;
+  const task = await findTask(database, document.requestedByTaskId);
+  return link && task?.threadId === link.id ? task : null;
+}
+
+/** Deletes a stored document. One that the advisor has not accepted becomes a request again. */
+export async function removeDocument({ database, realtime }, { userId, documentId }) {
+  const { requestedByTaskId } = await runInTransaction(database, async (client) => {
+    // Without the lock, the task could reopen after the link has ended and stay open for ever.
+    const link = await lockAcceptedLink(client, userId);
     await lockDocument(client, { userId, documentId });
     const document = await getDocument({ database: client }, { userId, documentId });
     if (!hasStoredFile(document)) {
       throw new AppError("document_status_conflict", `documentId ${documentId} has no file`);
     }
-    if (isAwaitingUpload(document)) await detachDocumentFile(client, documentId);
+    const task = await findPendingTask(client, { link, document });
+    if (task) {
+      await detachDocumentFile(client, documentId);
+      await updateTaskCompletion(client, { taskId: task.id, completedAt: null });
+    }
     await deleteFile(client, document.fileId);
+    return document;
   });
+  if (requestedByTaskId) realtime.emitToUser(userId, "advisor:update", {});
 }
