@@ -9,28 +9,17 @@ import { startForegroundSync } from "@bideworth/mobile/src/sync/foregroundSync";
 import { enqueueTextMessage, useMessageQueueStore } from "@bideworth/mobile/src/sync/messageQueue";
 import { beginSession } from "@bideworth/mobile/src/sync/sessionLifecycle";
 import { createAdvisedMember } from "../support/testAdvisor";
-import { startTestBackend } from "../support/testBackend";
-import { startServerCluster } from "./serverCluster";
+import { setUpServerCluster } from "./serverCluster";
 
 const BATCH_COUNT = 50;
 const BATCH_SIZE = 100;
 const BATCHES_PER_FAULT_CYCLE = 10;
 const WAIT_OPTIONS = { timeoutMs: 120000 };
 
-let backend;
-let cluster;
+const cluster = setUpServerCluster({ serverCount: 2 });
 let stopApp;
 
-beforeAll(async () => {
-  backend = await startTestBackend();
-  cluster = await startServerCluster(backend);
-});
-
-afterAll(async () => {
-  stopApp?.();
-  cluster.stop();
-  await backend.stop();
-});
+afterEach(() => stopApp?.());
 
 async function startApp(member) {
   const adapters = {
@@ -49,7 +38,7 @@ async function injectFault(batchIndex) {
   if (cycleIndex === 2) await cluster.killServerBeforeAck();
   if (cycleIndex === 6) {
     await waitUntil(() => useMessageQueueStore.getState().items.length > 0);
-    expect(await cluster.terminateDatabaseConnections()).toBeGreaterThan(0);
+    expect(await cluster.callBackend("terminateConnections")).toBeGreaterThan(0);
   }
 }
 
@@ -72,7 +61,7 @@ async function listServerMessages(advisor) {
 }
 
 test("5,000 messages arrive once and in order while servers and connections fail", async () => {
-  const { member, advisor } = await createAdvisedMember(backend);
+  const { member, advisor } = await createAdvisedMember(cluster.backend);
   await advisor.sendText("Welcome");
   await startApp(member);
   const listAppMessages = () => useThreadStore.getState().messages;

@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import { openSocket } from "@bideworth/backend/tests/support/socketClient.js";
+import { waitUntil } from "@bideworth/backend/tests/support/waitUntil.js";
+import supertest from "supertest";
+import { createAdvisedMember, inviteAsAdvisor } from "../support/testAdvisor";
+import { setUpServerCluster } from "./serverCluster";
+
+// More than the 10 connections of a pool, so that leaking one per termination would exhaust it.
+const TERMINATION_COUNT = 12;
+const LOAD_CLIENT_COUNT = 16;
+const WAIT_OPTIONS = { timeoutMs: 90000 };
+
+const cluster = setUpServerCluster({ serverCount: 1 });
+
+/** Terminates the server's connections repeatedly while it reads, writes and runs jobs. */
+async function terminateConnectionsUnderLoad() {
+  const { member, advisor } = await createAdvisedMember(cluster.backend);
+  const client = cluster.createClient(member);
+  let isRunning = true;
+  let successCount = 0;
+
+  async function sendRequests() {
+    while (isRunning) {
+      await advisor.assignTask("Sign the return");
+      await client.put("/days/2026-10-01").send({ countryCodes: ["ES"] });
+      if ((await client.get("/accounts")).ok) successCount += 1;
+    }
+  }
+
+  async function terminateConnections() {
+    for (let index = 0; index < TERMINATION_COUNT; index += 1) {
+      successCount = 0;
+      await waitUntil(() => successCount > LOAD_CLIENT_COUNT, WAIT_OPTIONS);
+      expect(await cluster.callBackend("terminateConnections")).toBeGreaterThan(0);
+    }
+  }
+
+  await Promise.all([
+    terminateConnections().finally(() => (isRunning = false)),
+    ...Array.from({ length: LOAD_CLIENT_COUNT }, sendRequests),
+  ]);
+}
+
+/** Each process has its own inbox, so this counts only the jobs that the cluster's server ran. */
+async function countClusterInvites() {
+  const { body: emails } = await supertest(cluster.url).get("/dev/emails");
+  return emails.filter(({ to }) => to.startsWith("invitee")).length;
+}
+
+describe("after connections are terminated under load", () => {
+  beforeAll(terminateConnectionsUnderLoad);
+
+  test("every request succeeds", async () => {
+    const client = cluster.createClient(await cluster.createMember());
+    const responses = await Promise.all(
+      Array.from({ length: LOAD_CLIENT_COUNT }, () => client.get("/home")),
+    );
+    expect(responses.map(({ status }) => status)).toEqual(Array(LOAD_CLIENT_COUNT).fill(200));
+  });
+
+  test("the server runs new jobs", async () => {
+    // The test backend competes for each invite's e-mail job.
+    const emailCount = await waitUntil(async () => {
+      await inviteAsAdvisor(cluster.backend, { email: `invitee-${randomUUID()}@example.com` });
+      return countClusterInvites();
+    }, WAIT_OPTIONS);
+    expect(emailCount).toBeGreaterThan(0);
+  });
+
+  test("a socket receives the events of another process", async () => {
+    const { member, advisor } = await createAdvisedMember(cluster.backend);
+    const socket = await openSocket(cluster.url, member.token);
+    const messages = [];
+    socket.on("message:new", (message) => messages.push(message));
+    await waitUntil(async () => (await advisor.sendText("Hello")) && messages.length > 0);
+    socket.disconnect();
+    expect(messages[0].body).toBe("Hello");
+  });
+});
