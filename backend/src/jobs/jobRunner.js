@@ -2,7 +2,7 @@ import { EventEmitter, once } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 import { SECOND_MS } from "@bideworth/domain/calendar";
 import { parseCronItems, run } from "graphile-worker";
-import { unlockPoolJobs } from "../repositories/system/jobRepository.js";
+import { releasePoolJobs } from "../services/system/jobService.js";
 import { createWorkerLogger } from "../utils/logger.js";
 import { JOBS } from "./index.js";
 
@@ -40,7 +40,6 @@ async function createRunner(dependencies, cronItems) {
  * Each scheduled job also runs once at start-up, which covers any downtime.
  */
 export async function startJobRunner(dependencies, { hasSchedules }) {
-  const { database, logger } = dependencies;
   const cronItems = JOBS.filter((job) => hasSchedules && job.schedule).map((job) => ({
     task: job.name,
     match: job.schedule,
@@ -51,10 +50,10 @@ export async function startJobRunner(dependencies, { hasSchedules }) {
 
   async function replaceRunner() {
     try {
-      await unlockPoolJobs(database, runner.poolId);
+      await releasePoolJobs(dependencies, { poolId: runner.poolId });
       runner = await createRunner(dependencies, cronItems);
     } catch (error) {
-      logger.warn({ error }, "job runner restart failed");
+      dependencies.logger.warn({ error }, "job runner restart failed");
       await delay(RESTART_DELAY_MS);
     }
   }

@@ -16,6 +16,11 @@ function getFileName({ name, mimeType }) {
   return addFileExtension(name, mimeType);
 }
 
+export function getRemoteFile(document) {
+  const { mimeType } = document;
+  return { path: getFilePath(document), fileName: getFileName(document), mimeType };
+}
+
 /** With taskId, the upload answers the advisor's request instead of adding a document. */
 export function uploadDocument({ file, clientId, taskId }, transferOptions) {
   const path = taskId ? `/tasks/${taskId}/document` : "/documents";

@@ -4,7 +4,8 @@ import { ADVISOR_RESOURCE } from "../services/advisorService";
 import { readJson, removeKeys, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
 import { getCacheKey, useResponseCacheStore } from "./responseCacheStore";
 
-const STORAGE_KEY = `${USER_KEY_PREFIX}thread`;
+const MESSAGES_KEY = `${USER_KEY_PREFIX}thread:messages`;
+const DRAFT_KEY = `${USER_KEY_PREFIX}thread:draft`;
 
 /** `messages` are those that the server has stored, in sequence order. `draft` is the unsent text. */
 export const useThreadStore = create(() => ({ messages: [], draft: "" }));
@@ -34,20 +35,26 @@ export async function storeMessages(incomingMessages) {
     filterByThread(incomingMessages, threadId),
   );
   useThreadStore.setState({ messages });
-  await writeJson(STORAGE_KEY, messages.slice(-MESSAGE_PAGE_SIZE));
+  await writeJson(MESSAGES_KEY, messages.slice(-MESSAGE_PAGE_SIZE));
 }
 
-export async function loadStoredMessages() {
-  useThreadStore.setState({ messages: (await readJson(STORAGE_KEY)) ?? [] });
+export async function loadStoredThread() {
+  const [messages, draft] = await Promise.all([readJson(MESSAGES_KEY), readJson(DRAFT_KEY)]);
+  useThreadStore.setState({
+    messages: Array.isArray(messages) ? messages : [],
+    draft: typeof draft === "string" ? draft : "",
+  });
 }
 
 export async function removeStoredMessages() {
   useThreadStore.setState({ messages: [] });
-  await removeKeys(STORAGE_KEY);
+  await removeKeys(MESSAGES_KEY);
 }
 
 export function setDraft(draft) {
   useThreadStore.setState({ draft });
+  // A storage failure is reported when the message is sent, instead of on each keystroke.
+  writeJson(DRAFT_KEY, draft).catch(() => {});
 }
 
 export function clearThread() {

@@ -5,7 +5,7 @@ import { ERROR_STATUSES } from "@bideworth/domain/errors";
 import { create } from "zustand";
 import { sendMessage } from "../services/messageService";
 import { isSocketConnected, subscribeToSocketEvent } from "../services/socket";
-import { clearThread, loadStoredMessages, storeMessages } from "../stores/threadStore";
+import { clearThread, loadStoredThread, storeMessages } from "../stores/threadStore";
 import { getAdapters } from "../utils/adapterRegistry";
 import { showErrorToast } from "../utils/toasts";
 import { createDurableQueue } from "./durableQueue";
@@ -135,6 +135,11 @@ export async function enqueueMediaMessage({ file, ...content }) {
   await files.deleteFile(file.uri);
 }
 
+/** Of the refusals, only a missing plan can be resolved by the member. */
+export function canRetryMessage({ error }) {
+  return error.code === "plan_required" || !isRefusal(error);
+}
+
 /** Retries the message, in order with the others that failed for the same cause. */
 export async function retryMessage({ error }) {
   await updateMatchingMessages((message) => message.error?.code === error.code, {
@@ -145,7 +150,7 @@ export async function retryMessage({ error }) {
 }
 
 export const messageQueueModule = {
-  loadState: () => Promise.all([queue.loadItems(), loadStoredMessages()]),
+  loadState: () => Promise.all([queue.loadItems(), loadStoredThread()]),
   start() {
     const stopThreadSync = startThreadSync();
     const unsubscribe = subscribeToSocketEvent("connect", flushMessageQueue);

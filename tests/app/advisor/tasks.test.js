@@ -1,5 +1,5 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { openTab, pressButton, pressElement } from "../../support/interactions";
 import { createAdvisedMember, inviteAsAdvisor } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
@@ -79,4 +79,32 @@ test("removing the advisor ends their access", async () => {
     await pressButton(name);
   await screen.findByText("No advisor yet");
   await expect(advisor.listMessages()).rejects.toMatchObject({ status: 404 });
+});
+
+test("deleting a file sent by mistake asks for the document again", async () => {
+  const advisor = await launchWithAdvisor();
+  await advisor.assignTask("Tax return", "document_request");
+  await uploadRequestedDocument();
+  await pressButton(/Tax return/);
+  await pressButton("Delete");
+  await screen.findByText(/request will wait for another file/);
+  await pressButton("Delete document");
+  expect(await screen.findByText("Document requested")).toBeOnTheScreen();
+});
+
+test("a vault document can be sent to the advisor", async () => {
+  const advisor = await launchWithAdvisor("expert");
+  app.fakes.files.queuePick({ name: "Lease.pdf", bytes: createSamplePdf() });
+  await openTab(/More/);
+  for (const name of [
+    /Vault/,
+    "Upload a document",
+    "Choose a file",
+    "Uploaded",
+    "Send to Marta Ruiz",
+  ])
+    await pressButton(name);
+  await waitFor(async () =>
+    expect(await advisor.listMessages()).toMatchObject([{ fileName: "Lease.pdf" }]),
+  );
 });

@@ -1,10 +1,13 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
+import { handleSessionEnd } from "@bideworth/mobile/src/sync/sessionLifecycle";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fillField, openTab, pressButton } from "../../support/interactions";
 import { createAdvisedMember } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
 
 const RECORD_LABEL = "Record with your voice";
+const DAMAGED_PDF = new TextEncoder().encode("%PDF-1.4\nNot a document\n%%EOF\n");
 
 const app = setUpTestApp();
 let member;
@@ -79,6 +82,23 @@ test("the thread opens offline after a relaunch", async () => {
   expect(await screen.findByText("Hello")).toBeOnTheScreen();
 });
 
+test("a draft survives a relaunch", async () => {
+  await openThread();
+  await fillField("Write a message", "About the flat in Valencia");
+  await app.relaunchApp();
+  await openTab("Advisor");
+  expect(await screen.findByDisplayValue("About the flat in Valencia")).toBeOnTheScreen();
+});
+
+test("an expired session removes the conversation from the phone", async () => {
+  await advisor.sendText("Your return is ready");
+  await openThread();
+  await screen.findByText("Your return is ready");
+  await act(() => handleSessionEnd("session_expired"));
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(storedEntries.join()).not.toContain("Your return is ready");
+});
+
 test("a message received during an outage appears after reconnecting", async () => {
   await openThread();
   await app.setOnline(false);
@@ -99,10 +119,35 @@ test("scrolling to the oldest message loads the previous page", async () => {
 
 test("a refused file names its cause and does not block later messages", async () => {
   await openThread();
-  await attachPdf(new TextEncoder().encode("%PDF-1.4\nNot a document\n%%EOF\n"));
+  await attachPdf(DAMAGED_PDF);
   await sendText("Next");
   await waitForSentCount(1);
   expect(screen.getByText(/^Not sent\. That file is damaged/)).toBeOnTheScreen();
+});
+
+test("a damaged file offers no retry", async () => {
+  await openThread();
+  await attachPdf(DAMAGED_PDF);
+  await screen.findByText(/^Not sent/);
+  expect(screen.queryByText("Tap to retry")).not.toBeOnTheScreen();
+});
+
+test("a message refused for its plan is sent with a tap after an upgrade", async () => {
+  const setPlan = (plan) =>
+    app.backend.callFunction(
+      "@bideworth/backend/src/services/plans/subscriptionService.js",
+      "grantPlan",
+      { userId: member.userId, plan },
+    );
+  ({ member } = await createAdvisedMember(app.backend, { plan: "starter" }));
+  await setPlan("expert");
+  await openThread();
+  await setPlan("none");
+  await sendText("Hello");
+  await screen.findByText(/^Not sent/);
+  await setPlan("expert");
+  await pressButton("Tap to retry");
+  await waitForSentCount(1);
 });
 
 test("text over the length limit stays in the field", async () => {

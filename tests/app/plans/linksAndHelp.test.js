@@ -104,6 +104,11 @@ describe("alerts", () => {
     expect(await screen.findByRole("button", { name: "Alerts" })).toBeOnTheScreen();
   });
 
+  test("the bell has no badge without unread alerts", async () => {
+    await app.launchAs(await app.backend.createMember());
+    expect(screen.getByRole("button", { name: "Alerts" })).not.toHaveTextContent(/\d/);
+  });
+
   test("a refused permission leads to the phone's settings", async () => {
     app.fakes.push.promptAnswer = "denied";
     await app.launchAs(member);

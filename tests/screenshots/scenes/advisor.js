@@ -68,7 +68,7 @@ export async function captureThreadEnded({
     .send({ email, password: TEST_PASSWORD });
   await server.createClient(body.token).delete("/advisor");
   await page.evaluate(() => globalThis.bideworthFakes.network.setOnline(true));
-  await waitForText("Tap to retry");
+  await waitForText("Not sent");
   await captureScreen("failed");
 }
 

@@ -8,7 +8,7 @@ import MessageFailure from "./MessageFailure";
 import MessageStatus from "./MessageStatus";
 
 function MessageBubble({ message }) {
-  const { uploadPercent, loadUri, retrySending, discardMessage } = useMessage(message);
+  const { uploadPercent, loadUri, canRetry, retrySending, discardMessage } = useMessage(message);
   const { kind, state, durationSec, waveform } = message;
   const { name = message.fileName, mimeType, sizeBytes } = message.file ?? message;
   const isOwn = message.senderRole === "member";
@@ -38,7 +38,12 @@ function MessageBubble({ message }) {
         )}
       </ChatBubble>
       {state === "failed" ? (
-        <MessageFailure error={message.error} onRetry={retrySending} onDiscard={discardMessage} />
+        <MessageFailure
+          error={message.error}
+          canRetry={canRetry}
+          onRetry={retrySending}
+          onDiscard={discardMessage}
+        />
       ) : (
         <MessageStatus message={message} uploadPercent={uploadPercent} />
       )}

@@ -7,7 +7,7 @@ import ErrorText from "../ui/ErrorText";
 import Inline from "../ui/Inline";
 import LinkButton from "../ui/LinkButton";
 
-export default function MessageFailure({ error, onRetry, onDiscard }) {
+export default function MessageFailure({ error, canRetry, onRetry, onDiscard }) {
   const { t } = useTranslation();
   const discardDisclosure = useDisclosure();
   return (
@@ -19,7 +19,7 @@ export default function MessageFailure({ error, onRetry, onDiscard }) {
       />
       <Inline style={styles.links}>
         <LinkButton label={t("common.delete")} onPress={discardDisclosure.onOpen} />
-        <LinkButton label={t("advisor.message.retry")} onPress={onRetry} />
+        {canRetry && <LinkButton label={t("advisor.message.retry")} onPress={onRetry} />}
       </Inline>
       <ConfirmSheet
         disclosure={discardDisclosure}

@@ -29,7 +29,7 @@ export default function NoAdvisorSection({ invites }) {
           />
         </Card>
       )}
-      {!hasMessaging && <LockedFeature feature="advisor" />}
+      {!hasMessaging && <LockedFeature feature="advisor" isCompact />}
       <AdvisorAccessCard />
     </>
   );

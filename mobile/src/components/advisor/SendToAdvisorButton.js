@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import useSendToAdvisor from "../../hooks/advisor/useSendToAdvisor";
 import Button from "../ui/Button";
 
-/** Queues the PDF at the API's `path` as a message. Renders nothing without an advisor. */
-export default function SendToAdvisorButton({ path, fileName }) {
+/** Queues the file at the API's `path` as a message. Renders nothing without an advisor. */
+export default function SendToAdvisorButton({ path, fileName, mimeType = "application/pdf" }) {
   const { t } = useTranslation();
-  const { advisorName, isPending, sendFile } = useSendToAdvisor({ path, fileName });
+  const { advisorName, isPending, sendFile } = useSendToAdvisor({ path, fileName, mimeType });
   if (!advisorName) return null;
   return (
     <Button

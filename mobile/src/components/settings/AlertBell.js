@@ -17,7 +17,7 @@ export default function AlertBell() {
       label={unreadCount > 0 ? t("alerts.unreadBell", { unreadCount }) : t("alerts.title")}
       onPress={() => navigation.navigate("Alerts")}
     >
-      <CountBadge count={unreadCount} style={styles.badge} />
+      {unreadCount > 0 && <CountBadge count={unreadCount} style={styles.badge} />}
     </IconButton>
   );
 }

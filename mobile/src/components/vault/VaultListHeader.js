@@ -46,7 +46,7 @@ export default function VaultListHeader({ vault, onOpenDocument }) {
           onOpen={() => onOpenDocument(document)}
         />
       ))}
-      {!canAddDocuments && <LockedFeature feature="vault" />}
+      {!canAddDocuments && <LockedFeature feature="vault" isCompact={!vault.isEmpty} />}
       {vault.hasStoredDocuments && <SectionTitle title={t("vault.sections.stored")} />}
       {vault.isSearchable && (
         <SearchField label={t("vault.search")} value={vault.query} onChangeText={vault.setQuery} />

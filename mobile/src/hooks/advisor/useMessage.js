@@ -1,5 +1,10 @@
 import { loadMessageFile } from "../../services/messageService";
-import { removeQueuedMessage, retryMessage, useMessageUploadStore } from "../../sync/messageQueue";
+import {
+  canRetryMessage,
+  removeQueuedMessage,
+  retryMessage,
+  useMessageUploadStore,
+} from "../../sync/messageQueue";
 
 /** uploadPercent is null unless the message's file is being uploaded. */
 export default function useMessage(message) {
@@ -9,6 +14,7 @@ export default function useMessage(message) {
   return {
     uploadPercent,
     loadUri: () => loadMessageFile(message),
+    canRetry: message.state === "failed" && canRetryMessage(message),
     retrySending: () => retryMessage(message),
     discardMessage: () => removeQueuedMessage(message),
   };

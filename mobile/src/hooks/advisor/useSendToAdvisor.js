@@ -9,7 +9,7 @@ import useAction from "../useAction";
 import useAdvisorOverview from "./useAdvisorOverview";
 
 /** `advisorName` is undefined when the member has no advisor. */
-export default function useSendToAdvisor({ path, fileName }) {
+export default function useSendToAdvisor({ path, fileName, mimeType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasMessaging = useFeature("advisor");
@@ -18,7 +18,7 @@ export default function useSendToAdvisor({ path, fileName }) {
 
   const { runAction, isPending } = useAction(async () => {
     const uri = await downloadFile(path, fileName);
-    const file = { uri, name: sanitizeFileName(fileName), mimeType: "application/pdf" };
+    const file = { uri, name: sanitizeFileName(fileName), mimeType };
     await enqueueMediaMessage({ threadId: activeLink.threadId, kind: "file", file });
     showSuccessToast(t("advisor.sendTo.queued", { name: advisorName }));
   });

@@ -5,12 +5,14 @@ import { useTranslation } from "react-i18next";
 import {
   deleteDocument,
   DOCUMENTS_RESOURCE,
+  getRemoteFile,
   openDocument,
   saveDocumentName,
   shareDocument,
 } from "../../services/documentService";
 import { updateCachedData } from "../../stores/responseCacheStore";
 import { showSuccessToast } from "../../utils/toasts";
+import useAdvisorOverview from "../advisor/useAdvisorOverview";
 import useAction from "../useAction";
 import useBackGuard from "../useBackGuard";
 import useDisclosure from "../useDisclosure";
@@ -20,6 +22,8 @@ export default function useDocumentDetail({ documentId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { resource, documents } = useDocuments();
+  const { activeLink, resource: advisorResource } = useAdvisorOverview();
+  const tasks = activeLink ? advisorResource.data.tasks : [];
   const [draftName, setDraftName] = useState(null);
   const document = documents.filter(hasStoredFile).find(({ id }) => id === documentId);
   const isNameChanged = draftName !== null && draftName.trim() !== document?.name;
@@ -42,6 +46,10 @@ export default function useDocumentDetail({ documentId }) {
   return {
     resource,
     document,
+    remoteFile: document && getRemoteFile(document),
+    isPendingAnswer: tasks.some(
+      (task) => task.documentId === documentId && task.documentStatus !== "reviewed",
+    ),
     nameText: draftName ?? document?.name,
     setNameText: setDraftName,
     isNameChanged,

@@ -27,6 +27,7 @@ export default function AdvisorScreen() {
   return (
     <Screen
       hasOwnScroll
+      tipName={showsMessages ? "Advisor" : "AdvisorTasks"}
       header={
         <AdvisorHeader
           advisor={link.advisor}

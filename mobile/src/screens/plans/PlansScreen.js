@@ -46,6 +46,13 @@ export default function PlansScreen({ route }) {
       <ResourceView resource={resource}>
         {({ plans, subscription }) => (
           <>
+            {feature && !includesFeature(subscription.activePlan, feature) && (
+              <SectionTitle
+                title={t(`plans.locked.${feature}.title`, {
+                  plan: t(`plans.names.${getRequiredPlan(feature)}`),
+                })}
+              />
+            )}
             <SubscriptionNotice
               subscription={subscription}
               links={salesChannel === "checkout" && isBilledByWebsite(subscription) && portalLinks}
@@ -56,13 +63,6 @@ export default function PlansScreen({ route }) {
               </Card>
             )}
             <HiddenPricesNotice />
-            {feature && !includesFeature(subscription.activePlan, feature) && (
-              <SectionTitle
-                title={t(`plans.locked.${feature}.title`, {
-                  plan: t(`plans.names.${getRequiredPlan(feature)}`),
-                })}
-              />
-            )}
             <SegmentedControl
               options={BILLING_PERIODS.map((value) => ({
                 value,

@@ -1,5 +1,6 @@
 import { MAX_FILE_NAME_LENGTH } from "@bideworth/domain/vault";
 import { useTranslation } from "react-i18next";
+import SendToAdvisorButton from "../../components/advisor/SendToAdvisorButton";
 import Button from "../../components/ui/Button";
 import ConfirmSheet from "../../components/ui/ConfirmSheet";
 import ResourceStatus from "../../components/ui/ResourceStatus";
@@ -65,6 +66,7 @@ export default function DocumentScreen({ route }) {
         isLoading={shareAction.isPending}
         onPress={shareAction.runAction}
       />
+      {!document.requestedByTaskId && <SendToAdvisorButton {...detail.remoteFile} />}
       <Button
         variant="danger"
         icon="trash-outline"
@@ -74,7 +76,9 @@ export default function DocumentScreen({ route }) {
       <ConfirmSheet
         disclosure={detail.deleteDisclosure}
         title={t("vault.delete.title")}
-        text={t("vault.delete.text", { name: document.name })}
+        text={t(detail.isPendingAnswer ? "vault.delete.answerText" : "vault.delete.text", {
+          name: document.name,
+        })}
         confirmLabel={t("vault.delete.confirm")}
         isDestructive
         isPending={deleteAction.isPending}
