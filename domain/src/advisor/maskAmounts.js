@@ -30,10 +30,15 @@ const SUFFIX = `${SPACE}?(?:${SYMBOL}|(?:${NAME}|${CODE})${WORD_END})(?!\\d)(?:$
 // Every number matches once, with or without a currency, which keeps the search linear.
 const NUMBER_PATTERN = new RegExp(`(${PREFIX})?(${RANGE})(${SUFFIX})?`, "g");
 const GROUPED_THOUSANDS_PATTERN = /^\d{1,3}(?:[.,'’]\d{3})+(?:[.,]\d\d)?$/;
+const TWO_DECIMALS_PATTERN = /^\d[\d\s]*[.,]\d\d$/;
 
-/** Replaces with mask each number that has a currency beside it or has grouped thousands. */
+function isWrittenAsMoney(number) {
+  return GROUPED_THOUSANDS_PATTERN.test(number) || TWO_DECIMALS_PATTERN.test(number);
+}
+
+/** Replaces with mask each number that has a currency beside it, grouped thousands or two decimals. */
 export function maskAmounts(text, mask) {
   return text.replace(NUMBER_PATTERN, (match, prefix, number, suffix) =>
-    prefix || suffix || GROUPED_THOUSANDS_PATTERN.test(number) ? mask : match,
+    prefix || suffix || number.split(/[-–]/).some(isWrittenAsMoney) ? mask : match,
   );
 }

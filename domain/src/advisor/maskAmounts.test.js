@@ -16,6 +16,8 @@ const MASKED_TEXTS = {
   "In 2025 €500 was paid": "In 2025 ••• was paid",
   "In 2025 EUR 500 was paid": "In ••• was paid",
   "The bill is 12,400 this year": "The bill is ••• this year",
+  "Bakery 45.20, Metro 12,19, rent 1 250,00": "Bakery •••, Metro •••, rent •••",
+  "Expect 5,000–6,000": "Expect •••",
 };
 
 for (const [text, expectedText] of Object.entries(MASKED_TEXTS)) {
