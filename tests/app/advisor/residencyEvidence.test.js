@@ -1,7 +1,7 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { uploadStay } from "../../support/dayUploads";
-import { openTab, pressButton } from "../../support/interactions";
+import { openTab, pressButton, pressElement } from "../../support/interactions";
 import { createAdvisedMember } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
 
@@ -48,7 +48,10 @@ test("a ticket uploaded from a day's empty picker is attached to that day", asyn
   ])
     await pressButton(name);
   await screen.findByText("Uploaded");
-  for (const name of ["Back", /Attach a document/, /Ticket\.pdf/, "Save"]) await pressButton(name);
+  await pressButton("Back");
+  await pressButton(/Attach a document/);
+  await pressElement("radio", /Ticket\.pdf/);
+  await pressButton("Save");
 
   const [ticket] = (await member.client.get("/documents")).data.documents;
   await waitFor(async () =>

@@ -20,7 +20,7 @@ export default function ChatFile({ name, mimeType, sizeBytes, isOwn = false, loa
   const color = isOwn ? "onPrimary" : undefined;
 
   return (
-    <Touchable aria-label={t("chat.openFile", { name })} onPress={openAction.runAction}>
+    <Touchable accessibilityHint={t("chat.openFileHint")} onPress={openAction.runAction}>
       {Boolean(previewUri) && !hideBalances && (
         <Image
           source={{ uri: previewUri }}

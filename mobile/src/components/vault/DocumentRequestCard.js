@@ -36,7 +36,7 @@ export default function DocumentRequestCard({ document, onUpload, onOpen }) {
         variant="tinted"
         icon="cloud-upload"
         label={t(hasFile ? "vault.actions.replace" : "vault.actions.upload")}
-        aria-label={t("vault.actions.uploadFor", { title: requestTitle })}
+        accessibilityHint={t("vault.actions.uploadHint", { title: requestTitle })}
         onPress={onUpload}
       />
     </Card>
