@@ -87,9 +87,12 @@ function createResultMessage(call, { error, result }) {
   return { role: "tool", tool_call_id: call.id, content };
 }
 
-/** Falls back to the tools' own sentences when the model's answer is missing or unsourced. */
-function chooseAnswerText(answerText, resultTexts) {
-  if (answerText && hasOnlySourcedFigures(answerText, resultTexts)) return answerText;
+/** Uses the tools' own sentences when the answer is missing or unsourced, or could drop a warning. */
+function chooseAnswerText(answerText, results) {
+  const resultTexts = results.map((result) => result.text);
+  const hasWarning = results.some((result) => result.hasWarning);
+  if (answerText && !hasWarning && hasOnlySourcedFigures(answerText, resultTexts))
+    return answerText;
   if (resultTexts.length > 0) return [...new Set(resultTexts)].join("\n\n");
   if (answerText) return UNSOURCED_ANSWER_TEXT;
   throw new AppError(
@@ -140,7 +143,7 @@ export function createLanguageModelProvider(
       return {
         text: chooseAnswerText(
           reply.answerText,
-          toolRuns.map(({ result }) => result.text),
+          toolRuns.map((toolRun) => toolRun.result),
         ),
         toolCalls: toolRuns.map((toolRun) => ({
           name: toolRun.name,

@@ -2,6 +2,10 @@ import { buffer } from "node:stream/consumers";
 import { PDFiumLibrary } from "@hyzyla/pdfium";
 import PDFDocument from "pdfkit";
 import sharp from "sharp";
+import {
+  extractAttachmentText,
+  summarizeAttachment,
+} from "../../src/assistant/attachments/index.js";
 
 const LINE_HEIGHT = 15;
 const DEFAULT_COLUMNS = [
@@ -85,4 +89,10 @@ export function createScannedPdf(images) {
   for (const image of images) pdf.addPage().image(image, 0, 0, { width: pdf.page.width });
   pdf.end();
   return buffer(pdf);
+}
+
+/** Draws pages as a PDF and reads it back. `extraction` overrides fields of what was read. */
+export async function summarizePdf(pages, { question, extraction, ...options } = {}) {
+  const file = { bytes: await createTextPdf(pages, options), mimeType: "application/pdf" };
+  return summarizeAttachment({ ...(await extractAttachmentText(file)), ...extraction, question });
 }

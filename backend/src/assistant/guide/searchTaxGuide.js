@@ -1,9 +1,11 @@
+import { getCountryName, searchCountries } from "@bideworth/domain/countries";
 import MiniSearch from "minisearch";
 import { NOTES } from "./notes/index.js";
 import { getFuzziness, listSearchWords, listTranspositions, stemWord } from "./searchTerms.js";
 
 const MAX_RESULT_COUNT = 2;
 const NAME_SPECIFICITY = 10;
+const SHORT_COUNTRY_NAMES = { AE: "UAE", GB: "UK", US: "US" };
 
 // The first word of each line stands for the others.
 const SYNONYM_LINES = [
@@ -57,6 +59,35 @@ function correctSpelling(word) {
   return transposition ?? nearest?.id ?? word;
 }
 
+function joinTerms(words) {
+  return ` ${words.map(getTerm).join(" ")} `;
+}
+
+const COUNTRY_PHRASES = searchCountries("").map((countryCode) => ({
+  countryCode,
+  phrase: joinTerms(
+    listSearchWords(SHORT_COUNTRY_NAMES[countryCode] ?? getCountryName(countryCode)),
+  ),
+}));
+
+function listNamedCountryCodes(words) {
+  const text = joinTerms(words);
+  return COUNTRY_PHRASES.filter(({ phrase }) => text.includes(phrase)).map(
+    ({ countryCode }) => countryCode,
+  );
+}
+
+/** "Inheritance tax in Spain" must not get the UK's note, but "FBAR in Spain" is about the FBAR. */
+function fitsCountries({ note, words }, countryCodes) {
+  const isName = words.length === 1;
+  return (
+    isName ||
+    !note.countryCode ||
+    countryCodes.length === 0 ||
+    countryCodes.includes(note.countryCode)
+  );
+}
+
 /** A one-word topic is a name, such as FBAR, and says more than any phrase of common words. */
 function getSpecificity({ words }) {
   return words.length === 1 ? NAME_SPECIFICITY : words.length;
@@ -64,10 +95,13 @@ function getSpecificity({ words }) {
 
 /** Returns the notes that answer query as `[{ id, title, text, source }]`, best first. */
 export function searchTaxGuide(query) {
+  const words = listSearchWords(query).map(correctSpelling);
+  const countryCodes = listNamedCountryCodes(words);
   const matchedTopics = topicIndex
-    .search(listSearchWords(query).map(correctSpelling).join(" "))
+    .search(words.join(" "))
     .filter(({ id, terms }) => terms.length === TOPICS[id].words.length)
-    .map(({ id }) => TOPICS[id]);
+    .map(({ id }) => TOPICS[id])
+    .filter((topic) => fitsCountries(topic, countryCodes));
   const maxSpecificity = Math.max(...matchedTopics.map(getSpecificity));
   const notes = matchedTopics
     .filter((topic) => getSpecificity(topic) === maxSpecificity)

@@ -4,6 +4,8 @@
 const MIN_SPACE_RATIO = 0.1;
 const MIN_COLUMN_GAP_RATIO = 0.9;
 const MAX_COLUMN_INDEX = 400;
+// OCR reads the edge of the paper as a lone upright character.
+const BORDER_PATTERN = /^[|Iil!:;/\\[\]{}]$/;
 
 /** Joins the fragments of a line that only spaces separate. */
 function mergeFragments(fragments) {
@@ -18,7 +20,7 @@ function mergeFragments(fragments) {
       cell.right = fragment.right;
     }
   }
-  return cells;
+  return cells.filter(({ text }) => !BORDER_PATTERN.test(text));
 }
 
 /** Takes a narrow character, so that few cells overflow into the next column. */

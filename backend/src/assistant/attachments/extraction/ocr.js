@@ -1,7 +1,6 @@
-// A bitmap is `{ data, width, height }`, with one grey byte a pixel.
 import englishData from "@tesseract.js-data/eng";
-import sharp from "sharp";
 import { createWorker, OEM } from "tesseract.js";
+import { encodePng, removeBackground, removeRuledLines } from "./bitmaps.js";
 import { layOutPages } from "./layOutPages.js";
 
 /** The longer side in pixels, which is about 250 dpi for an A4 page. */
@@ -9,17 +8,9 @@ export const OCR_IMAGE_SIZE = 3000;
 
 // Tesseract's confidence runs from 0 to 100.
 const MIN_TEXT_CONFIDENCE = 50;
-const MIN_CLEAR_CONFIDENCE = 80;
+const MIN_UPRIGHT_CONFIDENCE = 70;
+const MIN_CLEAR_CONFIDENCE = 85;
 const ROTATION_ANGLES = [0, 90, 270, 180];
-
-export async function convertToBitmap(image) {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height };
-}
-
-function openBitmap({ data, width, height }) {
-  return sharp(data, { raw: { width, height, channels: 1 } });
-}
 
 function listFragmentLines(blocks) {
   const lines = blocks.flatMap((block) => block.paragraphs).flatMap((paragraph) => paragraph.lines);
@@ -33,22 +24,19 @@ function listFragmentLines(blocks) {
   );
 }
 
+/** Turns the page until it reads clearly: text that is upside down still scores as poor text. */
 async function recognizeBitmap(worker, bitmap) {
+  let bestPage = { confidence: 0 };
   for (const angle of ROTATION_ANGLES) {
-    const png = await openBitmap(bitmap)
-      .rotate(angle)
-      .toColourspace("b-w")
-      .png({ compressionLevel: 1 })
-      .toBuffer();
-    const { data } = await worker.recognize(png, { rotateAuto: true }, { blocks: true });
-    if (data.confidence >= MIN_TEXT_CONFIDENCE) {
-      return {
-        lines: listFragmentLines(data.blocks),
-        isHardToRead: data.confidence < MIN_CLEAR_CONFIDENCE,
-      };
-    }
+    const png = await encodePng(bitmap, angle);
+    const { data: page } = await worker.recognize(png, { rotateAuto: true }, { blocks: true });
+    if (page.confidence > bestPage.confidence) bestPage = page;
+    if (page.confidence >= MIN_UPRIGHT_CONFIDENCE) break;
   }
-  return { lines: [], isHardToRead: true };
+  return {
+    lines: bestPage.confidence >= MIN_TEXT_CONFIDENCE ? listFragmentLines(bestPage.blocks) : [],
+    isHardToRead: bestPage.confidence < MIN_CLEAR_CONFIDENCE,
+  };
 }
 
 /** Returns `{ text, isHardToRead }` for each bitmap. */
@@ -62,9 +50,11 @@ export async function recognizeBitmaps(bitmaps) {
     errorHandler: () => {},
   });
   try {
-    await worker.setParameters({ user_defined_dpi: "250" });
+    // debug_file keeps Tesseract's notices out of the server's JSON log.
+    await worker.setParameters({ user_defined_dpi: "250", debug_file: "/dev/null" });
     const results = [];
-    for (const bitmap of bitmaps) results.push(await recognizeBitmap(worker, bitmap));
+    for (const bitmap of bitmaps)
+      results.push(await recognizeBitmap(worker, removeRuledLines(await removeBackground(bitmap))));
     const texts = layOutPages(results.map((result) => result.lines));
     return results.map(({ isHardToRead }, index) => ({ text: texts[index], isHardToRead }));
   } finally {

@@ -2,7 +2,8 @@
 import { AppError } from "@bideworth/domain/errors";
 import decodeHeic from "heic-decode";
 import sharp from "sharp";
-import { convertToBitmap, OCR_IMAGE_SIZE, recognizeBitmaps } from "./ocr.js";
+import { convertToBitmap } from "./bitmaps.js";
+import { OCR_IMAGE_SIZE, recognizeBitmaps } from "./ocr.js";
 
 async function openImage({ bytes, mimeType }) {
   if (mimeType !== "image/heic") return sharp(bytes, { failOn: "error" }).autoOrient();

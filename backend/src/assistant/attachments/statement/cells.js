@@ -1,14 +1,14 @@
-// A cell is `{ text, start, end, money }`: a run of text between column gaps, with its character
-// offsets. `money` is null unless the cell is an amount.
+// A cell is `{ text, start, end, money, isInline }`: a run of text between column gaps, with its character
+// offsets. `money` is null unless the cell is an amount. An inline amount may end a description.
 import { getCurrencyDecimals } from "@bideworth/domain/money";
 import Big from "big.js";
 import { convertToAmount, splitAmountCell } from "../../../statements/csv/amountCells.js";
 
 const CELL_PATTERN = /\S+(?: \S+)*/g;
-// Marks and currencies that banks print in a narrow column of their own, after the amount.
+// Marks that banks print in a narrow column of their own, after the amount.
 const SUFFIX_PATTERN = /^(?:CR|DR|OD|[CDSH])\.?$/i;
 const TRAILING_AMOUNT_PATTERN =
-  /(?<= )[-−+(]?[£$€]?-?(?:\d{1,3}(?: \d{3})+,|\d[\d.,']*[.,])\d{2}\)?(?: ?(?:€|CR|DR|OD)|[-+])?$/;
+  /(?<= )[-−+(]?[£$€]?-?(?:\d{1,3}(?: \d{3})+,|\d[\d.,']*[.,])\d{2}\)?(?: ?(?:€|CR|DR|OD|[A-Z]{3})|[-+])?$/;
 
 /** Returns `{ value, mark, currency }`, or null. The decimals tell an amount from a reference. */
 function parseMoney(text, currency) {
@@ -19,7 +19,8 @@ function parseMoney(text, currency) {
   const decimalSeparator = decimals === 0 ? "." : digits.at(-decimals - 1);
   if (decimalSeparator !== "." && decimalSeparator !== ",") return null;
   const amount = convertToAmount({ ...number, digits }, decimalSeparator);
-  return amount && { value: Big(amount), mark: number.mark, currency: number.currency };
+  const printedCurrency = number.currency ?? (text.includes("$") ? "$" : null);
+  return amount && { value: Big(amount), mark: number.mark, currency: printedCurrency };
 }
 
 function createCell(text, start, currency) {
@@ -30,9 +31,10 @@ function createCell(text, start, currency) {
 function splitTrailingAmounts(cell, currency) {
   const match = !cell.money && TRAILING_AMOUNT_PATTERN.exec(cell.text);
   if (!match) return [cell];
-  const leadingCell = createCell(cell.text.slice(0, match.index - 1), cell.start, currency);
   const amountCell = createCell(match[0], cell.start + match.index, currency);
-  return [...splitTrailingAmounts(leadingCell, currency), amountCell];
+  if (!amountCell.money) return [cell];
+  const leadingCell = createCell(cell.text.slice(0, match.index - 1), cell.start, currency);
+  return [...splitTrailingAmounts(leadingCell, currency), { ...amountCell, isInline: true }];
 }
 
 export function splitCells(lineText, currency) {

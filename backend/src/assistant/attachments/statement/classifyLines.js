@@ -49,12 +49,15 @@ export function classifyLines(text, currency) {
   let columns = null;
   return cellLines.map((cells, index) => {
     const lineText = joinCells(cells);
-    const headerColumns = parseHeader(cells);
+    const headerColumns = parseHeader(cells, joinCells(cellLines[index - 1] ?? []));
     if (headerColumns) {
       columns = headerColumns;
       return { type: "header", text: lineText };
     }
-    const balances = findLabelledBalances(cells, cellLines[index + 1]);
+    const balances = findLabelledBalances(cells, {
+      nextCells: cellLines[index + 1] ?? [],
+      columns,
+    });
     if (balances.length > 0) return { type: "balance", text: lineText, balances };
     const tableLine = readTableLine(cells, columns);
     return { type: getTableLineType(tableLine), text: lineText, ...tableLine };

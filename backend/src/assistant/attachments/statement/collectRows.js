@@ -1,4 +1,5 @@
 import { joinCells } from "./cells.js";
+import { findDateRange } from "./printedDates.js";
 
 const MAX_WRAPPED_LINE_COUNT = 4;
 const INDENT_TOLERANCE = 2;
@@ -45,6 +46,18 @@ function hasAmountsOnLastLine(lines) {
   );
 }
 
+function resemblesRow({ type, text, dateText, descriptionCells }) {
+  return type === "text" && dateText && descriptionCells.length > 0 && !findDateRange(text);
+}
+
+/** Some banks print the original amount of a foreign payment below the amount that was booked. */
+function isForeignAmount(line, previousRow) {
+  const [currency, previousCurrency] = [line, previousRow].map(
+    ({ debit, credit, amount }) => (debit ?? credit ?? amount).currency,
+  );
+  return currency && previousCurrency && currency !== previousCurrency;
+}
+
 /**
  * Returns `{ rows, hasUnreadRows }`. A row is `{ dateText, description, debit, credit, amount,
  * balance }`, and one without a date takes that of the row before. An unread row has a date and a
@@ -54,12 +67,7 @@ export function collectRows(allLines) {
   // The account summary above the first header has amounts, but no transactions.
   const lines = allLines.slice(allLines.findIndex(({ type }) => type === "header") + 1);
   const isAmountLast = lines.length < allLines.length && hasAmountsOnLastLine(lines);
-  const unreadLines = new Set(
-    lines.filter(
-      ({ type, dateText, descriptionCells }) =>
-        type === "text" && dateText && descriptionCells.length > 1,
-    ),
-  );
+  const unreadLines = new Set(lines.filter(resemblesRow));
   const rows = [];
   let isInTable = false;
   for (const [index, line] of lines.entries()) {
@@ -72,7 +80,7 @@ export function collectRows(allLines) {
       ? [...listPrecedingLines(lines, index), line]
       : [line, ...listFollowingLines(lines, index)];
     const { dateText } = rowLines[0];
-    if (!dateText && !isInTable) continue;
+    if (!dateText && (!isInTable || isForeignAmount(line, rows.at(-1)))) continue;
     isInTable = true;
     unreadLines.delete(rowLines[0]);
     const { debit, credit, amount, balance } = line;

@@ -5,6 +5,7 @@ import { normalizeWords } from "../../../statements/csv/words.js";
 import { getOverlap } from "./cells.js";
 
 const MAX_HEADER_LENGTH = 32;
+const MAX_TITLE_LENGTH = 48;
 const MONEY_ROLES = ["balance", "debit", "credit", "amount"];
 
 function getColumnRole(text) {
@@ -15,8 +16,21 @@ function getColumnRole(text) {
   return roles.includes("debit") && roles.includes("credit") ? "amount" : (roles[0] ?? "other");
 }
 
+/** US banks list deposits and withdrawals in separate tables, without signs. */
+function getAmountRole(tableTitle) {
+  const hasDeposits = /\bdeposits\b/i.test(tableTitle);
+  const hasWithdrawals = /\b(?:withdrawals|checks paid)\b|^fees$/i.test(tableTitle);
+  if (
+    hasDeposits === hasWithdrawals ||
+    tableTitle.length > MAX_TITLE_LENGTH ||
+    /[\d.]/.test(tableTitle)
+  )
+    return "amount";
+  return hasDeposits ? "credit" : "debit";
+}
+
 /** Returns `[{ role, start, end }]` when cells are the header of a transaction table, or null. */
-export function parseHeader(cells) {
+export function parseHeader(cells, tableTitle) {
   if (cells.length < 3 || cells.some(({ text }) => /\d/.test(text))) return null;
   const columns = cells.map(({ text, start, end }) => ({ role: getColumnRole(text), start, end }));
   const roles = columns.map((column) => column.role);
@@ -25,9 +39,10 @@ export function parseHeader(cells) {
 
   // An earlier "Value" or "Amount" holds the value date or a foreign amount.
   const amountIndex = hasDirectionColumns ? -1 : roles.lastIndexOf("amount");
-  return columns.map((column, index) =>
-    column.role === "amount" && index !== amountIndex ? { ...column, role: "other" } : column,
-  );
+  return columns.map((column, index) => {
+    if (column.role !== "amount") return column;
+    return { ...column, role: index === amountIndex ? getAmountRole(tableTitle) : "other" };
+  });
 }
 
 /** Without a header, a row ends with its amount, or with its amount and the balance. */
@@ -37,11 +52,17 @@ function assignTrailingCells(cells) {
   return { amount, balance };
 }
 
+/** Amounts and headers are often aligned differently, so a cell belongs to the nearest column. */
+export function getCellRole(cell, columns) {
+  const column = findMaxItem(columns, (candidate) => getOverlap(candidate, cell));
+  return cell.isInline && getOverlap(column, cell) <= 0 ? "other" : column.role;
+}
+
 /** Returns the cells of a row that are its `{ debit, credit, amount, balance }`, each optional. */
 export function assignMoneyCells(cells, columns) {
   if (!columns) return assignTrailingCells(cells);
   const entries = cells
     .filter((cell) => cell.money)
-    .map((cell) => [findMaxItem(columns, (column) => getOverlap(column, cell)).role, cell]);
+    .map((cell) => [getCellRole(cell, columns), cell]);
   return Object.fromEntries(entries.filter(([role]) => MONEY_ROLES.includes(role)));
 }

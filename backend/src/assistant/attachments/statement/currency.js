@@ -1,3 +1,4 @@
+// A currency is an ISO code, or "$", which names no single one.
 import { parseCurrency } from "../../../statements/csv/amountCells.js";
 
 // A bare code could be a word, as in "ALL ACCOUNTS", so it counts only with one of these contexts.
@@ -6,7 +7,7 @@ const CURRENCY_PATTERNS = [
   /(?:Amount|Balance|Betrag|Saldo|\bin|\ben) ([A-Z]{3})\b/g,
   /\(([A-Z]{3})\)/g,
   /\b([A-Z]{3}) (?:[Ss]tatement|[Aa]ccount)/g,
-  /([£€₹₺])/g,
+  /([£€₹₺$])/g,
 ];
 
 /** Returns the distinct currencies that are printed on the amounts of rows and balances. */
@@ -21,7 +22,9 @@ export function listAmountCurrencies(rows, balances) {
 /** Returns the currency that the text above the transactions names, or null. */
 export function findHeadingCurrency(headingText) {
   const currencies = CURRENCY_PATTERNS.flatMap((pattern) =>
-    [...headingText.matchAll(pattern)].map(([, label]) => parseCurrency(label)),
+    [...headingText.matchAll(pattern)].map(([, label]) =>
+      label === "$" ? label : parseCurrency(label),
+    ),
   );
   return currencies.find(Boolean) ?? null;
 }

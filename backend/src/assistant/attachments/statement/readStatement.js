@@ -6,7 +6,7 @@ import { reconcileRows } from "./reconcile.js";
 
 const TITLE_PATTERN =
   /statement|transactions|kontoauszug|relev[eé]|extracto|extrato|estratto|afschrift/i;
-const CARD_PATTERN = /minimum (?:re)?payment|credit limit|credit card statement/i;
+const CARD_PATTERN = /minimum (?:re)?payment|credit limit|credit card statement|payment due date/i;
 const PAGE_NUMBER_PATTERN =
   /\b(?:page|seite|p[aá]gina|blatt) (\d+) ?(?:of|von|sur|de|di|van|\/) ?(\d+)/gi;
 
@@ -28,7 +28,9 @@ function findBalance(balances, type) {
 
 function hasMissingPages(lines, balances) {
   const hasClosing = Boolean(findBalance(balances, "closing"));
-  if (!hasClosing && balances.at(-1)?.type === "carriedForward") return true;
+  // Some banks close a statement with a dated "carried forward". An undated one ends a page.
+  const lastBalance = balances.at(-1);
+  if (!hasClosing && lastBalance?.type === "carriedForward" && !lastBalance.isDated) return true;
   const matches = [...joinLines(lines).matchAll(PAGE_NUMBER_PATTERN)];
   const pageNumbers = new Set(matches.map(([, pageNumber]) => pageNumber));
   return matches.some(([, , pageCount]) => Number(pageCount) > pageNumbers.size);
@@ -59,12 +61,12 @@ export function readStatement(text) {
   if (rows.length === 0 || !isStatement) return null;
 
   const currencies = listAmountCurrencies(rows, balances);
+  const rowPeriod = getDateRange(rows.map((row) => row.dateText));
   const isComplete =
     status === "reconciled" && ["opening", "closing"].every((type) => findBalance(balances, type));
   return {
-    period:
-      headingLines.map((line) => findDateRange(line.text)).find(Boolean) ??
-      getDateRange(rows.map((row) => row.dateText)),
+    period: headingLines.map((line) => findDateRange(line.text)).find(Boolean) ?? rowPeriod,
+    rowPeriod,
     currency: currencies[0] ?? headingCurrency,
     status,
     transactions,

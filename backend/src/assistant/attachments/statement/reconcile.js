@@ -24,9 +24,9 @@ function detectDebtSigns(rows, { isCard, hasBalances }) {
   const minusCount = countItems(amounts, ({ value, mark }) => value.lt(0) && !mark);
   if (amounts.length === 0 || amounts.some(({ mark }) => mark === "debit")) return false;
   if (minusCount === 0) return amounts.some(({ mark }) => mark) || (isCard && hasBalances) || null;
-  if (minusCount * 2 > amounts.length) return false;
+  if (minusCount * 2 > amounts.length || hasRow(rows, SALARY_PATTERN, 1)) return false;
   if (isCard || hasRow(rows, CARD_REPAYMENT_PATTERN, -1)) return true;
-  return hasBalances || hasRow(rows, SALARY_PATTERN, 1) ? false : null;
+  return hasBalances || amounts.some(({ mark }) => mark) ? false : null;
 }
 
 function getPrintedAmount({ debit, credit, amount }, hasDebtSigns) {
@@ -87,7 +87,10 @@ export function reconcileRows(rows, { opening, closing, isCard }) {
 
   if (!result) return { status: "mismatch", transactions: [] };
   const { transactions, checkedCount } = result;
-  if (checkedCount === rows.length) return { status: "reconciled", transactions };
-  if (hasDebtSigns === null) return { status: "direction_unknown", transactions: [] };
-  return { status: "unchecked", transactions };
+  const isReconciled = checkedCount === rows.length;
+  // A balance that only rises could be savings or a card's debt.
+  const hasDirectionFromBalance = isReconciled && transactions.some(({ amount }) => amount.lt(0));
+  if (hasDebtSigns === null && !hasDirectionFromBalance)
+    return { status: "direction_unknown", transactions: [] };
+  return { status: isReconciled ? "reconciled" : "unchecked", transactions };
 }

@@ -1,10 +1,14 @@
-import { formatMoney } from "@bideworth/domain/money";
+import { formatMoney, isCurrencyCode } from "@bideworth/domain/money";
 import { formatAmount, sumAmounts } from "../../../statements/statementValues.js";
 import { listWords } from "../../guide/searchTerms.js";
 import { listQuestionTerms, quoteText } from "../passages.js";
 
 const LARGEST_PAYMENT_COUNT = 3;
+const MAX_MENTION_COUNT = 3;
 const MAX_DESCRIPTION_LENGTH = 60;
+// Words of a question that name no payee, although descriptions are full of them.
+const BANKING_TERM_PATTERN =
+  /^(?:\d+|account|balance|bank|card|money|paid|pay|payment|total|transaction)s?$/;
 const NUMBER_FORMAT = new Intl.NumberFormat("en-GB", { minimumFractionDigits: 2 });
 
 const PROBLEM_TEXTS = {
@@ -18,7 +22,7 @@ const PROBLEM_TEXTS = {
   direction_unknown:
     "It doesn’t show which amounts are money in and which are money out, so I haven’t added it up.",
   unverifiable:
-    "It has no opening and closing balance to check my reading against, so I won’t give you a total that could be wrong.",
+    "I couldn’t find an opening and closing balance to check my reading against, so I won’t give you a total that could be wrong.",
 };
 
 /** Returns the key of PROBLEM_TEXTS that rules out a total, or null. */
@@ -53,18 +57,30 @@ function listLargestPayments(transactions) {
 function listMentions(transactions, question) {
   const wordLists = transactions.map(({ description }) => listWords(description));
   return listQuestionTerms(question)
+    .filter((term) => !BANKING_TERM_PATTERN.test(term))
     .map((term) => ({
       term,
       ...getTotals(transactions.filter((_, index) => wordLists[index].includes(term))),
     }))
-    .filter(({ transactionCount }) => transactionCount > 0);
+    .filter(({ transactionCount }) => transactionCount > 0)
+    .slice(0, MAX_MENTION_COUNT);
 }
 
-/** A dollar sign names no single currency, so it is repeated as printed. */
-function createMoneyFormatter(currency, text) {
-  if (currency) return (amount) => formatMoney(amount, currency);
-  const symbol = text.includes("$") ? "$" : "";
-  return (amount) => symbol + NUMBER_FORMAT.format(amount);
+function createMoneyFormatter(currency) {
+  if (isCurrencyCode(currency)) return (amount) => formatMoney(amount, currency);
+  return (amount) => (currency ?? "") + NUMBER_FORMAT.format(amount);
+}
+
+function describePeriod({ firstDateText, lastDateText }) {
+  return `${firstDateText} to ${lastDateText}`;
+}
+
+function describeCheck({ isComplete, status, rowPeriod }) {
+  if (isComplete) return "That agrees with the balances it shows.";
+  // Pages may be missing at either end, so this names the rows that were counted.
+  if (status === "reconciled")
+    return `Those rows run from ${describePeriod(rowPeriod)} and agree with its running balance.`;
+  return "I couldn’t find an opening and closing balance to check that against.";
 }
 
 function describeTotals({ transactionCount, totalIn, totalOut }, formatValue) {
@@ -74,7 +90,7 @@ function describeTotals({ transactionCount, totalIn, totalOut }, formatValue) {
 
 export function summarizeStatement(statement, { question, ...extraction }) {
   const { period, currency, transactions, status } = statement;
-  const heading = `Statement, ${period.firstDateText} to ${period.lastDateText}`;
+  const heading = `Statement, ${describePeriod(period)}`;
   const problem = findProblem(statement, extraction);
   if (problem) return { period, currency, problem, text: `${heading}. ${PROBLEM_TEXTS[problem]}` };
 
@@ -82,16 +98,13 @@ export function summarizeStatement(statement, { question, ...extraction }) {
   const largestPayments = listLargestPayments(transactions);
   const mentions = listMentions(transactions, question);
   const isReconciled = status === "reconciled";
-  const formatValue = createMoneyFormatter(currency, extraction.text);
-  const checkText = isReconciled
-    ? "That agrees with the balances it shows."
-    : "It has no opening and closing balance to check that against.";
+  const formatValue = createMoneyFormatter(currency);
   const paymentLines = largestPayments.map(
     ({ amount, description, dateText }) =>
       `• ${formatValue(amount)}, ${quoteText(description, MAX_DESCRIPTION_LENGTH)}, ${dateText}`,
   );
   const paragraphs = [
-    `${heading}: ${describeTotals(totals, formatValue)} ${checkText}`,
+    `${heading}: ${describeTotals(totals, formatValue)} ${describeCheck(statement)}`,
     ...mentions.map(
       (mention) => `Rows that mention “${mention.term}”: ${describeTotals(mention, formatValue)}`,
     ),

@@ -3,14 +3,17 @@ import { createGuideSource } from "./sources.js";
 export const COUNTRY_NOTES = [
   {
     id: "es-beckham",
+    countryCode: "ES",
     title: "Spain’s Beckham law",
-    topics: `beckham, modelo 149, spain special regime, spain flat rate, spain expat tax, spain tax break,
+    topics: `beckham law, beckham regime, beckham rule, beckham tax, beckham spain,
+      modelo 149, spain special regime, spain flat rate, spain expat tax, spain tax break,
       move spain tax`,
     text: "If you move to Spain for qualifying work and weren’t resident there in the previous five years, you can choose a special regime for your first year of residence and the next five. Employment income, including pay for work abroad, is taxed at 24% up to €600,000 and 47% above that. You apply on Modelo 149 within six months of starting the work.",
     source: createGuideSource("es-beckham"),
   },
   {
     id: "pt-ifici",
+    countryCode: "PT",
     title: "Portugal’s NHR and its successor, IFICI",
     topics: `nhr, ifici, non habitual, portugal special regime, portugal flat rate, portugal expat tax,
       portugal tax break, move portugal tax`,
@@ -19,6 +22,7 @@ export const COUNTRY_NOTES = [
   },
   {
     id: "it-impatriati",
+    countryCode: "IT",
     title: "Italy’s regime for incoming workers",
     topics: "impatriati, italy special regime, italy expat tax, italy tax break, move italy tax",
     text: "Qualifying workers who move to Italy are taxed on only 50% of their earnings there, on up to €600,000 a year. You must not have been resident in Italy in the previous three tax years, or longer if you stay with the same employer or group. You also commit to staying tax resident for four years.",
@@ -26,6 +30,7 @@ export const COUNTRY_NOTES = [
   },
   {
     id: "nl-expat-scheme",
+    countryCode: "NL",
     title: "The Dutch expat scheme (30% ruling)",
     topics: `30 ruling, netherlands expat scheme, netherlands expat tax, netherlands tax break,
       move netherlands tax`,
@@ -34,6 +39,7 @@ export const COUNTRY_NOTES = [
   },
   {
     id: "cy-non-dom",
+    countryCode: "CY",
     title: "Cyprus non-dom status",
     topics: `cyprus non dom, cyprus nondom, cyprus non domiciled, cyprus dividend tax, cyprus 60 day,
       special defence contribution, move cyprus tax`,
@@ -42,6 +48,7 @@ export const COUNTRY_NOTES = [
   },
   {
     id: "ae-certificate",
+    countryCode: "AE",
     title: "A UAE tax residency certificate",
     topics: `uae certificate, uae tax certificate, uae trc, emaratax, uae prove resident, uae income tax,
       uae tax free, move uae tax`,
@@ -50,22 +57,26 @@ export const COUNTRY_NOTES = [
   },
   {
     id: "de-exit-tax",
+    countryCode: "DE",
     title: "Germany’s exit tax",
-    topics: "germany exit tax, leave germany, wegzugsteuer, wegzugsbesteuerung",
+    topics: "germany exit tax, leave germany tax, wegzugsteuer, wegzugsbesteuerung",
     text: "Leaving Germany can count as selling your shares in any company of which you held at least 1% at some time in the last five years. It applies if you were fully taxable there for at least seven of the last twelve years. You can ask to pay in seven yearly instalments, normally against security, and the tax can lapse if you return within seven years.",
     source: createGuideSource("leaving-germany-exit-tax"),
   },
   {
     id: "fr-exit-tax",
+    countryCode: "FR",
     title: "France’s exit tax",
-    topics: "france exit tax, leave france",
+    topics: "france exit tax, leave france tax",
     text: "France taxes unrealised gains on shares when you leave if you were resident for at least 6 of the previous 10 years, and your household’s holdings are worth more than €800,000 or carry at least 50% of a company’s profits. Payment can often be deferred. Gains that you deferred earlier can fall due without those thresholds.",
     source: createGuideSource("leaving-france-exit-tax"),
   },
   {
     id: "ca-departure-tax",
+    countryCode: "CA",
     title: "Canada’s departure tax",
-    topics: "canada exit tax, canada departure tax, leave canada, deemed disposition, t1243, t1161",
+    topics:
+      "canada exit tax, canada departure tax, leave canada tax, deemed disposition, t1243, t1161",
     text: "When you stop being resident, Canada treats most of what you own as sold at its market value that day. Canadian real estate and registered plans are among the exceptions. You report the gains on Form T1243 with your return for that year, and can choose to defer the tax, which may need security.",
     source: createGuideSource("leaving-canada-departure-tax"),
   },

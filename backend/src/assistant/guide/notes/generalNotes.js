@@ -91,7 +91,7 @@ export const GENERAL_NOTES = [
   {
     id: "exit-taxes",
     title: "Leaving a country, and exit taxes",
-    topics: `exit tax, departure tax, leave country tax, leave country permanently, leave country good,
+    topics: `exit tax, departure tax, leave country,
       move abroad, move another country, move country tax, emigrate tax, unrealised gains, stop tax resident`,
     text: "Some countries tax gains that you haven’t yet cashed in when you stop being resident. Germany, France, Spain, the Netherlands, Norway, Canada and Australia all have such a rule, with different thresholds and ways to defer it. Before you move, fix the date your residence ends, count your past years of residence and list what you own with its value on that date.",
     source: createGuideSource("exit-taxes-when-a-family-moves"),

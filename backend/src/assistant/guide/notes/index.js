@@ -1,5 +1,6 @@
-// A note is `{ id, title, topics, text, source }`. `topics` lists, with commas between them, the
-// ways in which members ask about it. A question matches when it has every word of one topic.
+// A note is `{ id, countryCode, title, topics, text, source }`; a general one has no countryCode.
+// `topics` lists, with commas between them, the ways in which members ask about it. A question
+// matches when it has every word of one topic.
 import { COUNTRY_NOTES } from "./countryNotes.js";
 import { GENERAL_NOTES } from "./generalNotes.js";
 import { UK_NOTES } from "./ukNotes.js";

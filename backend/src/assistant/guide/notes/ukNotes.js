@@ -3,6 +3,7 @@ import { createGuideSource } from "./sources.js";
 export const UK_NOTES = [
   {
     id: "uk-split-year",
+    countryCode: "GB",
     title: "UK split-year treatment",
     topics: `split year, uk split year, uk mid year, uk midyear, uk halfway year, uk partway year,
       uk part year, uk middle tax year`,
@@ -11,6 +12,7 @@ export const UK_NOTES = [
   },
   {
     id: "uk-leaving",
+    countryCode: "GB",
     title: "Leaving the UK",
     topics: "leave uk, left uk, p85, hmrc leave, hmrc move abroad, uk move abroad, emigrate uk",
     text: "Tell HMRC if you are leaving for good, or going to work abroad full time for at least a whole tax year. Use form P85, or the residence pages (SA109) if you send a Self Assessment return. HMRC then works out whether you are owed a refund for that year. UK income, such as rent, can stay taxable after you go.",
@@ -21,6 +23,7 @@ export const UK_NOTES = [
   },
   {
     id: "uk-temporary-non-residence",
+    countryCode: "GB",
     title: "Returning to the UK within five years",
     topics:
       "temporary non resident, return live uk, move back uk, come back uk, uk five year rule, uk exit tax",
@@ -29,14 +32,16 @@ export const UK_NOTES = [
   },
   {
     id: "uk-fig-regime",
+    countryCode: "GB",
     title: "UK foreign income and gains (FIG) regime",
     topics: `fig regime, fig relief, fig claim, fig uk, fig tax, fig rules, foreign income gains, non dom,
-      nondom, non domiciled, remittance basis, uk foreign income`,
+      nondom status, non domiciled, remittance basis, uk foreign income`,
     text: "The remittance basis for non-doms ended on 6 April 2025, and UK residents now generally pay tax on their worldwide income and gains. If you arrive after at least 10 consecutive tax years of non-residence, you can claim relief on qualifying foreign income and gains in your first four years. You claim year by year, and a claim costs you that year’s personal allowance.",
     source: createGuideSource("uk-non-dom"),
   },
   {
     id: "uk-inheritance-tax",
+    countryCode: "GB",
     title: "UK inheritance tax on assets abroad",
     topics: "inheritance tax, uk inheritance tax, iht, uk long term resident",
     text: "Since 6 April 2025, residence rather than domicile decides whether UK inheritance tax reaches your assets abroad. It normally does once you have been UK resident for at least 10 of the previous 20 tax years. After you leave, that lasts for between 3 and 10 more years, depending on how long you lived there.",

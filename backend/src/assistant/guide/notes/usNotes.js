@@ -3,6 +3,7 @@ import { createGuideSource } from "./sources.js";
 export const US_NOTES = [
   {
     id: "us-citizens-abroad",
+    countryCode: "US",
     title: "US citizens living abroad",
     topics: `us citizen tax, us citizen file, us citizen abroad, us tax abroad, us file abroad,
       citizenship based tax, feie, foreign earned income, 2555, physical presence test, bona fide`,
@@ -11,6 +12,7 @@ export const US_NOTES = [
   },
   {
     id: "us-fbar",
+    countryCode: "US",
     title: "FBAR: reporting accounts outside the US",
     topics: "fbar, fincen, us report foreign account, foreign bank account report",
     text: "A US citizen or resident files an FBAR when the highest balances of their accounts outside the US add up to more than $10,000 in a calendar year. The limit is for all the accounts together. It goes to FinCEN online, separately from your tax return, and is due on 15 April, with an automatic extension to 15 October.",
@@ -18,6 +20,7 @@ export const US_NOTES = [
   },
   {
     id: "us-fatca",
+    countryCode: "US",
     title: "FATCA and Form 8938",
     topics: "fatca, 8938, us foreign financial assets",
     text: "US taxpayers report foreign financial assets on Form 8938 once they pass a threshold. If you qualify as living abroad and don’t file jointly, that is more than $200,000 at the end of the year or more than $300,000 at any time. For a joint return it is $400,000 and $600,000. The thresholds are lower if you live in the US. The form doesn’t replace the FBAR.",
@@ -25,6 +28,7 @@ export const US_NOTES = [
   },
   {
     id: "us-expatriation",
+    countryCode: "US",
     title: "Giving up US citizenship or a green card",
     topics: `renounce citizenship, renounce us, renunciation, us exit tax, covered expatriate,
       surrender green card, abandon green card, green card exit tax`,
