@@ -30,3 +30,10 @@ test("ticking the Priority Action removes it", async () => {
   await pressElement("checkbox", ACTION_TITLE);
   await waitFor(() => expect(screen.queryByText(ACTION_TITLE)).not.toBeOnTheScreen());
 });
+
+test("changing the answer to I Know This removes the Priority Action", async () => {
+  await pressButton(/Marked Not Me/);
+  await pressButton("Change to I Know This");
+  await screen.findByText("You said you know this charge.");
+  expect(screen.queryByText(ACTION_TITLE, { includeHiddenElements: true })).not.toBeOnTheScreen();
+});

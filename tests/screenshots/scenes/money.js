@@ -18,6 +18,7 @@ export async function captureHome({ page, captureScreen, logIn, pressButton, wai
   await pressButton("Back");
   await pressButton(/^Net worth/);
   await waitForText("By currency");
+  await page.getByLabel("Chart of net worth over time").click();
   await captureScreen("net-worth");
   await scrollToText(page, "By account type");
   await captureScreen("net-worth-split");
@@ -51,7 +52,13 @@ export async function captureAccounts({
   await captureScreen("manual-account");
 }
 
-export async function captureTransactions({ captureScreen, logIn, pressButton, waitForText }) {
+export async function captureTransactions({
+  page,
+  captureScreen,
+  logIn,
+  pressButton,
+  waitForText,
+}) {
   await logIn(TEST_LOGINS.member);
   await pressButton("See all transactions");
   await waitForText("Yesterday");
@@ -59,8 +66,9 @@ export async function captureTransactions({ captureScreen, logIn, pressButton, w
   await pressButton("Not Me");
   await pressButton("Back");
   await waitForText("Contact your bank about");
+  await scrollToText(page, "Priority Actions");
   await captureScreen("not-me");
-  await pressButton(/^Streamly/);
+  await pressButton(/^Zenith Digital/);
   await waitForText("On your statement");
   await captureScreen("transaction");
 }
@@ -92,4 +100,26 @@ export async function captureProperty({
   await captureScreen("property-mortgage");
   await pressButton("Continue");
   await captureScreen("property-review");
+}
+
+export async function captureMissingRate({
+  captureScreen,
+  logIn,
+  pressButton,
+  pressElement,
+  fillField,
+  waitForText,
+}) {
+  await logIn(TEST_LOGINS.newcomer);
+  await pressButton("Add an account or debt by hand");
+  await fillField("Name", "Cairo savings");
+  await pressButton(/Currency/);
+  await fillField("Search currencies", "EGP");
+  await pressElement("radio", /EGP/);
+  await fillField("Balance in EGP", "12.500.000");
+  await pressButton("Save");
+  await waitForText("No exchange rate for EGP");
+  await captureScreen("missing-rate");
+  await pressButton("Add rate");
+  await captureScreen("custom-rate");
 }

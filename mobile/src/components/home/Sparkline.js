@@ -23,12 +23,18 @@ export default function Sparkline({ history }) {
   const colors = useThemeColors();
   return (
     <View aria-hidden style={styles.container}>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Polyline
           points={getPoints(history.map(({ total }) => Number(total)))}
           fill="none"
           stroke={colors.onGradient}
           strokeWidth={STROKE_WIDTH}
+          vectorEffect="non-scaling-stroke"
           strokeLinecap="round"
           strokeLinejoin="round"
         />

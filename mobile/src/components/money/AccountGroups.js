@@ -14,11 +14,8 @@ export default function AccountGroups({ overview, scope }) {
   const { t } = useTranslation();
   const { accounts, subtotals, currency, connections = [] } = overview;
 
-  function getStatusText({ connectionId, balanceUpdatedAt }) {
-    return connections.find(({ id }) => id === connectionId)?.status === "needs_reconnect"
-      ? t("money.accounts.needsReconnect")
-      : t("money.accounts.updated", { time: formatInstant(balanceUpdatedAt) });
-  }
+  const needsReconnect = ({ connectionId }) =>
+    connections.some(({ id, status }) => id === connectionId && status === "needs_reconnect");
 
   const accountsByOwner = groupItems(accounts, (account) => account.owner);
   return ACCOUNT_OWNERS.filter((owner) => accountsByOwner.has(owner)).map((owner) => {
@@ -39,7 +36,8 @@ export default function AccountGroups({ overview, scope }) {
               key={account.id}
               account={account}
               scope={scope}
-              note={getStatusText(account)}
+              note={t("money.accounts.updated", { time: formatInstant(account.balanceUpdatedAt) })}
+              needsReconnect={needsReconnect(account)}
             />
           ))}
         </Card>

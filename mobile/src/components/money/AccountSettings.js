@@ -5,6 +5,7 @@ import Card from "../ui/Card";
 import ConfirmSheet from "../ui/ConfirmSheet";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
+import SectionTitle from "../ui/SectionTitle";
 import SwitchRow from "../ui/SwitchRow";
 import OwnerPicker from "./OwnerPicker";
 
@@ -19,6 +20,7 @@ export default function AccountSettings({ account, property }) {
 
   return (
     <>
+      <SectionTitle title={t("money.account.settings")} />
       <OwnerPicker owner={account.owner} onChange={(owner) => changeAction.runAction({ owner })} />
       {account.memberIds.length > 1 && (
         <Notice

@@ -14,11 +14,12 @@ const OPTIONS = [
   { routeName: "ManualAccount", icon: "create", tone: "secondary", textKey: "money.manual.open" },
 ];
 
-export default function AddMoneyRows({ onSelect }) {
+export default function AddMoneyRows({ onSelect, omittedRouteName }) {
   const { t } = useTranslation();
+  const options = OPTIONS.filter(({ routeName }) => routeName !== omittedRouteName);
   return (
     <Card isGroup>
-      {OPTIONS.map(({ routeName, textKey, ...tileProps }) => (
+      {options.map(({ routeName, textKey, ...tileProps }) => (
         <Row
           key={routeName}
           {...tileProps}

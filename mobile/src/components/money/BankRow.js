@@ -5,17 +5,10 @@ import { formatInstant, formatShortDate, getLocalDate } from "../../utils/dates"
 import { getErrorText } from "../../utils/errorText";
 import Button from "../ui/Button";
 import ConfirmSheet from "../ui/ConfirmSheet";
-import Pill from "../ui/Pill";
-import Row from "../ui/Row";
+import Icon from "../ui/Icon";
 import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
-
-const TONES_BY_STATUS = {
-  active: "success",
-  linking: "info",
-  delayed: "warning",
-  needs_reconnect: "danger",
-};
+import LedgerRow from "./LedgerRow";
 
 /** A connection's status. It opens a sheet to refresh, reconnect or disconnect. */
 export default function BankRow({ connection }) {
@@ -35,7 +28,7 @@ export default function BankRow({ connection }) {
 
   return (
     <>
-      <Row
+      <LedgerRow
         icon="business"
         tone="info"
         title={institutionName}
@@ -44,10 +37,9 @@ export default function BankRow({ connection }) {
             ? t("common.updating")
             : t("money.accounts.updated", { time: formatInstant(lastSyncAt) })
         }
-        trailing={
-          <Pill tone={TONES_BY_STATUS[status]} label={t(`money.bank.statuses.${status}`)} />
-        }
-        hasChevron
+        trailing={<Icon name="ellipsis-horizontal" size={18} color="textSecondary" />}
+        note={t(`money.bank.statuses.${status}`)}
+        noteColor={problemCode ? "warning" : "textSecondary"}
         onPress={menuDisclosure.onOpen}
       />
       <Sheet disclosure={menuDisclosure} title={institutionName}>

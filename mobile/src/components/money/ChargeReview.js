@@ -7,6 +7,9 @@ import Inline from "../ui/Inline";
 import Pill from "../ui/Pill";
 import AnswerButtons from "./AnswerButtons";
 
+// The width of the row's tile and gap, so that the question lines up under its charge.
+const TEXT_INSET = 50;
+
 export default function ChargeReview({ charge }) {
   const { t } = useTranslation();
   const formatMoney = useMoneyFormatter();
@@ -33,4 +36,6 @@ export default function ChargeReview({ charge }) {
   );
 }
 
-const styles = StyleSheet.create({ review: { gap: 10, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  review: { gap: 8, paddingBottom: 10, paddingLeft: TEXT_INSET },
+});

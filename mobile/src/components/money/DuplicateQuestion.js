@@ -4,10 +4,10 @@ import useDuplicateQuestion from "../../hooks/money/useDuplicateQuestion";
 import Card from "../ui/Card";
 import Money from "../ui/Money";
 import Notice from "../ui/Notice";
-import Row from "../ui/Row";
 import Text from "../ui/Text";
 import { ACCOUNT_TILES, describeAccountSource } from "./accountAppearance";
 import AnswerButtons from "./AnswerButtons";
+import LedgerRow from "./LedgerRow";
 
 export default function DuplicateQuestion({ duplicate }) {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export default function DuplicateQuestion({ duplicate }) {
       </Text>
       <View>
         {[keptAccount, account].map((item) => (
-          <Row
+          <LedgerRow
             key={item.id}
             {...ACCOUNT_TILES[item.type]}
             title={item.name}

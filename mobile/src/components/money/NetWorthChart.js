@@ -1,6 +1,7 @@
 import { getHistoryChange } from "@bideworth/domain/money";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { Platform, useWindowDimensions } from "react-native";
 import { LineChart } from "react-native-chart-kit/v2";
 import { GUTTER } from "../../constants/layout";
 import useMoneyFormatter from "../../hooks/useMoneyFormatter";
@@ -15,6 +16,8 @@ const CHART_HEIGHT = 200;
 // The card's padding and border.
 const CARD_INSET = 15;
 
+const SYSTEM_FONT_FAMILY = Platform.select({ ios: "System", default: "sans-serif" });
+
 const TRENDS_BY_SIGN = {
   1: { textKey: "rose", tone: "success", icon: "trending-up" },
   0: { textKey: "unchanged", tone: "info", icon: "remove" },
@@ -26,6 +29,8 @@ export default function NetWorthChart({ history, currency }) {
   const colors = useThemeColors();
   const formatMoney = useMoneyFormatter();
   const { width } = useWindowDimensions();
+  const [selectedDate, setSelectedDate] = useState(null);
+  const selectedPoint = history.find(({ date }) => date === selectedDate);
   const change = getHistoryChange(history);
   const { textKey, ...pillProps } = TRENDS_BY_SIGN[Math.sign(change)];
 
@@ -40,7 +45,23 @@ export default function NetWorthChart({ history, currency }) {
           })}
         />
       </Inline>
+      <Text variant="label" color={selectedPoint ? "text" : "textSecondary"}>
+        {selectedPoint
+          ? t("money.netWorth.totalOnDate", {
+              amount: formatMoney(selectedPoint.total, currency),
+              date: formatShortDate(selectedPoint.date),
+            })
+          : t("money.netWorth.tapHint")}
+      </Text>
       <LineChart
+        // The chart keeps its selection by index, which another range must not inherit.
+        key={history[0].date}
+        interaction={{
+          mode: "tap",
+          onSelect: ({ index }) => setSelectedDate(history[index].date),
+          onDeselect: () => setSelectedDate(null),
+        }}
+        crosshair
         accessibilityLabel={t("money.netWorth.chart")}
         data={history.map(({ date, total }) => ({
           label: formatShortDate(date),
@@ -63,6 +84,7 @@ export default function NetWorthChart({ history, currency }) {
           axis: colors.cardBorder,
           text: colors.textSecondary,
           mutedText: colors.textSecondary,
+          typography: { fontFamily: SYSTEM_FONT_FAMILY },
           series: [colors.secondary],
         }}
       />

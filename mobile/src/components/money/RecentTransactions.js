@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { formatShortDate } from "../../utils/dates";
 import Card from "../ui/Card";
 import SectionTitle from "../ui/SectionTitle";
 import TransactionItem from "./TransactionItem";
@@ -22,7 +23,15 @@ export default function RecentTransactions({ transactions, listParams }) {
       />
       <Card isGroup>
         {transactions.map((transaction) => (
-          <TransactionItem key={transaction.id} transaction={transaction} />
+          <TransactionItem
+            key={transaction.id}
+            transaction={transaction}
+            detail={
+              listParams.accountId
+                ? undefined
+                : `${formatShortDate(transaction.date)} · ${transaction.accountName}`
+            }
+          />
         ))}
       </Card>
     </>

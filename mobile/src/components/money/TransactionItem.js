@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useAmountMask from "../../hooks/chat/useAmountMask";
+import useChargeReview from "../../hooks/money/useChargeReview";
 import useDisclosure from "../../hooks/useDisclosure";
 import { formatDate } from "../../utils/dates";
 import Money from "../ui/Money";
@@ -9,6 +10,24 @@ import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 import ChargeReview from "./ChargeReview";
 import TransactionRow from "./TransactionRow";
+
+/** Shows the member's answer, with a link that corrects a wrong tap. */
+function ReviewNotice({ transaction: { id, review } }) {
+  const { t } = useTranslation();
+  const { knownAction, notMeAction } = useChargeReview(id);
+  const isDisowned = review === "not_me";
+  return (
+    <Notice
+      tone={isDisowned ? "danger" : "success"}
+      icon={isDisowned ? "flag" : "checkmark-circle"}
+      text={t(`money.flags.answers.${review}.text`)}
+      link={{
+        label: t(`money.flags.answers.${review}.change`),
+        onPress: (isDisowned ? knownAction : notMeAction).runAction,
+      }}
+    />
+  );
+}
 
 function TransactionSheet({ disclosure, transaction }) {
   const { t } = useTranslation();
@@ -23,8 +42,8 @@ function TransactionSheet({ disclosure, transaction }) {
   return (
     <Sheet disclosure={disclosure} title={formatBankText(transaction.merchant)}>
       <Money variant="figure" amount={transaction.amount} currency={transaction.currency} />
-      {transaction.review === "not_me" && (
-        <Notice tone="danger" icon="flag" title={t("money.transactions.disowned")} />
+      {["known", "not_me"].includes(transaction.review) && (
+        <ReviewNotice transaction={transaction} />
       )}
       {Object.entries(facts).map(([name, value]) => (
         <View key={name}>

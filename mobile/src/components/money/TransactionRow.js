@@ -2,23 +2,26 @@ import { useTranslation } from "react-i18next";
 import useAmountMask from "../../hooks/chat/useAmountMask";
 import { formatShortDate } from "../../utils/dates";
 import Money from "../ui/Money";
-import Row from "../ui/Row";
+import LedgerRow from "./LedgerRow";
 
 /** `detail` replaces the date. */
 export default function TransactionRow({ transaction, detail, onPress }) {
   const { t } = useTranslation();
   const maskText = useAmountMask();
   const isCredit = Number(transaction.amount) > 0;
-  const details = [
+  const isDisowned = transaction.review === "not_me";
+  const notes = [
     transaction.status === "pending" && t("money.transactions.statuses.pending"),
-    detail ?? formatShortDate(transaction.date),
+    isDisowned && t("money.flags.markedNotMe"),
   ];
   return (
-    <Row
+    <LedgerRow
       icon={isCredit ? "arrow-down" : "arrow-up"}
       tone={isCredit ? "success" : "primary"}
       title={maskText(transaction.merchant || t("money.transactions.unnamed"))}
-      detail={details.filter(Boolean).join(" · ")}
+      detail={detail ?? formatShortDate(transaction.date)}
+      note={notes.filter(Boolean).join(" · ")}
+      noteColor={isDisowned ? "warning" : "textSecondary"}
       trailing={
         <Money
           amount={transaction.amount}

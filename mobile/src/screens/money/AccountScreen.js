@@ -59,7 +59,6 @@ export default function AccountScreen({ route }) {
           account ? (
             <>
               <AccountSummary account={account} connection={connection} />
-              {!scope.partner && <AccountSettings account={account} property={property} />}
               <RecentTransactions
                 transactions={transactions}
                 listParams={{
@@ -68,6 +67,7 @@ export default function AccountScreen({ route }) {
                   ownerId: scope.ownerId,
                 }}
               />
+              {!scope.partner && <AccountSettings account={account} property={property} />}
             </>
           ) : (
             <StateMessage icon="wallet" title={t("money.account.missing")} />

@@ -1,13 +1,14 @@
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import Card from "../../components/ui/Card";
-import Notice from "../../components/ui/Notice";
+import AddMoneyRows from "../../components/money/AddMoneyRows";
+import CardSegment from "../../components/money/CardSegment";
 import ResourceView from "../../components/ui/ResourceView";
 import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
 import ScrollContainer from "../../components/ui/ScrollContainer";
 import SearchField from "../../components/ui/SearchField";
+import SectionTitle from "../../components/ui/SectionTitle";
 import { GAP } from "../../constants/layout";
 import useInstitutionSearch from "../../hooks/money/useInstitutionSearch";
 
@@ -20,14 +21,15 @@ export default function ConnectBankScreen({ navigation }) {
       <ScrollContainer
         component={FlatList}
         data={institutions}
+        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
             <SearchField label={t("money.connect.search")} value={query} onChangeText={setQuery} />
             <ResourceView resource={resource} />
           </View>
         }
-        renderItem={({ item: { id, name, countryCode } }) => (
-          <Card isGroup>
+        renderItem={({ item: { id, name, countryCode }, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === institutions.length - 1}>
             <Row
               emoji={getCountryFlag(countryCode)}
               title={name}
@@ -36,24 +38,24 @@ export default function ConnectBankScreen({ navigation }) {
                 navigation.replace("BankLink", { institutionId: id, institutionName: name })
               }
             />
-          </Card>
+          </CardSegment>
         )}
         ListFooterComponent={
-          <Notice
-            title={t("money.connect.notListed")}
-            text={t("money.connect.notListedText")}
-            links={[
-              {
-                label: t("money.accounts.importStatement"),
-                onPress: () => navigation.replace("StatementImport"),
-              },
-              { label: t("money.manual.open"), onPress: () => navigation.replace("ManualAccount") },
-            ]}
-          />
+          <View style={styles.footer}>
+            <SectionTitle title={t("money.connect.notListed")} />
+            <AddMoneyRows
+              omittedRouteName="ConnectBank"
+              onSelect={(routeName) => navigation.replace(routeName)}
+            />
+          </View>
         }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: GAP } });
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  header: { gap: GAP, paddingBottom: GAP },
+  footer: { gap: GAP, paddingTop: GAP },
+});
