@@ -102,7 +102,8 @@ export async function captureProperty({
   await captureScreen("property-review");
 }
 
-export async function captureMissingRate({
+// Scenes run in name order. This one adds an account, so it follows captureProperty's empty Home.
+export async function captureRateEntry({
   captureScreen,
   logIn,
   pressButton,

@@ -23,13 +23,13 @@ export default function LedgerRow({
     <Container style={styles.row} onPress={onPress}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.lines}>
-        <View style={styles.firstLine}>
+        <Inline style={styles.line}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <View style={styles.trailing}>{trailing}</View>
-        </View>
-        <Inline isSpread style={styles.secondLine}>
+        </Inline>
+        <Inline isSpread style={styles.line}>
           <Text variant="detail">{detail}</Text>
           {Boolean(note) && (
             <Text variant="detail" color={noteColor}>
@@ -45,8 +45,8 @@ export default function LedgerRow({
 const styles = StyleSheet.create({
   row: { minHeight: 56, flexDirection: "row", alignItems: "center", gap: 10, paddingVertical: 8 },
   lines: { flex: 1, gap: 1 },
-  firstLine: { flexDirection: "row", alignItems: "center", gap: 8 },
-  title: { flex: 1 },
-  trailing: { maxWidth: "65%" },
-  secondLine: { rowGap: 0 },
+  line: { rowGap: 0 },
+  // An amount that would leave the title less than this moves to its own line.
+  title: { flexGrow: 1, flexBasis: 72 },
+  trailing: { maxWidth: "100%" },
 });

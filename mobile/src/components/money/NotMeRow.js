@@ -27,7 +27,7 @@ export default function NotMeRow({ charge }) {
           role="checkbox"
           aria-checked={isDone}
           label={title}
-          icon={isDone ? "checkbox" : "square-outline"}
+          icon={isDone ? "checkmark-circle" : "ellipse-outline"}
           color={isDone ? "success" : "fieldBorder"}
           disabled={isDone}
           onPress={markDone}

@@ -21,10 +21,12 @@ function ReviewNotice({ transaction: { id, review } }) {
       tone={isDisowned ? "danger" : "success"}
       icon={isDisowned ? "flag" : "checkmark-circle"}
       text={t(`money.flags.answers.${review}.text`)}
-      link={{
-        label: t(`money.flags.answers.${review}.change`),
-        onPress: (isDisowned ? knownAction : notMeAction).runAction,
-      }}
+      links={[
+        {
+          label: t(`money.flags.answers.${review}.change`),
+          onPress: (isDisowned ? knownAction : notMeAction).runAction,
+        },
+      ]}
     />
   );
 }
