@@ -92,6 +92,21 @@ test("a merged account cannot be deleted while one copy is connected", async () 
   assert.equal(body.code, "account_is_linked");
 });
 
+test("a stale link's old pending row stays matched after the other link syncs", async () => {
+  const member = await createMemberWithDuplicate([
+    { ...FARE, date: "2026-06-01", status: "pending" },
+  ]);
+  await mergeDuplicate(member).expect(204);
+  for (const transactions of [[{ ...FARE, date: "2026-06-03" }], []]) {
+    bank.transactions = transactions;
+    await syncConnection(member.secondConnectionId);
+  }
+  assert.deepEqual(
+    (await fetchTransactions(member)).map(({ status }) => status),
+    ["booked"],
+  );
+});
+
 test("undoing a merge restores each account's transactions", async () => {
   const member = await createMemberWithDuplicate([FARE, FARE]);
   await mergeDuplicate(member).expect(204);

@@ -5,9 +5,12 @@ import {
   updateDuplicateMarks,
 } from "../../repositories/money/transactionIngestRepository.js";
 
-/** Recomputes the duplicate marks of one merge group. accountIds starts with the kept account. */
-export async function markDuplicateTransactions({ database }, accountIds) {
-  const transactions = await listStoredTransactions(database, { accountIds });
+/**
+ * Recomputes the duplicate marks of one merge group, from firstDate on when that is given.
+ * accountIds starts with the kept account.
+ */
+export async function markDuplicateTransactions({ database }, accountIds, firstDate) {
+  const transactions = await listStoredTransactions(database, { accountIds, firstDate });
   const duplicates = findMergeDuplicates(
     accountIds.map((id) => transactions.filter(({ accountId }) => accountId === id)),
   );

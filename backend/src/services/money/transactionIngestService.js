@@ -66,14 +66,22 @@ function getSyncPeriod(transactions, { firstDate }) {
   };
 }
 
+/**
+ * Returns the first date whose duplicate marks an ingest over `period` can change. Only a pending
+ * row matches one of another date, so earlier booked rows keep their marks.
+ */
+function getFirstRematchDate(period, storedTransactions) {
+  if (!period.firstDate) return null;
+  const [firstDate] = [period.firstDate, storedTransactions[0]?.date].sort();
+  return addDays(firstDate, -MAX_BOOKING_DELAY_DAYS);
+}
+
 async function planIngest(dependencies, { userId, accountId, transactions, syncPeriod }) {
   const { database } = dependencies;
   const account = await getOwnedAccount(dependencies, { userId, accountId });
   const accountIds = await listMergeGroupIds(database, accountId);
-  const storedTransactions = await listStoredTransactions(database, {
-    accountIds,
-    ...(syncPeriod ? getSyncPeriod(transactions, syncPeriod) : getFilePeriod(transactions)),
-  });
+  const period = syncPeriod ? getSyncPeriod(transactions, syncPeriod) : getFilePeriod(transactions);
+  const storedTransactions = await listStoredTransactions(database, { accountIds, ...period });
   const changes = reconcileTransactions(
     storedTransactions.filter((stored) => stored.accountId === accountId),
     transactions.map((transaction) => completeTransaction(transaction, account)),
@@ -88,7 +96,13 @@ async function planIngest(dependencies, { userId, accountId, transactions, syncP
   const addedCount = unseenAdditions.length;
   const counts = { addedCount, knownCount: transactions.length - addedCount };
   const repricedRows = listRepricedTransactions(storedTransactions, changes.replacements);
-  return { ...changes, uncheckedRows: [...unseenAdditions, ...repricedRows], accountIds, counts };
+  return {
+    ...changes,
+    uncheckedRows: [...unseenAdditions, ...repricedRows],
+    firstRematchDate: getFirstRematchDate(period, storedTransactions),
+    accountIds,
+    counts,
+  };
 }
 
 /** An addition with an id replaces that stored row, which is then no part of its history. */
@@ -124,12 +138,17 @@ export async function ingestTransactions(
 ) {
   return runWithUserLock(dependencies, userId, async (lockedDependencies) => {
     const { database } = lockedDependencies;
-    const { additions, replacements, droppedIds, knownIds, uncheckedRows, accountIds, counts } =
-      await planIngest(lockedDependencies, { userId, accountId, transactions, syncPeriod });
+    const plan = await planIngest(lockedDependencies, {
+      userId,
+      accountId,
+      transactions,
+      syncPeriod,
+    });
+    const { additions, replacements, droppedIds, knownIds, accountIds, counts } = plan;
     const flags = await findFlags(database, {
       userId,
       accountIds,
-      additions: uncheckedRows,
+      additions: plan.uncheckedRows,
       today,
     });
     const applyFlag = (row) =>
@@ -145,7 +164,9 @@ export async function ingestTransactions(
       isSync: Boolean(syncPeriod),
     });
     await deleteDroppedTransactions(database, droppedIds);
-    if (accountIds.length > 1) await markDuplicateTransactions(lockedDependencies, accountIds);
+    if (accountIds.length > 1) {
+      await markDuplicateTransactions(lockedDependencies, accountIds, plan.firstRematchDate);
+    }
     await clearDisprovedFlags(database, { userId, dayCount: NEW_MERCHANT_DAYS });
     return { ...counts, knownIds, flaggedCount: flags.size };
   });
