@@ -1,8 +1,10 @@
+import { createAnswerProvider } from "./adapters/answerProvider.js";
 import { createBankProvider } from "./adapters/bankProvider.js";
 import { createEcbRateSource } from "./adapters/ecbRateSource.js";
 import { createEncryptedFileStore } from "./adapters/encryptedFileStore.js";
 import { createSmtpMailer } from "./adapters/smtpMailer.js";
 import { systemClock } from "./adapters/systemClock.js";
+import { createTranscriber } from "./adapters/transcriber.js";
 import { runCommand } from "./commands/runCommand.js";
 import { readConfig } from "./config/readConfig.js";
 import { createServer } from "./createServer.js";
@@ -26,6 +28,8 @@ await runCommand(async () => {
     bankProvider: await createBankProvider(config, systemClock),
     fileStore: createEncryptedFileStore(config),
     exchangeRateSource: createEcbRateSource(config),
+    answerProvider: createAnswerProvider(config),
+    transcriber: config.transcriptionUrl ? createTranscriber(config) : null,
   });
   const { stop } = await startServer(server);
   stopOnSignal(stop);

@@ -1,5 +1,7 @@
+import { createAnswerProvider } from "@bideworth/backend/src/adapters/answerProvider.js";
 import { createEncryptedFileStore } from "@bideworth/backend/src/adapters/encryptedFileStore.js";
 import { createSmtpMailer } from "@bideworth/backend/src/adapters/smtpMailer.js";
+import { createTranscriber } from "@bideworth/backend/src/adapters/transcriber.js";
 import { readConfig } from "@bideworth/backend/src/config/readConfig.js";
 import { createServer } from "@bideworth/backend/src/createServer.js";
 import { connectDatabase } from "@bideworth/backend/src/database/connectDatabase.js";
@@ -10,6 +12,7 @@ import cors from "cors";
 import express from "express";
 import { createFakeBankProvider } from "./fakes/fakeBankProvider.js";
 import { createFakeRateSource } from "./fakes/fakeRateSource.js";
+import { createFakeTranscriber } from "./fakes/fakeTranscriber.js";
 import { startSmtpInbox } from "./fakes/smtpInbox.js";
 import { createDevRouter } from "./page/devRouter.js";
 
@@ -38,6 +41,8 @@ export async function createDevServer({ environment, clock, ...overrides }) {
     bankProvider: createFakeBankProvider(config, clock),
     exchangeRateSource: createFakeRateSource(clock),
     fileStore: createEncryptedFileStore(config),
+    answerProvider: createAnswerProvider(config),
+    transcriber: config.transcriptionUrl ? createTranscriber(config) : createFakeTranscriber(),
     ...overrides,
   });
   await refreshExchangeRates(server.dependencies);

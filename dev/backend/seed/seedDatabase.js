@@ -1,6 +1,7 @@
 import { findCredentialsByEmail } from "@bideworth/backend/src/repositories/auth/userRepository.js";
 import { getUtcDate } from "@bideworth/domain/calendar";
 import { seedAdvisor } from "./seedAdvisor.js";
+import { seedAssistant } from "./seedAssistant.js";
 import { seedMoney } from "./seedMoney.js";
 import { seedResidency } from "./seedResidency.js";
 import { seedUser } from "./seedUser.js";
@@ -20,4 +21,5 @@ export async function seedDatabase(dependencies) {
   await seedResidency(dependencies, context);
   await seedVault(dependencies, context);
   await seedAdvisor(dependencies, context);
+  await seedAssistant(dependencies, context);
 }

@@ -1,1 +1,3 @@
-export const ASSISTANT_CONTROLLERS = { public: [], member: [] };
+import { addAssistantRoutes } from "./assistantController.js";
+
+export const ASSISTANT_CONTROLLERS = { public: [], member: [addAssistantRoutes] };

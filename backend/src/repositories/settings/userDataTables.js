@@ -11,6 +11,8 @@ export const EXPORTED_TABLES = {
   advisors: `WHERE id IN (SELECT advisor_id FROM advisor_links ${BY_USER})`,
   alert_preferences: BY_USER,
   alerts: `${BY_USER} ORDER BY creation_order`,
+  assistant_turns: `${BY_USER} ORDER BY creation_order`,
+  assistant_usage: `${BY_USER} ORDER BY month_start`,
   bank_connections: BY_USER,
   billing_events: `${BY_USER} ORDER BY received_at`,
   custom_rates: BY_USER,

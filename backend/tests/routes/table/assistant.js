@@ -1,1 +1,16 @@
-export const ASSISTANT_ROWS = {};
+import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
+import { postQuestionFile } from "../../support/assistantQuestions.js";
+
+async function createTurn({ owner }) {
+  const bytes = createSamplePdf(["The notice period for the flat is two months."]);
+  return { turnId: (await postQuestionFile(owner.client, { bytes }).expect(200)).body.id };
+}
+
+// prettier-ignore
+export const ASSISTANT_ROWS = {
+  "GET /assistant": { access: "member", fixture: createTurn },
+  "GET /assistant/turns": { access: "member", fixture: createTurn },
+  "POST /assistant/turns": { access: "member", plan: "advanced", body: { text: "What is my net worth?" } },
+  "GET /assistant/turns/:turnId/file": { access: "owner", fixture: createTurn },
+  "DELETE /assistant/turns": { access: "member", fixture: createTurn },
+};

@@ -1,0 +1,163 @@
+import { addDays, getYear } from "@bideworth/domain/calendar";
+import {
+  getCountryPhrase,
+  getCountryPossessive,
+  getUkStartYear,
+} from "@bideworth/domain/residency";
+import { formatCount, formatPeriod, joinParagraphs } from "../answerText.js";
+import { extractCountries } from "./countryNames.js";
+import { createDecline, declineUnknownWords, UNCLEAR_DATES_TEXT } from "./declines.js";
+import { extractDuration, extractPeriod, getLastDate } from "./periods.js";
+import {
+  CHECKUP_WORDS,
+  DAY_WORDS,
+  QUALIFIER_PATTERN,
+  RULE_WORDS,
+  SCHENGEN_WORDS,
+  TRIP_WORDS,
+} from "./vocabulary.js";
+import { listBlockingWords } from "./words.js";
+
+const PERMISSION_PATTERN =
+  /\b((can|could|am|will|would|if) (i|we)|ok|okay|fine|safe|limits?|over)\b/;
+const ALL_COUNTRIES_PATTERN = /\b(countries|country|where)\b/;
+
+/** Reads the period and countries of text, and lists the words that `vocabulary` leaves unexplained. */
+function readSlots(text, vocabulary, periodOptions) {
+  const { period, remainingText: undatedText } = extractPeriod(text, periodOptions);
+  const { countryCodes, remainingText } = extractCountries(undatedText);
+  return { period, countryCodes, unknownWords: listBlockingWords(remainingText, vocabulary) };
+}
+
+/** Returns the year that the Residency tab files `period` under, or null when it is not a year. */
+function getScreenYear(period, { countryCode, today }) {
+  if (period.kind === "day" && period.fromDate === today) return getYear(today);
+  if (period.fromDate === `${getYear(today)}-01-01` && period.toDate === today)
+    return getYear(today);
+  if (period.kind !== "year" && period.kind !== "taxYear") return null;
+  if (!period.startYear) return period.year;
+  return countryCode === "GB" ? period.startYear + getYear(today) - getUkStartYear(today) : null;
+}
+
+/** Leads with the count for the kind of year that was asked, where the limit uses another. */
+function addRequestedYear(result, { countryCode, period }) {
+  if (!period) return result;
+  const isTaxYear = period.kind === "taxYear";
+  if (!countryCode) {
+    const note = isTaxYear && "Tax years differ by country, so each count uses its limit’s dates.";
+    return { text: joinParagraphs(note, result.text) };
+  }
+  const year = isTaxYear ? result.taxYear : result.calendarYear;
+  if (year?.firstDate === result.firstDate) return result;
+  const lead = year
+    ? `You were in ${getCountryPhrase(countryCode)} on ${formatCount(year.dayCount, "day")} of the ${isTaxYear ? "tax" : "calendar"} year ${formatPeriod(year.firstDate, year.lastDate)}. Your limit uses other dates.`
+    : `I don’t have ${getCountryPossessive(countryCode)} tax year, so this uses your limit’s dates.`;
+  return { text: joinParagraphs(lead, result.text) };
+}
+
+export function planResidencyDays({ text, today, previousArguments, previousCountryCode }) {
+  const anchorDate = previousArguments.year && `${previousArguments.year}-01-01`;
+  const { period, countryCodes, unknownWords } = readSlots(text, DAY_WORDS, { today, anchorDate });
+  if (unknownWords.length > 0) return declineUnknownWords(unknownWords);
+
+  const defaultCode = ALL_COUNTRIES_PATTERN.test(text) ? undefined : previousCountryCode;
+  return (countryCodes.length > 0 ? countryCodes : [defaultCode]).map((countryCode) => {
+    const year = period
+      ? getScreenYear(period, { countryCode, today })
+      : (previousArguments.year ?? getYear(today));
+    if (year === null) {
+      return createDecline(
+        "I count days for a whole year, such as “this year”, “last tax year” or “2025”. For months and single days, open the country on the Residency tab.",
+      );
+    }
+    return {
+      arguments: { countryCode, year },
+      refineResult: (result) => addRequestedYear(result, { countryCode, period }),
+    };
+  });
+}
+
+/** Returns `{ fromDate, toDate }`. Either is undefined when the question leaves it open. */
+function getTripDates({ period, duration }, { text, today, previousArguments }) {
+  if (!period && !duration) return previousArguments;
+  if (!period && duration.isExtension) {
+    const firstExtraDate = addDays(previousArguments.toDate ?? today, 1);
+    return {
+      fromDate: previousArguments.fromDate ?? firstExtraDate,
+      toDate: getLastDate(firstExtraDate, duration),
+    };
+  }
+  if (duration) {
+    if (period && period.kind !== "day") return {};
+    const { fromDate } = period ?? previousArguments;
+    // "2 weeks, leaving on 3 July" may start or end on that date.
+    if (!fromDate || /\b(leav|return)/.test(text)) return {};
+    return { fromDate, toDate: getLastDate(fromDate, duration) };
+  }
+  if (period.kind === "range") {
+    return {
+      fromDate:
+        period.fromDate ??
+        (/\buntil\b/.test(text) ? (previousArguments.fromDate ?? today) : undefined),
+      toDate: period.toDate,
+    };
+  }
+  return period.kind === "week" || /\b(all|whole|entire|spend|day trip)\b/.test(text) ? period : {};
+}
+
+export function planTrip(question) {
+  const { text, today, previousCountryCode } = question;
+  const { duration, remainingText } = extractDuration(text);
+  const { period, countryCodes, unknownWords } = readSlots(remainingText, TRIP_WORDS, {
+    today,
+    isFuture: true,
+  });
+  // Once the country is named, the purpose of the trip cannot change the count.
+  const isPurposeOnly =
+    countryCodes.length > 0 &&
+    PERMISSION_PATTERN.test(text) &&
+    !unknownWords.some((word) => QUALIFIER_PATTERN.test(word));
+  if (unknownWords.length > 0 && !isPurposeOnly) return declineUnknownWords(unknownWords);
+  if (period?.kind === "invalid") return createDecline(UNCLEAR_DATES_TEXT);
+
+  const [countryCode = previousCountryCode] = countryCodes;
+  const { fromDate, toDate } = getTripDates({ period, duration }, question);
+  if (!countryCode || countryCodes.length > 1 || !fromDate || !toDate) {
+    return createDecline(
+      "To check a trip I need one country, a first day and a last day, such as “Can I go to Spain from 3 to 17 July?”",
+    );
+  }
+  return { arguments: { countryCode, fromDate, toDate } };
+}
+
+export function planSchengenAllowance({ text, today }) {
+  const undatedText = text.replace(/\b(last|past) 180 days\b|\btoday\b/, "");
+  const { period, countryCodes, unknownWords } = readSlots(undatedText, SCHENGEN_WORDS, { today });
+  if (unknownWords.length > 0) return declineUnknownWords(unknownWords);
+  if (period || countryCodes.length > 0) {
+    return createDecline(
+      "I count Schengen days for the whole area, over the 180 days to today. Ask “How many Schengen days do I have left?”, or give me a trip’s country and dates.",
+    );
+  }
+  return { arguments: {} };
+}
+
+export function planResidencyRule({ text, today, previousCountryCode }) {
+  const { countryCodes, unknownWords } = readSlots(text, RULE_WORDS, { today });
+  if (unknownWords.length > 0) return declineUnknownWords(unknownWords);
+  if (countryCodes.length > 0)
+    return countryCodes.map((countryCode) => ({ arguments: { countryCode } }));
+  if (/\b(statutory|srt)\b/.test(text)) return { arguments: { countryCode: "GB" } };
+  if (/\bsubstantial presence\b/.test(text)) return { arguments: { countryCode: "US" } };
+  if (previousCountryCode && !/\b183\b/.test(text))
+    return { arguments: { countryCode: previousCountryCode } };
+  return {
+    ...createDecline("Name the country, such as “How does Spain count days?”"),
+    searchesGuide: true,
+  };
+}
+
+export function planTaxCheckup({ text }) {
+  const unknownWords = listBlockingWords(text.replace(/\b(today|this year)\b/, ""), CHECKUP_WORDS);
+  return unknownWords.length > 0 ? declineUnknownWords(unknownWords) : { arguments: {} };
+}

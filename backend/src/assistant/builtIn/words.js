@@ -1,0 +1,105 @@
+import { normalizeSearchText } from "@bideworth/domain/text";
+import { isSpellingOf } from "../spelling.js";
+import { FILLER_WORDS, KNOWN_WORDS, QUALIFIER_PATTERN, splitWords } from "./vocabulary.js";
+
+// Only these words are corrected, so that a name such as "Costa" never becomes "cost".
+const KEYWORDS = splitWords(`what many much have worth balance balances account accounts money spend
+  spent spending payments charges unexpected unusual suspicious subscriptions transactions days nights
+  left remaining limit resident residency residence schengen allowance rules checkup issues attention
+  country countries savings mortgage travel stay month months year week weeks last this next since
+  until from between yesterday tomorrow january february march april june july august september
+  october november december`);
+// Real words that are one edit from a keyword.
+const UNCORRECTED_WORDS = new Set(
+  splitWords("send sent least years mar saving residents stays rates roles match wee form man"),
+);
+
+const NUMBER_WORDS = splitWords("one two three four five six seven eight nine ten eleven twelve");
+const NUMBER_PATTERN = new RegExp(
+  `\\b(${NUMBER_WORDS.join("|")})[ -](?=(more |extra )?(day|night|week|month|year))`,
+  "g",
+);
+
+const IDIOM_PATTERN =
+  /\b(good (morning|afternoon|evening)|these days|by the way|out of (interest|curiosity)|as of now|to date(?<!(year|month) to date)|at present|cheers|mate|atm|btw|lol)\b/g;
+// After one of these, an unknown word is a place, a subject or a condition.
+const QUALIFYING_POSITION_PATTERN =
+  /\b(in|at|on|of|for|from|with|has|is|was|are|does|did|can|if|if i)( (the|my|a|an|our))?$/;
+
+const EXPANSIONS = new Map(
+  Object.entries({
+    whats: "what is",
+    wats: "what is",
+    hows: "how is",
+    wheres: "where is",
+    hw: "how",
+    hwo: "how",
+    teh: "the",
+    pls: "please",
+    plz: "please",
+    thx: "thanks",
+    rn: "now",
+    yr: "year",
+    mth: "month",
+    wk: "week",
+    wks: "weeks",
+    acct: "account",
+    acc: "account",
+    bal: "balance",
+    networth: "net worth",
+    til: "until",
+    till: "until",
+    thru: "through",
+    wanna: "want to",
+    gonna: "going to",
+  }),
+);
+
+function correctWord(word, previousWord) {
+  if (EXPANSIONS.has(word)) return EXPANSIONS.get(word);
+  const isKnown = KNOWN_WORDS.has(word) || UNCORRECTED_WORDS.has(word) || KEYWORDS.includes(word);
+  if (isKnown || previousWord === "at") return word;
+  return KEYWORDS.find((keyword) => isSpellingOf(word, keyword)) ?? word;
+}
+
+/** Returns text in lower case, without accents or punctuation, and with keywords corrected. */
+export function normalizeQuestion(text) {
+  const plainText = normalizeSearchText(text)
+    .replace(/['’`]/g, "")
+    .replace(/\b(?:[a-z]\.){2,}[a-z]?/g, (initials) => initials.replaceAll(".", ""))
+    .replace(/(?<!(tell|show|give|let|cost) )\bus\b/g, "usa")
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, "")
+    .replace(/(?<=\d) ?[–—] ?(?=\d)/g, "-")
+    .replace(/[–—]| - |(?<=[a-z])-(?=\d)/g, " to ")
+    .replace(NUMBER_PATTERN, (_, word) => `${NUMBER_WORDS.indexOf(word) + 1} `)
+    .replace(IDIOM_PATTERN, "")
+    .replace(/\ba fortnight\b/g, "2 weeks")
+    .replace(/\p{Sc}/gu, " $& ")
+    // Separators survive only between digits, where they are part of a date.
+    .replace(/[^\p{L}\p{N}\p{Sc}./-]|(?<!\d)[./-]|[./-](?!\d)/gu, " ");
+  return splitWords(plainText)
+    .map((word, index, words) => correctWord(word, words[index - 1]))
+    .join(" ");
+}
+
+/** Returns the words of text that are neither filler nor in `vocabulary`. */
+export function listUnknownWords(text, vocabulary) {
+  return splitWords(text).filter((word) => !FILLER_WORDS.has(word) && !vocabulary.includes(word));
+}
+
+/**
+ * Like listUnknownWords, but allows an introduction such as "im curious about". That ends before
+ * the first word of `vocabulary`, and has no word that could qualify the question.
+ */
+export function listBlockingWords(text, vocabulary) {
+  const words = splitWords(text);
+  const unknownWords = listUnknownWords(text, vocabulary);
+  const topicIndex = words.findIndex((word) => vocabulary.includes(word));
+  return words.filter(
+    (word, index) =>
+      unknownWords.includes(word) &&
+      (index >= topicIndex - 1 ||
+        QUALIFIER_PATTERN.test(word) ||
+        QUALIFYING_POSITION_PATTERN.test(words.slice(0, index).join(" "))),
+  );
+}

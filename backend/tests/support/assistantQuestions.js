@@ -1,0 +1,18 @@
+export function postQuestion(client, text) {
+  return client.post("/assistant/turns").send({ text });
+}
+
+export async function getAnswer(client, text) {
+  return (await postQuestion(client, text).expect(200)).body.answer;
+}
+
+export function postQuestionFile(client, { bytes, name = "Letter.pdf", kind = "file", text = "" }) {
+  return client
+    .post("/assistant/turns")
+    .field({ kind, text })
+    .attach("file", Buffer.from(bytes), name);
+}
+
+export async function getConversation(client) {
+  return (await client.get("/assistant").expect(200)).body;
+}

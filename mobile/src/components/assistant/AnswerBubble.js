@@ -1,0 +1,69 @@
+import { getCountryPhrase } from "@bideworth/domain/residency";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { MIN_TARGET_SIZE } from "../../constants/layout";
+import useAnswerLink from "../../hooks/assistant/useAnswerLink";
+import useThemeColors from "../../hooks/useThemeColors";
+import ChatBubble from "../chat/ChatBubble";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import AnswerText from "./AnswerText";
+
+function AnswerLink({ link }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const openLink = useAnswerLink();
+  const countryCode = link.params?.countryCode;
+  const label = t(`assistant.links.${link.screen ?? "source"}`, {
+    country: countryCode && getCountryPhrase(countryCode),
+  });
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.link, { borderColor: colors.cardBorder }]}
+      onPress={() => openLink(link)}
+    >
+      <Text variant="link" color="link" style={styles.linkLabel}>
+        {label}
+      </Text>
+      <Icon name={link.url ? "open-outline" : "chevron-forward"} size={16} color="link" />
+    </Touchable>
+  );
+}
+
+function AnswerBubble({ answer: { text, links, note, isDeclined } }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.answer}>
+      <ChatBubble style={styles.bubble}>
+        <AnswerText text={text} />
+        {links.map((link) => (
+          <AnswerLink key={JSON.stringify(link)} link={link} />
+        ))}
+      </ChatBubble>
+      <Text variant="detail" style={styles.note}>
+        {isDeclined ? `${t("assistant.notCounted")} ${note}` : note}
+      </Text>
+    </View>
+  );
+}
+
+export default memo(AnswerBubble);
+
+const styles = StyleSheet.create({
+  answer: { gap: 3 },
+  bubble: { maxWidth: "90%" },
+  link: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+    marginBottom: -8,
+    borderTopWidth: 1,
+  },
+  linkLabel: { flexShrink: 1 },
+  note: { paddingLeft: 6 },
+});
