@@ -16,8 +16,8 @@ export default function TransactionRow({ transaction, detail, onPress }) {
   ];
   return (
     <LedgerRow
-      icon={isCredit ? "arrow-down" : "arrow-up"}
-      tone={isCredit ? "success" : "primary"}
+      icon={isCredit ? "arrow-down" : "receipt-outline"}
+      tone={isCredit ? "success" : "secondary"}
       title={maskText(transaction.merchant || t("money.transactions.unnamed"))}
       detail={detail ?? formatShortDate(transaction.date)}
       note={notes.filter(Boolean).join(" · ")}
