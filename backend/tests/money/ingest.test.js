@@ -53,6 +53,38 @@ for (const [name, files] of Object.entries(FILE_SEQUENCES)) {
   });
 }
 
+for (const [firstDescription, secondDescription, expectedRowCount] of [
+  ["Tesco", "CARD PAYMENT TO TESCO STORES 3297", 1],
+  ["CARD PAYMENT TO TESCO STORES 3297", "Tesco", 1],
+  ["Payment to Ana", "Payment to Ben", 2],
+  ["Invoice 1001", "Invoice 1002", 2],
+]) {
+  const firstRows = [createTransaction({ description: firstDescription })];
+  const secondRows = [createTransaction({ description: secondDescription })];
+
+  test(`a synced "${firstDescription}" and an imported "${secondDescription}" give a row count of ${expectedRowCount}`, async () => {
+    const member = await bank.createLinkedMember(firstRows);
+    await importFile(member, secondRows);
+    assert.equal((await fetchTransactions(member)).length, expectedRowCount);
+  });
+
+  test(`an imported "${firstDescription}" and a synced "${secondDescription}" give a row count of ${expectedRowCount}`, async () => {
+    const member = await bank.createLinkedMember();
+    await importFile(member, firstRows);
+    await bank.refreshBanks(member, secondRows);
+    assert.equal((await fetchTransactions(member)).length, expectedRowCount);
+  });
+}
+
+test("a synced pending row that a file reworded is not doubled by the next sync", async () => {
+  const member = await bank.createLinkedMember([
+    createTransaction({ description: "Tesco", status: "pending" }),
+  ]);
+  await importFile(member, [createTransaction({ description: "TESCO STORES 3297" })]);
+  await bank.refreshBanks(member, [createTransaction({ description: "Tesco" })]);
+  assert.equal((await fetchTransactions(member)).length, 1);
+});
+
 test("previewIngest counts new and known rows", async () => {
   const member = await bank.createLinkedMember(createFile(["2026-06-01"]));
   const transactions = createFile(["2026-06-01", "2026-06-02", "2026-06-03"]);

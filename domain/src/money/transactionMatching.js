@@ -50,6 +50,22 @@ const REWORDED_BY_BANK = {
     `${transaction.date}|${getAmountKey(transaction)}|${transaction.externalId}`,
 };
 
+function listWords({ description }) {
+  return normalizeSearchText(description).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function isAbridgedFrom(transaction, fullTransaction) {
+  const [words, fullWords] = [transaction, fullTransaction].map(listWords);
+  return words.length > 0 && words.every((word) => fullWords.includes(word));
+}
+
+// A bank's feed and its file formats describe one payment at different lengths.
+const ABRIDGED_DESCRIPTION = {
+  getKey: (transaction) => `${transaction.date}|${getAmountKey(transaction)}`,
+  isMatch: (existing, incoming) =>
+    isAbridgedFrom(existing, incoming) || isAbridgedFrom(incoming, existing),
+};
+
 function listRules(existingTransactions, incomingTransactions) {
   return existingTransactions.some(isPending) || incomingTransactions.some(isPending)
     ? [SAME_CONTENT_AND_STATUS, SAME_PENDING_ID, SETTLED_UNDER_NEW_ID, SAME_CONTENT]
@@ -102,7 +118,7 @@ export function reconcileTransactions(existingTransactions, incomingTransactions
   const { pairs, unmatchedExisting, unmatchedIncoming } = pairTransactions(
     existingTransactions,
     incomingTransactions,
-    isSync ? [...rules, REWORDED_BY_BANK] : rules,
+    [...rules, ...(isSync ? [REWORDED_BY_BANK] : []), ABRIDGED_DESCRIPTION],
   );
   const isReplaced = ({ existing, incoming }) =>
     isPending(existing) || (isSync && Boolean(existing.importId) && !isPending(incoming));
