@@ -201,6 +201,22 @@ test("a read under a replaced consent cannot overwrite the new credentials", asy
   assert.equal(bank.reads.at(-1).credentials.isReplaced, undefined);
 });
 
+test("a token that another read has refreshed does not end the consent", async () => {
+  const member = await bank.createLinkedMember();
+  bank.onRead = () => bank.reads[0].saveCredentials({ refreshToken: "next" });
+  bank.errors.thames = new AppError("consent_expired", "invalid_grant");
+  await bank.refreshBanks(member);
+  assert.equal((await fetchConnection(member)).status, "active");
+});
+
+test("a failure is recorded after the read refreshed its own token", async () => {
+  const member = await bank.createLinkedMember();
+  bank.onRead = (read) => read.saveCredentials({ refreshToken: "next" });
+  bank.errors.thames = UNAVAILABLE_ERROR;
+  await bank.refreshBanks(member);
+  assert.equal((await fetchConnection(member)).problemCode, "bank_unavailable");
+});
+
 test("disconnecting keeps the account's history", async () => {
   const member = await bank.createLinkedMember([createTransaction()]);
   await member.client.delete(`/connections/${member.connectionId}`).expect(204);

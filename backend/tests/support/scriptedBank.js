@@ -22,7 +22,7 @@ export function createTransaction(fields) {
 /**
  * Makes every fake bank return one account with `bank.balance` and `bank.transactions`, or throw
  * `bank.errors[institutionId]`. `bank.reads` holds the parameters of each read. With `bank.isListed`
- * false, they return no account.
+ * false, they return no account. `bank.onRead(read)` runs during each read.
  */
 export function setUpScriptedBank(server) {
   const bank = {
@@ -49,10 +49,12 @@ export function setUpScriptedBank(server) {
       isListed: true,
       errors: {},
       reads: [],
+      onRead: null,
     });
   });
   mock.method(server.dependencies.bankProvider, "fetchAccounts", async (read) => {
     bank.reads.push(read);
+    await bank.onRead?.(read);
     if (bank.errors[read.institutionId]) throw bank.errors[read.institutionId];
     if (!bank.isListed) return [];
     return [{ ...ACCOUNT, balance: bank.balance, transactions: bank.transactions }];

@@ -36,18 +36,17 @@ function getFromDate({ status, lastSyncAt }) {
   return status === "linking" ? null : addDays(getUtcDate(lastSyncAt), -SYNC_OVERLAP_DAYS);
 }
 
+/** Keeps connection.credentials up to date when the provider refreshes a token. */
 function fetchBankAccounts({ database, config, bankProvider }, connection, userIpAddress) {
   return bankProvider.fetchAccounts({
     institutionId: connection.institutionId,
     credentials: decryptJson(config.encryptionKey, connection.credentials),
     fromDate: getFromDate(connection),
     userIpAddress,
-    saveCredentials: (credentials) =>
-      updateConnectionCredentials(database, {
-        connectionId: connection.id,
-        credentials: encryptJson(config.encryptionKey, credentials),
-        consentExpiresAt: connection.consentExpiresAt,
-      }),
+    saveCredentials(credentials) {
+      connection.credentials = encryptJson(config.encryptionKey, credentials);
+      return updateConnectionCredentials(database, { ...connection, connectionId: connection.id });
+    },
   });
 }
 
@@ -91,7 +90,11 @@ async function storeSyncResult(dependencies, { connection, bankAccounts, readAt 
   }
 }
 
-async function recordSyncFailure(dependencies, { id: connectionId, consentExpiresAt }, error) {
+async function recordSyncFailure(
+  dependencies,
+  { id: connectionId, consentExpiresAt, credentials },
+  error,
+) {
   const { database, clock, logger } = dependencies;
   const isExpected = error instanceof AppError;
   if (!isExpected) logger.error({ error, connectionId }, "bank sync failed");
@@ -101,6 +104,8 @@ async function recordSyncFailure(dependencies, { id: connectionId, consentExpire
   // The failure says nothing about a consent that was granted while the bank answered.
   const connection = await findConnection(database, connectionId);
   if (connection?.consentExpiresAt.getTime() !== consentExpiresAt.getTime()) return;
+  // Nor about a single-use token that another process has refreshed meanwhile.
+  if (!connection.credentials?.equals(credentials)) return;
 
   if (connection.lastSyncAt === null) {
     await failFirstLink(dependencies, connection, problemCode);
