@@ -48,6 +48,14 @@ test("the UK ties answers set the nights left", async () => {
   expect(await screen.findByText("76 nights left under the UK test")).toBeOnTheScreen();
 });
 
+test("a target shows the nights that the country's test still needs", async () => {
+  await openResidency({ ...UK_STAY, firstDate: "2026-03-01" });
+  await pressButtons([/United Kingdom/, "Limit"]);
+  await pressElement("radio", /I mean to be resident here/);
+  await pressButtons(["Continue", "Continue", /^Save/]);
+  expect(await screen.findByText("144 nights still needed under the UK test")).toBeOnTheScreen();
+});
+
 test("a trip's review says when to leave", async () => {
   await openResidency(SPANISH_STAY);
   await reviewSpanishTrip();

@@ -32,7 +32,7 @@ export default function CountrySummaryCard({ summary }) {
           <Text variant="figure">{summary.dayCount}</Text>
         </View>
         <Touchable
-          aria-label={t("residency.country.changeLimit", { maxDays })}
+          accessibilityHint={t("residency.country.changeLimit")}
           style={styles.limit}
           onPress={() =>
             navigation.navigate("Limit", { countryCode, maxDays, yearStart, isTarget })
