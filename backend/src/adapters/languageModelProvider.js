@@ -124,7 +124,7 @@ export function createLanguageModelProvider(
   }
 
   return {
-    /** Returns `{ text, toolCalls: [{ name, arguments }] }`. timeoutMs covers all rounds. */
+    /** Returns `{ text, isDeclined, toolCalls }`. timeoutMs covers all rounds. */
     async answerQuestion({ tools, ...question }) {
       const signal = AbortSignal.timeout(timeoutMs);
       const messages = createMessages(question);
@@ -145,6 +145,7 @@ export function createLanguageModelProvider(
           reply.answerText,
           toolRuns.map((toolRun) => toolRun.result),
         ),
+        isDeclined: toolRuns.every(({ result }) => result.isDeclined),
         toolCalls: toolRuns.map((toolRun) => ({
           name: toolRun.name,
           arguments: toolRun.arguments,

@@ -32,6 +32,7 @@ const SPENDING_REPLY = createToolCallReply([SPENDING_CALL]);
 const ANSWER_REPLY = createAnswerReply("You spent £212.40 at Tesco.");
 const EXPECTED_ANSWER = {
   text: "You spent £212.40 at Tesco.",
+  isDeclined: false,
   toolCalls: [{ name: "getSpending", arguments: { merchant: "Tesco" } }],
 };
 
@@ -128,6 +129,11 @@ test("answerQuestion declines a figure that comes only from an earlier turn", as
   ];
   const { answer } = await askModel(t, [ANSWER_REPLY], { history });
   assert.match(answer.text, /rather not guess/);
+});
+
+test("answerQuestion marks an answer that used no tool as declined", async (t) => {
+  const { answer } = await askModel(t, [createAnswerReply("I can’t help with that.")]);
+  assert.equal(answer.isDeclined, true);
 });
 
 test("answerQuestion removes the model's reasoning", async (t) => {

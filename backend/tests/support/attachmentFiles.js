@@ -2,10 +2,7 @@ import { buffer } from "node:stream/consumers";
 import { PDFiumLibrary } from "@hyzyla/pdfium";
 import PDFDocument from "pdfkit";
 import sharp from "sharp";
-import {
-  extractAttachmentText,
-  summarizeAttachment,
-} from "../../src/assistant/attachments/index.js";
+import { extractAttachmentText, summarizeInWorker } from "../../src/assistant/attachments/index.js";
 
 const LINE_HEIGHT = 15;
 const DEFAULT_COLUMNS = [
@@ -94,5 +91,5 @@ export function createScannedPdf(images) {
 /** Draws pages as a PDF and reads it back. `extraction` overrides fields of what was read. */
 export async function summarizePdf(pages, { question, extraction, ...options } = {}) {
   const file = { bytes: await createTextPdf(pages, options), mimeType: "application/pdf" };
-  return summarizeAttachment({ ...(await extractAttachmentText(file)), ...extraction, question });
+  return summarizeInWorker({ ...(await extractAttachmentText(file)), ...extraction, question });
 }

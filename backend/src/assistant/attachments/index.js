@@ -1,2 +1,3 @@
 export { extractAttachmentText } from "./extractAttachmentText.js";
 export { summarizeAttachment } from "./summarizeAttachment.js";
+export { summarizeInWorker } from "./summarizeInWorker.js";

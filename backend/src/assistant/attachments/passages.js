@@ -5,7 +5,7 @@ const MAX_PASSAGE_COUNT = 3;
 const MAX_PASSAGE_LENGTH = 320;
 // A line of running text is longer than this, unlike a heading or an address.
 const MIN_WRAPPED_LINE_LENGTH = 50;
-const SENTENCE_SEGMENTER = new Intl.Segmenter("en", { granularity: "sentence" });
+const SENTENCE_END_PATTERN = /(?<=[\p{Ll}\d]{2}[.!?]) (?=\p{Lu})/u;
 // Words that ask about the attachment as a whole.
 const REQUEST_WORDS = new Set(
   `attached attachment document explain file image letter pdf photo picture read say says scan
@@ -40,9 +40,7 @@ function splitPassages(text) {
       paragraphs.push("");
   }
   const sentences = paragraphs
-    .flatMap((paragraph) =>
-      Array.from(SENTENCE_SEGMENTER.segment(paragraph), ({ segment }) => segment),
-    )
+    .flatMap((paragraph) => paragraph.split(SENTENCE_END_PATTERN))
     .map((sentence) => sentence.replace(/\s+/g, " ").trim());
   return [...new Set(sentences.filter(Boolean))];
 }

@@ -32,6 +32,7 @@ const QUESTIONS_BY_NOTE_ID = {
     "Explain split-year treatment",
     "Can I get split year treatment when leaving the UK?",
   ],
+  "uk-residence-test": ["What is the statutory residence test?"],
   "uk-leaving": ["What do I do when I leave Britain?", "Do I need a P85?"],
   "uk-temporary-non-residence": [
     "What if I move back to the UK?",
@@ -76,6 +77,7 @@ for (const question of [
   "Is there non-dom status in Malta?",
   "When do I have to leave France?",
   "Should I buy bitcoin?",
+  "How much did I get in rental income?",
 ]) {
   test(`searchTaxGuide returns nothing for "${question}"`, () => {
     assert.deepEqual(searchTaxGuide(question), []);

@@ -75,12 +75,16 @@ function describePeriod({ firstDateText, lastDateText }) {
   return `${firstDateText} to ${lastDateText}`;
 }
 
-function describeCheck({ isComplete, status, rowPeriod }) {
-  if (isComplete) return "That agrees with the balances it shows.";
-  // Pages may be missing at either end, so this names the rows that were counted.
-  if (status === "reconciled")
-    return `Those rows run from ${describePeriod(rowPeriod)} and agree with its running balance.`;
-  return "I couldn’t find an opening and closing balance to check that against.";
+/** Without both end balances, pages may be missing, so this names the rows that were counted. */
+function describeOverview({ isComplete, status, rowPeriod }, { heading, totalsText }) {
+  const introduction = isComplete
+    ? `${heading}:`
+    : `${heading}. The rows from ${describePeriod(rowPeriod)} come to`;
+  const checkText =
+    status === "reconciled"
+      ? "That agrees with the balances it shows."
+      : "I couldn’t find an opening and closing balance to check that against.";
+  return `${introduction} ${totalsText} ${checkText}`;
 }
 
 function describeTotals({ transactionCount, totalIn, totalOut }, formatValue) {
@@ -104,7 +108,7 @@ export function summarizeStatement(statement, { question, ...extraction }) {
       `• ${formatValue(amount)}, ${quoteText(description, MAX_DESCRIPTION_LENGTH)}, ${dateText}`,
   );
   const paragraphs = [
-    `${heading}: ${describeTotals(totals, formatValue)} ${describeCheck(statement)}`,
+    describeOverview(statement, { heading, totalsText: describeTotals(totals, formatValue) }),
     ...mentions.map(
       (mention) => `Rows that mention “${mention.term}”: ${describeTotals(mention, formatValue)}`,
     ),

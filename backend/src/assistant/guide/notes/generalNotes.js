@@ -25,7 +25,7 @@ export const GENERAL_NOTES = [
     title: "The 183-day rule",
     topics: `183 day rule, less 183 days, fewer 183 days, below 183 days, 183 days safe,
       183 days enough, tax residency definition, tax residency decided, tax residency work,
-      resident nowhere, digital nomad tax, perpetual traveller`,
+      resident nowhere, resident anywhere, digital nomad tax, perpetual traveller`,
     text: "There is no single 183-day rule. Countries differ on the number, on the year they count over and on what counts as a day. Staying below the limit doesn’t prove that you are non-resident, because a home, family or work can make you resident with far fewer days. In the UK, someone who left recently and has four ties is resident at 16 days. The Residency tab shows the rule for each of your countries.",
     source: createGuideSource("uk-statutory-residence-test"),
   },
@@ -41,7 +41,7 @@ export const GENERAL_NOTES = [
     id: "social-security",
     title: "Social security in Europe",
     topics: `social security, social security work abroad, social contributions, a1 certificate,
-      a1 form, posted worker, national insurance abroad`,
+      a1 form, posted worker, national insurance abroad, national insurance keep`,
     text: "Within the EU, the EEA and Switzerland you belong to one country’s system at a time, normally the one where you work. If your employer posts you abroad for up to 24 months you can stay in your home system, and an A1 certificate proves it. If you work in several countries, the one where you live covers you when a substantial part of your work is there. Insured periods in different countries are added up when you claim a benefit. The UK has separate arrangements with the EU.",
     source: createGuideSource("eu-social-security-coordination"),
   },
@@ -56,7 +56,8 @@ export const GENERAL_NOTES = [
   {
     id: "rental-income-abroad",
     title: "Rent from a property in another country",
-    topics: `rental income, rent income, rent tax, rental tax, rent property abroad, rent flat abroad,
+    topics: `rental income abroad, rental income declare, foreign rental income,
+      rent tax, rental tax, rent property abroad, rent flat abroad,
       rent house abroad, rent home abroad, landlord abroad, non resident landlord, airbnb tax`,
     text: "Moving away doesn’t usually end tax on rent in the country where the property stands. The UK, for example, taxes non-residents on their UK rent, and they usually have to send a Self Assessment return. The country where you live may tax the same rent too, and a treaty between the two decides what relief you get.",
     source: {

@@ -2,6 +2,14 @@ import { createGuideSource } from "./sources.js";
 
 export const UK_NOTES = [
   {
+    id: "uk-residence-test",
+    countryCode: "GB",
+    title: "The UK statutory residence test",
+    topics: "statutory residence test, srt, sufficient ties",
+    text: "You are UK resident if you spend at least 183 midnights there in a tax year, which starts on 6 April. Tests for a UK home and for full-time work can settle it with fewer. Otherwise your ties decide: family, accommodation, work, more than 90 days in either of the last two years and, for recent residents, more time in the UK than anywhere else. The more ties you have, the fewer days make you resident.",
+    source: createGuideSource("uk-statutory-residence-test"),
+  },
+  {
     id: "uk-split-year",
     countryCode: "GB",
     title: "UK split-year treatment",
