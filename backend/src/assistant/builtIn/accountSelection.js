@@ -39,23 +39,26 @@ export function selectAccounts(result, { words, currency }) {
   );
   const accounts =
     exactMatches.length > 0 ? exactMatches : filterAccounts(candidates, words, isSpellingOf);
-  const criteria = [
-    currency && `held in ${currency}`,
-    words.length > 0 && `matching “${words.join(" ")}”`,
-  ]
-    .filter(Boolean)
-    .join(" and ");
 
   if (accounts.length === 0) {
-    const text = `I can’t find an account ${criteria}. Ask by its name, bank, type or currency.`;
+    const text = "I can’t find an account like that. Ask by its name, bank, type or currency.";
     return { text, isDeclined: true };
   }
   if (accounts.length === 1) {
-    return { text: joinParagraphs(`${describeAccount(accounts[0])}.`, result.warning) };
+    const [account] = accounts;
+    return {
+      text: joinParagraphs(
+        `${describeAccount(account)}.`,
+        account.needsReconnect && result.warning,
+      ),
+    };
   }
   return {
     text: joinParagraphs(
-      formatBullets(`Accounts ${criteria}:`, accounts.map(describeAccount)),
+      formatBullets(
+        currency ? `Matching accounts held in ${currency}:` : "Matching accounts:",
+        accounts.map(describeAccount),
+      ),
       `Together: ${formatTotals(sumByCurrency(accounts, getOwnedBalance))}.`,
       result.warning,
     ),

@@ -59,7 +59,10 @@ async function getAccountBalances(dependencies, { userId }) {
 
   const accounts = overview.accounts.map((account) => {
     const { name, institutionName, type, owner, currency, balance, sharePct } = account;
-    return { name, institutionName, type, owner, currency, balance, sharePct };
+    const needsReconnect = overview.connections.some(
+      ({ id, status }) => id === account.connectionId && status === "needs_reconnect",
+    );
+    return { name, institutionName, type, owner, currency, balance, sharePct, needsReconnect };
   });
   const warning = describeDataGaps(overview);
   return {
@@ -85,7 +88,7 @@ async function getUnexpectedCharges(dependencies, { userId }) {
 
   const heading = nextCursor
     ? `The latest ${MAX_LISTED_CHARGE_COUNT} unexpected charges waiting for review:`
-    : "Every unexpected charge waiting for review:";
+    : "Unexpected charges waiting for review:";
   return {
     text: formatBullets(heading, transactions.map(describeCharge)),
     link: { screen: "Transactions", params: { isFlaggedOnly: true } },

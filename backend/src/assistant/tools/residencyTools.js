@@ -44,7 +44,7 @@ function describeEmptyDates({ dayRecords, today }, { firstDate, lastDate }) {
   const lastPastDate = lastDate < today ? lastDate : addDays(today, -1);
   const emptyDateCount = countEmptyDates({ dayRecords, firstDate, lastDate: lastPastDate });
   if (emptyDateCount === 0) return null;
-  return `No country is recorded for ${formatCount(emptyDateCount, "day")} from ${formatDate(firstDate)} on, so the true count may be higher.`;
+  return `No country is recorded for ${formatCount(emptyDateCount, "day")} of ${formatPeriod(firstDate, lastPastDate)}, so the true count may be higher.`;
 }
 
 /** Counts a country's days in the year from yearStart, whatever year the member's limit uses. */
@@ -117,7 +117,7 @@ async function evaluatePlannedTrip(dependencies, { userId, today, countryCode, f
           leaveByDate && `Leave by ${formatDate(leaveByDate)}.`,
         )
       : joinSentences(
-          `This takes you over no limit. After the trip: ${describeAllowance(summary)}.`,
+          `This stays within your limits. After the trip: ${describeAllowance(summary)}.`,
           schengenDayCount !== null &&
             `You’ll have used ${schengenDayCount} of your 90 Schengen days.`,
         );

@@ -10,6 +10,9 @@ import Screen from "../../components/ui/Screen";
 import StateMessage from "../../components/ui/StateMessage";
 import useAssistant from "../../hooks/assistant/useAssistant";
 
+// The tip is about the mic. A tipName that has no locale text hides it.
+const NO_TIP = "none";
+
 export default function AssistantScreen() {
   const { t } = useTranslation();
   const {
@@ -26,7 +29,7 @@ export default function AssistantScreen() {
 
   if (!conversation || (!hasAssistant && !hasTurns)) {
     return (
-      <Screen title={t("assistant.title")} tipName="AssistantUnavailable">
+      <Screen title={t("assistant.title")} tipName={NO_TIP}>
         {hasAssistant ? (
           <ResourceView resource={resource} />
         ) : (
@@ -51,7 +54,7 @@ export default function AssistantScreen() {
     <Screen
       title={t("assistant.title")}
       subtitle={hasAssistant && quotaText}
-      tipName={isVoiceAvailable ? "Assistant" : "AssistantWithoutVoice"}
+      tipName={isVoiceAvailable ? undefined : NO_TIP}
       hasOwnScroll={showsThread}
       actions={
         hasTurns && (
