@@ -99,7 +99,7 @@ test("a day count says how many days have no record", async () => {
   });
   await assertAnswerIncludes(
     "days in spain in 2025",
-    "No country is recorded for 360 days",
+    "No country is recorded for 360 past days",
     traveller,
   );
 });
@@ -137,6 +137,11 @@ for (const merchant of ["Caffè Nero", "caffe nero", "nero", "caffenero", "cafe 
     );
   });
 }
+
+test("an ordinary word in a merchant's name is kept", async () => {
+  const { toolCalls } = await getAnswer(client, "how much did I spend on Just Eat");
+  assert.equal(toolCalls[0].arguments.merchant, "just eat");
+});
 
 test("part of a word matches no merchant", async () => {
   await assertAnswerIncludes("spend at sport last month", "can’t find a merchant");

@@ -3,11 +3,17 @@ import { describe, test } from "node:test";
 import { builtInProvider } from "../../src/assistant/builtIn/builtInProvider.js";
 import { createTools } from "../../src/assistant/tools/index.js";
 import { FIRST_SET } from "./questionSets/firstSet.js";
+import { FOURTH_SET } from "./questionSets/fourthSet.js";
 import { GUIDE, QUESTION_DATE } from "./questionSets/labels.js";
 import { SECOND_SET } from "./questionSets/secondSet.js";
 import { THIRD_SET } from "./questionSets/thirdSet.js";
 
-const QUESTION_SETS = { first: FIRST_SET, second: SECOND_SET, third: THIRD_SET };
+const QUESTION_SETS = {
+  first: FIRST_SET,
+  second: SECOND_SET,
+  third: THIRD_SET,
+  fourth: FOURTH_SET,
+};
 
 /** Keeps the real schemas and the real guide, and stubs the tools that need a database. */
 function createStubTools() {

@@ -71,6 +71,19 @@ test("offline, the input is disabled with a note", async () => {
   expect(screen.getByLabelText(FIELD_LABEL)).toBeDisabled();
 });
 
+test("the last question of the month disables the input with a note", async () => {
+  const member = await app.backend.createMember({ plan: "advanced" });
+  const postQuestion = () =>
+    member.client.post("/assistant/turns", { text: "spain’s residency rule" });
+  await Promise.all(Array.from({ length: 49 }, postQuestion));
+  await member.client.delete("/assistant/turns");
+  await app.launchAs(member);
+  await openTab("Assistant");
+  await pressButton("What is my net worth?");
+  expect(await screen.findByText("You’ve used this month’s questions")).toBeOnTheScreen();
+  expect(screen.getByLabelText(FIELD_LABEL)).toBeDisabled();
+});
+
 test("Starter sees which plan includes the assistant", async () => {
   await openAssistant("starter");
   expect(await screen.findByText("The assistant comes with Advanced")).toBeOnTheScreen();

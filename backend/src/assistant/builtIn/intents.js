@@ -121,7 +121,7 @@ export const INTENTS = [
   {
     toolName: "getUnexpectedCharges",
     pattern:
-      /\b(unexpected\w*|unusual|suspicious|strange|weird|odd|dodgy|fishy|sketchy|shady|scam\w*|the ordinary|surpris\w+|unfamiliar|unrecogni\w+|dont recogni\w+|didnt expect|flagged|fraud\w*|overcharged)\b|\b(subscriptions?|prices?|bills)\b.*\b(up|increase[ds]?|rises?|hikes?|expensive)\b|\bcharge.*\b(should|shouldnt|review)\b|\bfree trials?\b/,
+      /\b(unexpected\w*|unusual|suspicious|strange|weird|odd|dodgy|fishy|sketchy|shady|scam\w*|the ordinary|surpris\w+|unfamiliar|unrecogni\w+|dont recogni\w+|didnt expect|flagged|fraud\w*|overcharged)\b|\b(subscriptions?|prices?|bills)\b.*\b(up|increase[ds]?|rises?|hikes?|expensive)\b|\bcharge.*\b(should|shouldnt|review|off|wrong|funny)\b|\bfree trials?\b/,
     plan: planUnexpectedCharges,
   },
   {

@@ -15,10 +15,14 @@ import {
 import { listBlockingWords, listUnknownWords } from "./words.js";
 
 const CATEGORY_PATTERN =
-  /^(grocer(y|ies)|food|eating|dining|restaurants?|takeaways?|coffees?|drinks?|alcohol|travel|transport|flights?|hotels?|holidays?|taxis?|trains?|fuel|petrol|gas|rent|utilities|electricity|energy|shopping|clothes|clothing|entertainment|subscriptions?|insurance|gym|fees|health|supermarkets?|tax|taxes)$/;
+  /^(grocer(y|ies)|food|bills|charges|eating|dining|restaurants?|takeaways?|coffees?|drinks?|alcohol|travel|transport|flights?|hotels?|holidays?|taxis?|trains?|fuel|petrol|gas|rent|utilities|electricity|energy|shopping|clothes|clothing|entertainment|subscriptions?|insurance|gym|fees|health|supermarkets?|tax|taxes)$/;
 const PAYMENT_NOUN_PATTERN =
   /\b(charg\w+|payments?|transactions?|subscriptions?|my (account|card)s?)\b/;
-const ACCOUNT_PATTERN = /\b(cards?|account)\b/;
+const ACCOUNT_PATTERN = /\b(cards?|account|business)\b/;
+// Ordinary words in names such as "Just Eat" and "New Look", or after "on", as in "on bills".
+const NAME_PREFIXES = splitWords("just go");
+const NAME_SUFFIXES = splitWords("buy look shop");
+const OBJECT_WORDS = splitWords("bills charges expenses go me purchases");
 const NAME_CONNECTORS = splitWords("a and for of the s");
 
 function isToday(period, today) {
@@ -69,17 +73,28 @@ export function planUnexpectedCharges({ text, today }) {
   return { arguments: {}, refineResult: (result) => ({ text: joinParagraphs(note, result.text) }) };
 }
 
-/** Returns the one unbroken name that unknownWords form in text, or null when they are scattered. */
-function joinName(text, unknownWords) {
+/** Returns the unknown words of text, and the ordinary words that are part of a name. */
+function listNameWords(text) {
+  const unknownWords = listUnknownWords(text, SPENDING_WORDS);
+  return splitWords(text).filter((word, index, words) => {
+    const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
+    return (
+      unknownWords.includes(word) ||
+      (["at", "on"].includes(previousWord) && OBJECT_WORDS.includes(word)) ||
+      (NAME_PREFIXES.includes(word) && unknownWords.includes(nextWord)) ||
+      (NAME_SUFFIXES.includes(word) && unknownWords.includes(previousWord))
+    );
+  });
+}
+
+/** Returns the one unbroken name that nameWords form in text, or null when they are scattered. */
+function joinName(text, nameWords) {
   const words = splitWords(text);
-  const nameWords = words.slice(
-    words.indexOf(unknownWords[0]),
-    words.lastIndexOf(unknownWords.at(-1)) + 1,
+  const span = words.slice(words.indexOf(nameWords[0]), words.lastIndexOf(nameWords.at(-1)) + 1);
+  const isUnbroken = span.every(
+    (word) => nameWords.includes(word) || NAME_CONNECTORS.includes(word),
   );
-  const isUnbroken = nameWords.every(
-    (word) => unknownWords.includes(word) || NAME_CONNECTORS.includes(word),
-  );
-  return isUnbroken ? nameWords.join(" ") : null;
+  return isUnbroken ? span.join(" ") : null;
 }
 
 /** "in Iceland" is a country, and "at Iceland" is a shop. */
@@ -90,20 +105,18 @@ function isCountry(text, name) {
 
 /** Returns `{ merchant }`, `{}` when text names none, or a decline. */
 function readMerchant(text) {
-  // Total spending lists where most of it went.
-  const unknownWords = listUnknownWords(text, [...SPENDING_WORDS, "most"]);
-  // A merchant's name can be an ordinary word, as in "at EE" or "at Go".
-  if (unknownWords.length === 0) return { merchant: /\bat (?!all\b|the\b)(\S+)/.exec(text)?.[1] };
-
-  const merchant = joinName(text, unknownWords);
   if (ACCOUNT_PATTERN.test(text)) {
     return createDecline(
       "I add up spending across all your accounts, not for one. Open the account to see its payments.",
     );
   }
+  const nameWords = listNameWords(text);
+  if (nameWords.length === 0) return {};
+
+  const merchant = joinName(text, nameWords);
   const isShopCalledNext = merchant === "next" && text.includes("at next");
   if (!merchant || (QUALIFIER_PATTERN.test(merchant) && !isShopCalledNext)) {
-    return declineUnknownWords(unknownWords);
+    return declineUnknownWords(nameWords);
   }
   if (CATEGORY_PATTERN.test(merchant)) {
     return createDecline(

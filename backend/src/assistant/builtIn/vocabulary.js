@@ -38,7 +38,8 @@ export const SPENDING_WORDS =
   splitWords(`spend spends spent spending pay paid paying payment payments cost
   costs charge charged charges expenses expenditure outgoings purchases transactions bill bills money
   go goes gone went where during over across accounts ever time times often blow blew drop dropped
-  add billed taken took take given gave shop shopped buy bought stuff worth splash splashed sent send`);
+  add billed taken took take given gave shop shopped buy bought stuff worth splash splashed sent send most
+  waste wasted burn burned fork forked`);
 
 const STAY_WORDS = splitWords(`day days night nights midnights time long longer more spend spent
   spending stay stayed staying visit visited go going use used left remain remaining remains limit
@@ -50,7 +51,7 @@ export const DAY_WORDS = [
   ...STAY_WORDS,
   ...splitWords(`country countries each every per where most tally logged recorded clocked racked
     breakdown present physically lived when leave must situation position considered
-  danger headroom`),
+  danger headroom sleep slept live`),
 ];
 export const TRIP_WORDS = [
   ...STAY_WORDS,

@@ -44,7 +44,7 @@ function describeEmptyDates({ dayRecords, today }, { firstDate, lastDate }) {
   const lastPastDate = lastDate < today ? lastDate : addDays(today, -1);
   const emptyDateCount = countEmptyDates({ dayRecords, firstDate, lastDate: lastPastDate });
   if (emptyDateCount === 0) return null;
-  return `No country is recorded for ${formatCount(emptyDateCount, "day")} of ${formatPeriod(firstDate, lastPastDate)}, so the true count may be higher.`;
+  return `No country is recorded for ${formatCount(emptyDateCount, "past day")}, so the true count may be higher.`;
 }
 
 /** Counts a country's days in the year from yearStart, whatever year the member's limit uses. */
@@ -123,7 +123,8 @@ async function evaluatePlannedTrip(dependencies, { userId, today, countryCode, f
         );
   return {
     text: joinParagraphs(
-      `${getCountryName(countryCode)}, ${formatPeriod(fromDate, toDate)} (${length}). ${outcome}`,
+      `${getCountryName(countryCode)}, ${formatPeriod(fromDate, toDate)} (${length}).`,
+      outcome,
       describeEmptyDates(residency, summary),
     ),
     excesses,

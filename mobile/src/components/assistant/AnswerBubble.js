@@ -38,7 +38,7 @@ function AnswerBubble({ answer: { text, links, note, isDeclined } }) {
   return (
     <View style={styles.answer}>
       <ChatBubble style={styles.bubble}>
-        <AnswerText text={text} />
+        <AnswerText text={text} hasHeadline={!isDeclined && text.includes("\n")} />
         {links.map((link) => (
           <AnswerLink key={JSON.stringify(link)} link={link} />
         ))}
