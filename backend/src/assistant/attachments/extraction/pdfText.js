@@ -13,7 +13,7 @@ function createFragment(item, viewport) {
     item.transform,
   );
   return {
-    text: item.str.replace(/\p{Cc}/gu, " ").trim(),
+    text: item.str.replace(/[\s\p{Cc}]/gu, " ").trim(),
     left,
     right: left + item.width,
     baseline,
