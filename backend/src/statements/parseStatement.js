@@ -1,4 +1,3 @@
-import { isUtf8 } from "node:buffer";
 import { AppError } from "@bideworth/domain/errors";
 import { MAX_STATEMENT_BYTES } from "@bideworth/domain/statements";
 import chardet from "chardet";
@@ -42,7 +41,6 @@ function assertSupportedFile(buffer) {
 
 /** chardet is slower than the parsers, so it reads only the bytes around the first non-ASCII one. */
 function detectEncoding(buffer) {
-  if (isUtf8(buffer)) return "utf8";
   const start = Math.max(buffer.findIndex((byte) => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0);
   return chardet.detect(buffer.subarray(start, start + ENCODING_SAMPLE_BYTES));
 }
