@@ -36,7 +36,7 @@ test("the assistant counts the days of the trip", async () => {
 });
 
 test("the assistant adds up the imported payments", async () => {
-  assert.match(await askAssistant("What did I spend at Cinema in June 2026?"), /9\.00|7\.20/);
+  assert.match(await askAssistant("What did I spend at Cinema in June 2026?"), /€9\.00/);
 });
 
 test("no test login exists", async () => {
