@@ -151,3 +151,17 @@ test("each run of unread messages raises one alert", async () => {
     ["advisor_message", "advisor_message"],
   );
 });
+
+for (const [sequence, isRead] of [
+  [1, false],
+  [2, true],
+]) {
+  test(`reading ${sequence} of 2 messages leaves their alert with isRead ${isRead}`, async () => {
+    const { member, advisor } = await createThread(server);
+    await postText(advisor, "First");
+    await postText(advisor, "Second");
+    await member.client.put(`${member.threadPath}/read`).send({ sequence }).expect(204);
+    const [alert] = (await member.client.get("/alerts")).body.alerts;
+    assert.equal(alert.isRead, isRead);
+  });
+}

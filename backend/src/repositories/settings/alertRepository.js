@@ -42,6 +42,13 @@ export async function updateAlertsRead(database, { userId, alertIds, readAt }) {
   );
 }
 
+export async function updateAlertTypeRead(database, { userId, type, readAt }) {
+  await database.query(
+    "UPDATE alerts SET read_at = $3 WHERE user_id = $1 AND type = $2 AND read_at IS NULL",
+    [userId, type, readAt],
+  );
+}
+
 /** Clears the dedupe keys of the type other than currentKeys. */
 export async function releaseDedupeKeys(database, { userId, type, currentKeys }) {
   await database.query(

@@ -10,7 +10,7 @@ import {
 } from "../../repositories/advisor/messageRepository.js";
 import { deleteFile } from "../../repositories/vault/fileRepository.js";
 import { assertFeature } from "../plans/entitlementService.js";
-import { sendAlert } from "../settings/alertService.js";
+import { markAlertTypeRead, sendAlert } from "../settings/alertService.js";
 import {
   prepareAttachment,
   prepareVoiceClip,
@@ -125,9 +125,14 @@ export async function readMessageFile(dependencies, { participant, threadId, mes
   return readStoredFile(dependencies, { userId, fileId });
 }
 
+/** A member who reads to the end of the thread has also seen what its alerts announce. */
 export async function markThreadRead(dependencies, { participant, threadId, sequence }) {
   const { role } = participant;
-  const { userId } = await getAuthorizedLink(dependencies, { participant, threadId });
+  const { userId, lastSequence } = await getAuthorizedLink(dependencies, { participant, threadId });
   await updateReadSequence(dependencies.database, { threadId, role, sequence });
-  if (role === "member") dependencies.realtime.emitToUser(userId, "advisor:update", {});
+  if (role !== "member") return;
+  if (sequence >= lastSequence) {
+    await markAlertTypeRead(dependencies, { userId, type: "advisor_message" });
+  }
+  dependencies.realtime.emitToUser(userId, "advisor:update", {});
 }

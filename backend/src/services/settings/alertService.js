@@ -6,6 +6,7 @@ import {
   listRecentAlerts,
   releaseDedupeKeys,
   updateAlertsRead,
+  updateAlertTypeRead,
   upsertAlertPreferences,
 } from "../../repositories/settings/alertRepository.js";
 import { enqueueJob } from "../../repositories/system/jobRepository.js";
@@ -57,6 +58,10 @@ export async function listAlerts({ database }, { userId }) {
 
 export async function markAlertsRead({ database, clock }, { userId, alertIds }) {
   await updateAlertsRead(database, { userId, alertIds, readAt: clock.getNow() });
+}
+
+export async function markAlertTypeRead({ database, clock }, { userId, type }) {
+  await updateAlertTypeRead(database, { userId, type, readAt: clock.getNow() });
 }
 
 export async function getAlertPreferences({ database }, { userId }) {
