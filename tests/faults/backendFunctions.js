@@ -1,6 +1,8 @@
 // Runs inside the test backend's process, through callFunction.
 import { readdir } from "node:fs/promises";
+import { connectDatabase } from "@bideworth/backend/src/database/connectDatabase.js";
 import { listTableNames } from "@bideworth/backend/tests/support/schemaCatalog.js";
+import { replaceDatabaseName } from "@bideworth/dev-backend/databaseAdministration.js";
 
 // Written by every request or at start-up, outside the operation under test.
 const UNRELATED_TABLE_NAMES = ["exchange_rates", "rate_limits", "sessions"];
@@ -22,6 +24,14 @@ export async function terminateConnections({ database }, { applicationName }) {
     [applicationName],
   );
   return rowCount;
+}
+
+/** Makes this test's database accept or refuse new connections. */
+export async function setConnectionsAllowed({ config: { databaseUrl }, logger }, { isAllowed }) {
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  const pool = await connectDatabase(replaceDatabaseName(databaseUrl, "postgres"), logger);
+  await pool.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`);
+  await pool.end();
 }
 
 /** Blocks writes to tableName until unlockTable is called. */

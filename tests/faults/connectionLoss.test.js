@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as delay } from "node:timers/promises";
 import { openSocket } from "@bideworth/backend/tests/support/socketClient.js";
 import { waitUntil } from "@bideworth/backend/tests/support/waitUntil.js";
 import supertest from "supertest";
@@ -8,6 +9,8 @@ import { setUpServerCluster } from "./serverCluster";
 // More than the 10 connections of a pool, so that leaking one per termination would exhaust it.
 const TERMINATION_COUNT = 12;
 const LOAD_CLIENT_COUNT = 16;
+// Longer than the first reconnection delays of the job runner and the socket relay.
+const OUTAGE_DURATION_MS = 6000;
 const WAIT_OPTIONS = { timeoutMs: 90000 };
 
 const cluster = setUpServerCluster({ serverCount: 1 });
@@ -41,14 +44,27 @@ async function terminateConnectionsUnderLoad() {
   ]);
 }
 
+/** Acts like a database restart: connections end, and new ones are refused for a while. */
+async function refuseConnections() {
+  const client = cluster.createClient(await cluster.createMember());
+  await cluster.callBackend("setConnectionsAllowed", { isAllowed: false });
+  await cluster.callBackend("terminateConnections");
+  await delay(OUTAGE_DURATION_MS);
+  await client.get("/home").expect(500);
+  await cluster.callBackend("setConnectionsAllowed", { isAllowed: true });
+}
+
 /** Each process has its own inbox, so this counts only the jobs that the cluster's server ran. */
 async function countClusterInvites() {
   const { body: emails } = await supertest(cluster.url).get("/dev/emails");
   return emails.filter(({ to }) => to.startsWith("invitee")).length;
 }
 
-describe("after connections are terminated under load", () => {
-  beforeAll(terminateConnectionsUnderLoad);
+describe.each([
+  ["connections are terminated under load", terminateConnectionsUnderLoad],
+  ["the database has refused connections", refuseConnections],
+])("after %s", (_name, injectFault) => {
+  beforeAll(injectFault);
 
   test("every request succeeds", async () => {
     const client = cluster.createClient(await cluster.createMember());
