@@ -9,7 +9,7 @@ after(() => preview.stop());
 test("the /dev page exchanges messages with the app as the advisor", async () => {
   const { logIn, openTab, fillField, pressButton, waitForText } = await preview.openApp();
   await logIn(TEST_LOGINS.member);
-  await openTab(/Advisor/);
+  await openTab("Advisor");
   const advisorConsole = await preview.openApp();
   await advisorConsole.page.goto(`${preview.server.url}/dev`);
   await advisorConsole.fillField("Message", "Did you land?");

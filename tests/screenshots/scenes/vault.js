@@ -10,7 +10,7 @@ import { TEST_LOGINS } from "@bideworth/dev-backend/seed/testLogins.js";
 
 async function openVault({ logIn, openTab, pressButton }, login) {
   await logIn(login);
-  await openTab(/More/);
+  await openTab("More");
   await pressButton(/Vault/);
 }
 
