@@ -55,9 +55,9 @@ async function refuseConnections() {
 }
 
 /** Each process has its own inbox, so this counts only the jobs that the cluster's server ran. */
-async function countClusterInvites() {
+async function countClusterEmails(domain) {
   const { body: emails } = await supertest(cluster.url).get("/dev/emails");
-  return emails.filter(({ to }) => to.startsWith("invitee")).length;
+  return emails.filter(({ to }) => to.endsWith(domain)).length;
 }
 
 describe.each([
@@ -75,10 +75,11 @@ describe.each([
   });
 
   test("the server runs new jobs", async () => {
+    const domain = `${randomUUID()}.example.com`;
     // The test backend competes for each invite's e-mail job.
     const emailCount = await waitUntil(async () => {
-      await inviteAsAdvisor(cluster.backend, { email: `invitee-${randomUUID()}@example.com` });
-      return countClusterInvites();
+      await inviteAsAdvisor(cluster.backend, { email: `${randomUUID()}@${domain}` });
+      return countClusterEmails(domain);
     }, WAIT_OPTIONS);
     expect(emailCount).toBeGreaterThan(0);
   });
