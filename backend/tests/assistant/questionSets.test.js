@@ -5,6 +5,7 @@ import { createTools } from "../../src/assistant/tools/index.js";
 import { FIRST_SET } from "./questionSets/firstSet.js";
 import { FOURTH_SET } from "./questionSets/fourthSet.js";
 import { GUIDE, QUESTION_DATE } from "./questionSets/labels.js";
+import { QUALIFIER_SET } from "./questionSets/qualifierSet.js";
 import { SECOND_SET } from "./questionSets/secondSet.js";
 import { THIRD_SET } from "./questionSets/thirdSet.js";
 
@@ -13,6 +14,7 @@ const QUESTION_SETS = {
   second: SECOND_SET,
   third: THIRD_SET,
   fourth: FOURTH_SET,
+  qualifier: QUALIFIER_SET,
 };
 
 /** Keeps the real schemas and the real guide, and stubs the tools that need a database. */

@@ -20,6 +20,15 @@ const YEAR_OFFSETS = { last: -1, this: 0, next: 1 };
 /** Rewrites text so that each date stands alone: "3 to 17 july" becomes "3 july to 17 july". */
 function expandDates(text, today) {
   return text
+    .replace(/\b((?:from|between) .+?) (?:up )?(?:to|until|and) now\b/, "$1 to today")
+    .replace(new RegExp(`\\b(${MONTH}) (?:of|in) (?=\\d{4}\\b)`, "g"), "$1 ")
+    .replace(
+      new RegExp(
+        `\\b(?:mon|tues|wednes|thurs|fri|satur|sun)day (?=(?:the )?\\d|${MONTH} \\d)`,
+        "g",
+      ),
+      "",
+    )
     .replace(/\b(yesterday|today|tomorrow)s?\b/g, (_, word) => addDays(today, DAY_OFFSETS[word]))
     .replace(new RegExp(`(\\d) of (${MONTH})\\b`, "g"), "$1 $2")
     .replace(new RegExp(`(?<!\\S|${MONTH} )${DAY_RANGE} (${MONTH})\\b`), "$1 $3 to $2 $3")

@@ -3,7 +3,7 @@ import { selectAccounts } from "./accountSelection.js";
 import { extractCountries } from "./countryNames.js";
 import { extractCurrency } from "./currencyNames.js";
 import { createDecline, declineUnknownWords, UNCLEAR_DATES_TEXT } from "./declines.js";
-import { extractPeriod } from "./periods.js";
+import { extractPeriod, isToday } from "./periods.js";
 import {
   BALANCE_WORDS,
   CHARGE_WORDS,
@@ -25,13 +25,9 @@ const NAME_SUFFIXES = splitWords("buy look shop");
 const OBJECT_WORDS = splitWords("bills charges expenses go me purchases");
 const NAME_CONNECTORS = splitWords("a and for of the s");
 
-function isToday(period, today) {
-  return !period || (period.fromDate === today && period.toDate === today);
-}
-
 export function planNetWorth({ text, today }) {
   const { period, remainingText: undatedText } = extractPeriod(text, { today });
-  if (!isToday(period, today)) {
+  if (period && !isToday(period, today)) {
     return createDecline(
       "I can only give today’s net worth. Tap your net worth on Home for its history.",
     );
@@ -50,7 +46,8 @@ export function planNetWorth({ text, today }) {
 
 export function planBalances({ text, today }) {
   const { period, remainingText: undatedText } = extractPeriod(text, { today });
-  if (!isToday(period, today)) return createDecline("I can only give your latest balances.");
+  if (period && !isToday(period, today))
+    return createDecline("I can only give your latest balances.");
   const { currency, remainingText } = extractCurrency(undatedText);
   // "current" alone is filler, as in "current balance".
   const words = listUnknownWords(

@@ -6,7 +6,7 @@ import { extractDateRange, INVALID_PERIOD } from "./dateRanges.js";
 const OFFSETS = { last: -1, previous: -1, this: 0, current: 0, next: 1 };
 const MONTHS_PER_UNIT = { month: 1, quarter: 3, year: 12 };
 const BOUNDARY_PATTERN =
-  /\b(since|after|before|until|between) (?:the )?(?:(?:start|beginning) of )?$/;
+  /\b(since|from|after|before|(?:up )?until|up to|through|by|as of|between) (?:the )?(?:(?:start|beginning) of )?$/;
 const DURATION_PATTERN =
   /(?<!\b(?:in|last|past|next) )\b(?:(another) )?(\d{1,3}|an?|another) (more |extra )?(day|night|week|month)s?\b(?! ago)( more)?/;
 
@@ -111,8 +111,16 @@ function extractNamedPeriod(text, { today }) {
   return null;
 }
 
+/** Returns "since", "after", "before" or "until", or null when `word` leaves the period as it is. */
+function getBoundary(word, { period, isFuture }) {
+  if (!word || word === "between") return null;
+  // "Payments from December" are in that month, and a trip "from 1 March" still needs its length.
+  if (word === "from") return period.kind === "day" && !isFuture ? "since" : null;
+  return ["since", "after", "before"].includes(word) ? word : "until";
+}
+
 function applyBoundary(period, boundary, today) {
-  if (!boundary || boundary === "between") return period;
+  if (!boundary) return period;
   if (!period.fromDate) return INVALID_PERIOD;
   const datesByBoundary = {
     since: { fromDate: period.fromDate, toDate: period.kind === "range" ? period.toDate : today },
@@ -134,7 +142,8 @@ export function extractPeriod(text, { today, isFuture = false, anchorDate }) {
 
   const match = extractDateRange(text, { today, isFuture }) ?? extractNamedPeriod(text, { today });
   if (!match) return { remainingText: text };
-  const boundary = BOUNDARY_PATTERN.exec(match.precedingText)?.[1];
+  const boundaryWord = BOUNDARY_PATTERN.exec(match.precedingText)?.[1];
+  const boundary = getBoundary(boundaryWord, { period: match.period, isFuture });
   return {
     period: applyBoundary(match.period, boundary, today),
     remainingText:
@@ -152,6 +161,11 @@ function extractAdjacentPeriod(text, anchorDate) {
     period: createUnitPeriod(anchorDate, unit, direction === "before" ? -1 : 1),
     remainingText: text.slice(0, match.index),
   };
+}
+
+/** Returns true for "today" and "as of today". */
+export function isToday({ fromDate, toDate }, today) {
+  return toDate === today && (fromDate ?? today) === today;
 }
 
 /** Returns a length such as "3 weeks", if any. isExtension marks "another week" and "5 more days". */

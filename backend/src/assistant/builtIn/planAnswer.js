@@ -2,6 +2,7 @@
 // step: { typedText, declineText, searchesGuide? } declines, unless the tax guide has a match.
 import { createDecline, declineUnknownWords, findRefusal } from "./declines.js";
 import { INTENTS, listTopicWords } from "./intents.js";
+import { QUALIFIER_PATTERN } from "./vocabulary.js";
 import { listUnknownWords, normalizeQuestion } from "./words.js";
 
 const MAX_STEP_COUNT = 4;
@@ -78,6 +79,15 @@ function planConjunction(typedText, context) {
   return toolNames.size === steps.length && !toolNames.has("evaluateTrip") ? steps : null;
 }
 
+function isQualifier(clause) {
+  const hasDateOrCountry = listTopicWords(clause).length < listUnknownWords(clause.text, []).length;
+  return (
+    hasDateOrCountry ||
+    QUALIFIER_PATTERN.test(clause.text) ||
+    /^(at|for|if|in|on)\b/.test(clause.text)
+  );
+}
+
 function planSteps(typedText, context) {
   const wholeSteps = planClause(typedText, context);
   const clauses = typedText
@@ -88,6 +98,14 @@ function planSteps(typedText, context) {
   // "I'm going to Spain on 3 July for a week. Is that over my limit?" is one question.
   const isOneTrip = wholeSteps.every((step) => isToolStep(step) && step.name === "evaluateTrip");
   if (isOneTrip) return wholeSteps;
+
+  // In "Last month, how much did I spend?", the clause that is no question qualifies the other.
+  const contextClauses = clauses
+    .map((clause) => ({ ...context, text: normalizeQuestion(clause) }))
+    .filter((clause) => !findIntent(clause) && clause.text.search(FOLLOW_UP_PATTERN) === -1);
+  const isWholeUnderstood = contextClauses.length > 0 && wholeSteps.every(isToolStep);
+  if (isWholeUnderstood || contextClauses.some(isQualifier)) return wholeSteps;
+
   const steps = planClauses(clauses, context);
   return steps.some(isToolStep) ? steps : wholeSteps;
 }

@@ -7,7 +7,7 @@ import {
 import { formatCount, formatPeriod, joinParagraphs } from "../answerText.js";
 import { extractCountries } from "./countryNames.js";
 import { createDecline, declineUnknownWords, UNCLEAR_DATES_TEXT } from "./declines.js";
-import { extractDuration, extractPeriod, getLastDate } from "./periods.js";
+import { extractDuration, extractPeriod, getLastDate, isToday } from "./periods.js";
 import {
   CHECKUP_WORDS,
   DAY_WORDS,
@@ -31,7 +31,7 @@ function readSlots(text, vocabulary, periodOptions) {
 
 /** Returns the year that the Residency tab files `period` under, or null when it is not a year. */
 function getScreenYear(period, { countryCode, today }) {
-  if (period.kind === "day" && period.fromDate === today) return getYear(today);
+  if (isToday(period, today)) return getYear(today);
   if (period.fromDate === `${getYear(today)}-01-01` && period.toDate === today)
     return getYear(today);
   if (period.kind !== "year" && period.kind !== "taxYear") return null;
@@ -91,7 +91,7 @@ function getTripDates({ period, duration }, { text, today, previousArguments }) 
     if (period && period.kind !== "day") return {};
     const { fromDate } = period ?? previousArguments;
     // "2 weeks, leaving on 3 July" may start or end on that date.
-    if (!fromDate || /\b(leav|return)/.test(text)) return {};
+    if (!fromDate || /\b(leav|return|back|to (the )?\d)/.test(text)) return {};
     return { fromDate, toDate: getLastDate(fromDate, duration) };
   }
   if (period.kind === "range") {

@@ -83,7 +83,7 @@ export const CHECKUP_WORDS =
 
 /** Words that change which figure is asked for. Unless an intent reads one, the question is declined. */
 export const QUALIFIER_PATTERN =
-  /\b(average|per|each|every|monthly|weekly|not|no|never|except|exclud\w+|ignor\w+|without|minus|only|apart|other|outside|away|abroad|than|compared?|vs|versus|biggest|largest|smallest|least|will|should|when|why|first|half|early|mid|late|end|last|past|next|since|before|after|until|ago|days?|weeks?|weekends?|months?|years?|(mon|tues|wednes|thurs|fri|satur|sun)days?|christmas|easter|summer|winter|spring|autumn|20\d\d)\b|^[\d. ]+$|\p{Sc}/u;
+  /\b(average|per|each|every|monthly|weekly|not|no|never|except|exclud\w+|ignor\w+|without|minus|only|apart|other|outside|away|abroad|than|compared?|vs|versus|biggest|largest|smallest|least|will|should|when|why|first|half|early|mid|late|end|end(s|ing)|finish\w*|twice|few|couple|several|\w+teen|(twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|last|past|next|since|before|after|until|ago|days?|weeks?|weekends?|months?|years?|(mon|tues|wednes|thurs|fri|satur|sun)days?|christmas|easter|summer|winter|spring|autumn|20\d\d)\b|^[\d. ]+$|\p{Sc}/u;
 
 export const KNOWN_WORDS = new Set([
   ...FILLER_WORDS,

@@ -65,6 +65,7 @@ function correctWord(word, previousWord) {
 /** Returns text in lower case, without accents or punctuation, and with keywords corrected. */
 export function normalizeQuestion(text) {
   const plainText = normalizeSearchText(text)
+    .replace(/(?<= )['’‘](?=\d\d\b)/g, "20")
     .replace(/['’`]/g, "")
     .replace(/\b(?:[a-z]\.){2,}[a-z]?/g, (initials) => initials.replaceAll(".", ""))
     .replace(/(?<!(tell|show|give|let|cost) )\bus\b/g, "usa")

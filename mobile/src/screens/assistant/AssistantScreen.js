@@ -12,6 +12,7 @@ import useAssistant from "../../hooks/assistant/useAssistant";
 
 // The tip is about the mic. A tipName that has no locale text hides it.
 const NO_TIP = "none";
+const THREAD_SUGGESTION_COUNT = 2;
 
 export default function AssistantScreen() {
   const { t } = useTranslation();
@@ -47,7 +48,10 @@ export default function AssistantScreen() {
       : t("assistant.questionsLeft", { count: quota.remainingCount });
   const canAsk = hasAssistant && !resource.isOffline && quota.remainingCount !== 0;
   const suggestionList = canAsk && !composer.hasDraft && (
-    <SuggestedQuestions questions={suggestions} onSelect={composer.sendSuggestion} />
+    <SuggestedQuestions
+      questions={showsThread ? suggestions.slice(0, THREAD_SUGGESTION_COUNT) : suggestions}
+      onSelect={composer.sendSuggestion}
+    />
   );
 
   return (
