@@ -1,7 +1,7 @@
 import { MAX_QUESTION_LENGTH } from "@bideworth/domain/assistant";
 import { z } from "zod";
 import { joinParagraphs } from "../answerText.js";
-import { summarizeAttachment } from "../attachments/index.js";
+import { summarizeInWorker } from "../attachments/index.js";
 import { searchTaxGuide } from "../guide/index.js";
 
 const querySchema = z.string().max(MAX_QUESTION_LENGTH);
@@ -22,7 +22,7 @@ async function findGuideNote(_dependencies, { query }) {
 async function readAttachment(_dependencies, { attachments, attachmentId, question = "" }) {
   const attachment = attachments.findLast(({ id }) => !attachmentId || id === attachmentId);
   if (!attachment) return { text: "I can’t find that file. Attach it again.", isDeclined: true };
-  const summary = summarizeAttachment({ ...(await attachment.readText()), question });
+  const summary = await summarizeInWorker({ ...(await attachment.readText()), question });
   return { ...summary, text: joinParagraphs(`I read ${attachment.name}.`, summary.text) };
 }
 

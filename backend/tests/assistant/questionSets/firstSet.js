@@ -113,7 +113,7 @@ export const FIRST_SET = [
   ["What is double taxation?", GUIDE],
   ["do i need to file an fbar", GUIDE],
   ["how does split year treatment work", GUIDE],
-  ["What tax is due when leaving a country?", GUIDE],
+  ["What should I do when leaving a country?", GUIDE],
   [["days in spain in 2025", "and in France?"], expectDays("FR", 2025)],
   [["days in spain", "what about last year"], expectDays("ES", 2026)],
   [["tesco spending last month", "and spotify?"], expectSpending("spotify", ...DECEMBER)],
