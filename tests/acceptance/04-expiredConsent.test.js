@@ -1,6 +1,6 @@
 import { DAY_MS } from "@bideworth/domain/calendar";
-import { act, screen, waitFor } from "@testing-library/react-native";
-import { openTab, pressButton, setSwitch } from "../support/interactions";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { openTab, pressButton } from "../support/interactions";
 import { setUpTestApp } from "../support/testApp";
 
 const CONSENT_DURATION_MS = 90 * DAY_MS;
@@ -53,7 +53,9 @@ test("with reconnect alerts on, a notification opens Accounts, which shows Recon
 test("with reconnect alerts off, there is no reconnect notification", async () => {
   await openTab("More");
   await pressButton("Notifications");
-  await setSwitch("Banks to reconnect", false);
+  // Testing Library's role query does not match Android's native switch.
+  const reconnectSwitch = await screen.findByLabelText("Banks to reconnect");
+  await act(async () => fireEvent(reconnectSwitch, "valueChange", false));
   await waitFor(async () => {
     expect((await client.get("/alert-preferences")).data.reconnect).toBe(false);
   });
