@@ -5,6 +5,8 @@ import { getCurrencyDecimals, getCurrencySymbols, isCurrencyCode } from "./curre
 
 const MAX_INTEGER_DIGITS = 13;
 const MAX_RATE_DECIMALS = 8;
+// By maxDecimals. Trailing zeros are accepted in JPY "1500.00", and disambiguate KWD "250.7500".
+const PADDED_FRACTION_LENGTHS = { 0: 2, 3: 4 };
 
 // Both patterns capture the integer part and the fraction. Groups of two are Indian lakhs.
 const DECIMAL_POINT_PATTERN = /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?$/;
@@ -19,16 +21,21 @@ function parseUnsignedNumber(text, maxDecimals) {
     throw new AppError("amount_invalid", `text "${text}" is not a number`);
   }
 
+  const maxFractionLength = PADDED_FRACTION_LENGTHS[maxDecimals] ?? maxDecimals;
   const values = matches
-    .filter(([, , fraction = ""]) => fraction.length <= maxDecimals)
-    .map(([, integer, fraction = ""]) => Big(`0${integer.replace(/\D/g, "")}.${fraction}0`));
+    .filter(([, , fraction = ""]) => fraction.length <= maxFractionLength)
+    .map(([, integer, fraction = ""]) => Big(`0${integer.replace(/\D/g, "")}.${fraction}0`))
+    .filter((value) => value.round(maxDecimals).eq(value));
   if (values.length === 0) {
     throw new AppError("amount_too_precise", `text "${text}" exceeds maxDecimals ${maxDecimals}`, {
       maxDecimals,
     });
   }
   if (!values[0].eq(values.at(-1))) {
-    throw new AppError("amount_ambiguous", `text "${text}" has an ambiguous separator`, { text });
+    throw new AppError("amount_ambiguous", `text "${text}" has an ambiguous separator`, {
+      text,
+      digits: text.replace(/\D/g, ""),
+    });
   }
   if (values[0].gte(`1e${MAX_INTEGER_DIGITS}`)) {
     throw new AppError(
@@ -110,6 +117,6 @@ export function parseAmountRange(text) {
 /** Returns the decimal string for a typed exchange rate, which must be above zero. */
 export function parseRate(text) {
   const value = parseUnsignedNumber(normalizePunctuation(text), MAX_RATE_DECIMALS);
-  if (value.eq(0)) throw new AppError("amount_invalid", `text "${text}" is not above 0`);
+  if (value.eq(0)) throw new AppError("amount_not_positive", `text "${text}" is not above 0`);
   return value.toFixed();
 }

@@ -16,6 +16,8 @@ const ACCEPTED_CASES = [
   ["−45,00", "EUR", "-45.00"],
   [".5", "GBP", "0.50"],
   ["1,234.567", "BHD", "1234.567"],
+  ["250.7500", "KWD", "250.750"],
+  ["1,500.00", "JPY", "1500"],
 ];
 
 const REJECTED_CASES = [
@@ -25,6 +27,8 @@ const REJECTED_CASES = [
   ["1,2,3", "EUR", "amount_invalid"],
   ["1,234", "BHD", "amount_ambiguous"],
   ["0.125", "EUR", "amount_too_precise"],
+  ["1500.50", "JPY", "amount_too_precise"],
+  ["1500,000", "EUR", "amount_too_precise"],
   ["$100", "EUR", "amount_currency_mismatch"],
   ["10000000000000", "EUR", "amount_too_large"],
 ];
@@ -58,5 +62,5 @@ test("parseRate reads a decimal comma", () => {
 });
 
 test("parseRate rejects zero", () => {
-  assert.throws(() => parseRate("0.00"), { code: "amount_invalid" });
+  assert.throws(() => parseRate("0.00"), { code: "amount_not_positive" });
 });
