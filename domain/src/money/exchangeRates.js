@@ -74,27 +74,31 @@ export function addCustomRates(ratesPerEuro, customRates) {
   return rates;
 }
 
+function getReferenceCurrency(currency) {
+  return PEGS_BY_CURRENCY.get(currency)?.anchorCurrency ?? currency;
+}
+
 /** Returns the currencies whose reference rates convert `currencies`: each one, or its peg's anchor. */
 export function listReferenceCurrencies(currencies) {
-  return [
-    ...new Set(
-      currencies.map((currency) => PEGS_BY_CURRENCY.get(currency)?.anchorCurrency ?? currency),
-    ),
-  ];
+  return [...new Set(currencies.map(getReferenceCurrency))];
 }
 
 /** Returns amount in toCurrency as an unrounded Big, or null when either currency has no rate. */
 export function convertAmount(amount, { fromCurrency, toCurrency, rates = {} }) {
   if (fromCurrency === toCurrency) return Big(amount);
-  const fromRate = findRatePerEuro(rates, fromCurrency);
-  const toRate = findRatePerEuro(rates, toCurrency);
+  // A shared anchor's rate cancels out, so AED converts to USD or SAR without a USD rate.
+  const anchorCurrency = getReferenceCurrency(fromCurrency);
+  const hasSharedAnchor = anchorCurrency === getReferenceCurrency(toCurrency);
+  const knownRates = hasSharedAnchor ? { [anchorCurrency]: "1", ...rates } : rates;
+  const fromRate = findRatePerEuro(knownRates, fromCurrency);
+  const toRate = findRatePerEuro(knownRates, toCurrency);
   return fromRate && toRate ? Big(amount).times(toRate).div(fromRate) : null;
 }
 
 /** Returns the `{ currency, anchorCurrency }` pairs that converting currencies to baseCurrency lacks. */
 export function listMissingRates({ currencies, baseCurrency, rates }) {
   const foreignCurrencies = [...new Set(currencies)].filter(
-    (currency) => currency !== baseCurrency,
+    (fromCurrency) => !convertAmount(1, { fromCurrency, toCurrency: baseCurrency, rates }),
   );
   if (foreignCurrencies.length === 0) return [];
 
@@ -123,8 +127,8 @@ export function isPlausibleRateChange(previousRate, nextRate) {
 
 /** Returns the date of the oldest of referenceRates that converting between currencies uses, or null. */
 export function getOldestRateDate(referenceRates, currencies) {
-  if (new Set(currencies).size < 2) return null;
   const referenceCurrencies = listReferenceCurrencies(currencies);
+  if (referenceCurrencies.length < 2) return null;
   const rateDates = referenceRates
     .filter((rate) => referenceCurrencies.includes(rate.currency))
     .map((rate) => rate.rateDate);

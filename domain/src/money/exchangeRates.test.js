@@ -63,3 +63,8 @@ test("getOldestRateDate uses the anchor's date for a pegged currency", () => {
   ];
   assert.equal(getOldestRateDate(referenceRates, ["GBP", "AED"]), "2026-03-02");
 });
+
+test("getOldestRateDate returns null when pegs alone convert the currencies", () => {
+  const referenceRates = [{ currency: "USD", rateDate: "2026-03-02" }];
+  assert.equal(getOldestRateDate(referenceRates, ["AED", "USD"]), null);
+});

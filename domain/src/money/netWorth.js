@@ -4,6 +4,9 @@ import { getCurrencyDecimals } from "./currencies.js";
 import { convertAmount } from "./exchangeRates.js";
 import { groupItems } from "./groupItems.js";
 
+// big.js rounds each quotient to 20 decimals, which can leave a sum just short of an exact half cent.
+const EXACT_SUM_DECIMALS = 15;
+
 /** Returns the user's share of the account's balance, unrounded, as a decimal string. */
 export function getOwnedBalance({ balance, sharePct }) {
   return Big(balance)
@@ -13,15 +16,17 @@ export function getOwnedBalance({ balance, sharePct }) {
 }
 
 function sumValues(values) {
-  return values.reduce((sum, value) => sum.plus(value), Big(0));
+  return values.reduce((sum, value) => sum.plus(value), Big(0)).round(EXACT_SUM_DECIMALS);
 }
 
 /**
- * Returns `{ total, assets, debts }` in baseCurrency, and the ids of the accounts that are left
- * out for lack of a rate. The total is rounded once, after summing.
+ * Returns `{ total, assets, debts, valuesByAccountId }` in baseCurrency, and the ids of the accounts
+ * that are left out for lack of a rate. The total is rounded once, after summing.
  */
 export function calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }) {
+  const decimals = getCurrencyDecimals(baseCurrency);
   const values = [];
+  const valuesByAccountId = {};
   const excludedAccountIds = [];
   for (const account of accounts.filter(isAccountInView)) {
     const value = convertAmount(getOwnedBalance(account), {
@@ -29,17 +34,21 @@ export function calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }) {
       toCurrency: baseCurrency,
       rates: ratesPerEuro,
     });
-    if (value === null) excludedAccountIds.push(account.id);
-    else values.push(value);
+    if (value === null) {
+      excludedAccountIds.push(account.id);
+    } else {
+      values.push(value);
+      valuesByAccountId[account.id] = value.round(decimals).toFixed(decimals);
+    }
   }
 
-  const decimals = getCurrencyDecimals(baseCurrency);
   const total = sumValues(values).round(decimals);
   const assets = sumValues(values.filter((value) => value.gt(0))).round(decimals);
   return {
     total: total.toFixed(decimals),
     assets: assets.toFixed(decimals),
     debts: total.minus(assets).toFixed(decimals),
+    valuesByAccountId,
     excludedAccountIds,
   };
 }

@@ -50,6 +50,39 @@ test("calculateNetWorth rounds once, after summing", () => {
   assert.equal(getNetWorth([account, account]).total, "0.01");
 });
 
-test("calculateNetWorth uses the base currency's decimal count", () => {
+test("calculateNetWorth gives a JPY total no decimals", () => {
   assert.equal(getNetWorth([{ balance: "1.01" }], "JPY").total, "162");
+});
+
+test("calculateNetWorth gives a BHD total three decimals", () => {
+  assert.equal(getNetWorth([{ balance: "10.01", currency: "USD" }], "BHD").total, "3.764");
+});
+
+test("calculateNetWorth rounds up recurring decimals that sum to half a cent", () => {
+  const accounts = ["0.04", "0.04", "0.07"].map((balance, id) => ({
+    id,
+    balance,
+    currency: "USD",
+  }));
+  const { total } = calculateNetWorth({
+    accounts,
+    baseCurrency: "EUR",
+    ratesPerEuro: { USD: "1.2" },
+  });
+  assert.equal(total, "0.13");
+});
+
+test("calculateNetWorth never returns a negative zero", () => {
+  assert.equal(getNetWorth([{ balance: "-0.004" }]).total, "0.00");
+});
+
+test("calculateNetWorth needs no rate between a pegged currency and its anchor", () => {
+  const accounts = [{ id: "a", balance: "367.25", currency: "AED" }];
+  const { total } = calculateNetWorth({ accounts, baseCurrency: "USD", ratesPerEuro: {} });
+  assert.equal(total, "100.00");
+});
+
+test("calculateNetWorth returns each account's share in the base currency", () => {
+  const { valuesByAccountId } = getNetWorth([{ id: "flat", balance: "1000", sharePct: 50 }], "GBP");
+  assert.deepEqual(valuesByAccountId, { flat: "400.00" });
 });
