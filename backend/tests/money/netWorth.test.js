@@ -89,6 +89,13 @@ test("a hidden account leaves the total and is counted", async () => {
   assert.deepEqual([netWorth.total, hiddenAccountCount], ["0.00", 1]);
 });
 
+test("the owner filter applies to hidden accounts", async () => {
+  const { client, accountId } = await createMemberWithAccount("GBP", "10");
+  await client.patch(`/accounts/${accountId}`).send({ hidden: true }).expect(204);
+  const { body } = await client.get("/accounts").query({ owner: "business" });
+  assert.deepEqual(body.hiddenAccounts, []);
+});
+
 test("a 13-digit balance keeps its cents", async () => {
   const { client } = await createMemberWithAccount("GBP", "9999999999999.0149");
   assert.equal((await getNetWorth(client)).total, "9999999999999.01");

@@ -105,6 +105,11 @@ test("a first sync with no older history flags nothing", async () => {
   assert.equal((await fetchBody(member, "/home")).flaggedChargeCount, 0);
 });
 
+test("flaggedChargeCount ignores the owner filter", async () => {
+  const member = await bank.createLinkedMember([OLD_RENT, NEW_CHARGE]);
+  assert.equal((await fetchBody(member, "/home", { owner: "business" })).flaggedChargeCount, 1);
+});
+
 test("a merchant known from another account is not new", async () => {
   const member = await bank.createLinkedMember([{ ...NEW_CHARGE, date: "2026-05-01" }]);
   bank.transactions = [OLD_RENT, NEW_CHARGE];
@@ -149,11 +154,17 @@ test("a known review clears the merchant's other flags", async () => {
   assert.deepEqual(await fetchTransactions(member, { isFlaggedOnly: true }), []);
 });
 
-test("a not_me review is a Priority Action until it is finished", async () => {
+test("a not_me review adds a Priority Action", async () => {
   const member = await bank.createLinkedMember([OLD_RENT, NEW_CHARGE]);
   const [charge] = await fetchTransactions(member);
   await reviewCharge(member, charge, "not_me");
   assert.equal((await fetchBody(member, "/home")).priorityActions[0].type, "not_me");
+});
+
+test("finishing a not_me action removes it", async () => {
+  const member = await bank.createLinkedMember([OLD_RENT, NEW_CHARGE]);
+  const [charge] = await fetchTransactions(member);
+  await reviewCharge(member, charge, "not_me");
   await member.client.delete(`/transactions/${charge.id}/action`).expect(204);
   assert.deepEqual((await fetchBody(member, "/home")).priorityActions, []);
 });

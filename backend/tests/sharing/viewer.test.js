@@ -167,3 +167,15 @@ test("a share's accountCount leaves out a hidden account", async () => {
   await owner.client.patch(`/accounts/${accountId}`).send({ hidden: true }).expect(204);
   assert.equal((await fetchBody(owner, "/partner-shares")).given[0].accountCount, 0);
 });
+
+test("a viewer's total uses the owner's custom rate", async () => {
+  const { owner, viewer, ownerId, shareId } = await createShare();
+  const { body: account } = await owner.client
+    .post("/accounts")
+    .send({ ...ACCOUNT, currency: "EGP", balance: "50000" });
+  await owner.client
+    .put("/custom-rates")
+    .send({ currency: "EGP", anchorCurrency: "GBP", unitsPerAnchor: "62.5" });
+  await owner.client.put(`/partner-shares/${shareId}/accounts`).send({ accountIds: [account.id] });
+  assert.equal((await fetchBody(viewer, "/home", { ownerId })).netWorth.total, "800.00");
+});

@@ -14,6 +14,10 @@ export async function listLatestRates(database) {
   return queryRows(database, LATEST_RATES_QUERY);
 }
 
+export async function listCustomRates(database, userId) {
+  return queryRows(database, CUSTOM_RATES_QUERY, [userId]);
+}
+
 export async function insertLatestRate(database, { currency, rateDate, ratePerEuro }) {
   await database.query(
     "UPDATE exchange_rates SET is_latest = false WHERE currency = $1 AND is_latest",

@@ -6,7 +6,12 @@ import {
 } from "@bideworth/domain/money";
 import { findHomeInputs } from "../../repositories/home/homeRepository.js";
 import { getAdvisorHomeItems, getCompletedTaskCutoff } from "../advisor/advisorHomeService.js";
-import { createOwnView, getViewAndPortfolio, isPartnerScope } from "../money/moneyViewService.js";
+import {
+  createOwnView,
+  getViewAndPortfolio,
+  isPartnerScope,
+  selectHiddenAccounts,
+} from "../money/moneyViewService.js";
 import { summarizeNetWorth } from "../money/netWorthService.js";
 import { listViewTransactions } from "../money/transactionService.js";
 import { getResidencyIssues } from "../residency/residencyService.js";
@@ -16,7 +21,7 @@ const RECENT_TRANSACTION_COUNT = 10;
 async function describeMoney(dependencies, { view, portfolio, today }) {
   return {
     partner: view.partner,
-    netWorth: summarizeNetWorth(portfolio, { accounts: view.accounts, today }),
+    netWorth: summarizeNetWorth(portfolio, { view, today }),
     accounts: view.accounts,
     recentTransactions: await listViewTransactions(dependencies, view, {
       rowCount: RECENT_TRANSACTION_COUNT,
@@ -30,7 +35,9 @@ export async function getHomeMoney(dependencies, { today, ...scope }) {
   return { money: await describeMoney(dependencies, { view, portfolio, today }), view, portfolio };
 }
 
-function countFlaggedCharges({ view, portfolio }) {
+/** Like the other Priority Actions, the count ignores the owner filter. */
+function countFlaggedCharges(portfolio, userId) {
+  const view = createOwnView(portfolio.accounts, { userId });
   return portfolio.flagCounts
     .filter(({ accountId }) => view.accountsByMemberId.has(accountId))
     .reduce((sum, { flagCount }) => sum + flagCount, 0);
@@ -74,10 +81,8 @@ export async function getHome(dependencies, parameters) {
   const issues = [...residencyIssues, ...advisorItems.issues, ...listReconnectIssues(connections)];
   return {
     ...money,
-    hiddenAccountCount: portfolio.accounts.filter(
-      ({ hidden, mergedIntoId }) => hidden && !mergedIntoId,
-    ).length,
-    flaggedChargeCount: countFlaggedCharges({ view, portfolio }),
+    hiddenAccountCount: selectHiddenAccounts(portfolio.accounts, parameters).length,
+    flaggedChargeCount: countFlaggedCharges(portfolio, userId),
     delayedConnections: connections.filter(
       ({ status, problemCode }) => status === "active" && problemCode,
     ),

@@ -7,7 +7,7 @@ import {
 import { listWidenedShares } from "@bideworth/domain/sharing";
 import { listProperties } from "../../repositories/money/propertyRepository.js";
 import { listGivenShares } from "../../repositories/sharing/shareRepository.js";
-import { getViewAndPortfolio } from "./moneyViewService.js";
+import { getViewAndPortfolio, selectHiddenAccounts } from "./moneyViewService.js";
 import { listSubtotals } from "./netWorthService.js";
 
 /** partnerNames lists who would see more after the merge. */
@@ -39,7 +39,7 @@ export async function getAccountOverview(dependencies, scope) {
   return {
     ...overview,
     properties,
-    hiddenAccounts: accounts.filter((account) => account.hidden),
+    hiddenAccounts: selectHiddenAccounts(portfolio.accounts, scope),
     duplicates: duplicates.map((pair) => describeDuplicate(pair, shares)),
     connections: portfolio.connections.map((connection) =>
       describeConnection(connection, clock.getNow()),

@@ -2,6 +2,7 @@ import { AppError } from "@bideworth/domain/errors";
 import { isAccountInView, resolveMergedAccounts } from "@bideworth/domain/money";
 import { isAccountShared, pickSharedAccountFields } from "@bideworth/domain/sharing";
 import { listAccounts } from "../../repositories/money/accountRepository.js";
+import { listCustomRates } from "../../repositories/money/exchangeRateRepository.js";
 import { findPortfolio } from "../../repositories/money/portfolioRepository.js";
 import { findActiveShare } from "../../repositories/sharing/shareRepository.js";
 
@@ -38,6 +39,12 @@ function selectAccounts(storedAccounts, scope) {
   );
 }
 
+export function selectHiddenAccounts(storedAccounts, { owner }) {
+  return resolveMergedAccounts(storedAccounts).filter(
+    (account) => account.hidden && (!owner || account.owner === owner),
+  );
+}
+
 export function createOwnView(storedAccounts, scope) {
   return createView(selectAccounts(storedAccounts, scope));
 }
@@ -62,11 +69,16 @@ export async function getMoneyView(dependencies, scope) {
   return createOwnView(await listAccounts(dependencies.database, scope.userId), scope);
 }
 
-/** Returns the view and the caller's own portfolio, whose currency and rates apply to any view. */
+/**
+ * Returns the view and the caller's own portfolio, whose currency and rates apply to any view.
+ * A viewer cannot type a rate, so the owner's custom rates follow the viewer's own.
+ */
 export async function getViewAndPortfolio(dependencies, scope) {
   const portfolio = await findPortfolio(dependencies.database, scope.userId);
-  const view = isPartnerScope(scope)
-    ? await getPartnerView(dependencies, scope)
-    : createOwnView(portfolio.accounts, scope);
-  return { view, portfolio };
+  if (!isPartnerScope(scope)) return { view: createOwnView(portfolio.accounts, scope), portfolio };
+
+  const view = await getPartnerView(dependencies, scope);
+  const ownerRates = await listCustomRates(dependencies.database, scope.ownerId);
+  const customRates = [...portfolio.customRates, ...ownerRates];
+  return { view, portfolio: { ...portfolio, customRates } };
 }

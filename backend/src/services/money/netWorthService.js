@@ -21,8 +21,8 @@ function getRatesPerEuro({ referenceRates, customRates }) {
   return addCustomRates(Object.fromEntries(entries), customRates);
 }
 
-/** Returns the total of accounts in the portfolio's currency, with the rates that are old, missing or typed. */
-export function summarizeNetWorth(portfolio, { accounts, today }) {
+/** Returns the view's total in the portfolio's currency, with the rates that are old, missing or typed. */
+export function summarizeNetWorth(portfolio, { view: { accounts, partner }, today }) {
   const { baseCurrency, referenceRates, customRates } = portfolio;
   const rates = getRatesPerEuro(portfolio);
   const currencies = [baseCurrency, ...accounts.map((account) => account.currency)];
@@ -33,7 +33,7 @@ export function summarizeNetWorth(portfolio, { accounts, today }) {
     ratesAsOf,
     areRatesStale: ratesAsOf !== null && isRateStale(ratesAsOf, today),
     missingRates: listMissingRates({ currencies, baseCurrency, rates }),
-    customRates: customRates.filter((rate) => currencies.includes(rate.currency)),
+    customRates: partner ? [] : customRates.filter((rate) => currencies.includes(rate.currency)),
   };
 }
 
@@ -73,7 +73,7 @@ export async function getNetWorthReport(dependencies, { range, today, ...scope }
   const { database } = dependencies;
   const { view, portfolio } = await getViewAndPortfolio(dependencies, scope);
   const { accounts } = view;
-  const netWorth = summarizeNetWorth(portfolio, { accounts, today });
+  const netWorth = summarizeNetWorth(portfolio, { view, today });
   const firstBalanceDate = await findFirstBalanceDate(database, [
     ...view.accountsByMemberId.keys(),
   ]);
