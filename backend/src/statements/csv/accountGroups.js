@@ -1,5 +1,5 @@
 import { findMaxItem, listGroups } from "../collections.js";
-import { countBalanceSteps } from "./balances.js";
+import { countBalanceMatches } from "./balances.js";
 
 export function groupByAccount(rows) {
   const normalizeIdentifier = (text) =>
@@ -13,8 +13,9 @@ export function groupByAccount(rows) {
   );
 }
 
-export function countAccountSteps(rows) {
-  return groupByAccount(rows).reduce((count, group) => count + countBalanceSteps(group), 0);
+/** Sums countBalanceMatches over the accounts in rows. Of two readings, the right one scores higher. */
+export function countAccountBalanceMatches(rows) {
+  return groupByAccount(rows).reduce((count, group) => count + countBalanceMatches(group), 0);
 }
 
 /**
@@ -25,8 +26,8 @@ export function splitByAccountNumber(rows, numberColumns) {
   if (numberColumns.length === 0) return rows;
   const candidates = numberColumns
     .map((cells) => rows.map((row, index) => ({ ...row, identifier: cells[index] })))
-    .filter((candidate) => countAccountSteps(candidate) > 0);
-  const stepCount = countAccountSteps(rows);
-  const losesNoStep = (candidate) => countAccountSteps(candidate) >= stepCount;
-  return findMaxItem(candidates.filter(losesNoStep), countAccountSteps) ?? rows;
+    .filter((candidate) => countAccountBalanceMatches(candidate) > 0);
+  const matchCount = countAccountBalanceMatches(rows);
+  const keepsAllMatches = (candidate) => countAccountBalanceMatches(candidate) >= matchCount;
+  return findMaxItem(candidates.filter(keepsAllMatches), countAccountBalanceMatches) ?? rows;
 }

@@ -6,7 +6,8 @@ import { formatAmount, negateAmount, sumAmounts } from "../statementValues.js";
 const TOLERANCE = 0.0005;
 const BALANCE_SIGN_SAMPLE_SIZE = 500;
 
-function countForwardSteps(rows, sign = 1) {
+/** Counts the rows whose amount, times sign, is the change from the balance of the row before. */
+function countOrderedMatches(rows, sign = 1) {
   const balances = rows.map(({ balance }) => parseFloat(balance));
   return countItems(rows, (row, index) => {
     const amount = parseFloat(row.amount);
@@ -16,8 +17,8 @@ function countForwardSteps(rows, sign = 1) {
 }
 
 /** Counts the rows whose amount is the change in the running balance, oldest or newest first. */
-export function countBalanceSteps(rows) {
-  return Math.max(countForwardSteps(rows), countForwardSteps(rows.toReversed()));
+export function countBalanceMatches(rows) {
+  return Math.max(countOrderedMatches(rows), countOrderedMatches(rows.toReversed()));
 }
 
 /** Dates order the days, but a day's rows can run either way. The likelier order comes first. */
@@ -28,10 +29,10 @@ function listChronologicalOrders(rows) {
 
 /** Returns true when, in either order, some of the unsigned amounts raise the balance and some lower it. */
 export function movesBalanceBothWays(rows) {
-  const stepCounts = listChronologicalOrders(rows).map((order) =>
-    [1, -1].map((sign) => countForwardSteps(order, sign)),
+  const matchCounts = listChronologicalOrders(rows).map((order) =>
+    [1, -1].map((sign) => countOrderedMatches(order, sign)),
   );
-  const [riseCount, fallCount] = findMaxItem(stepCounts, ([rises, falls]) => rises + falls);
+  const [riseCount, fallCount] = findMaxItem(matchCounts, ([rises, falls]) => rises + falls);
   return riseCount > 0 && fallCount > 0;
 }
 
@@ -60,8 +61,8 @@ function getRunningBalances(rows) {
   const hasBalance = ({ balance }) => balance !== null;
   if (!rows.some(hasBalance)) return {};
   const orders = listChronologicalOrders(rows);
-  const unbrokenOrder = orders.find((order) => countForwardSteps(order) === rows.length - 1);
-  const sortedRows = unbrokenOrder ?? findMaxItem(orders, (order) => countForwardSteps(order));
+  const unbrokenOrder = orders.find((order) => countOrderedMatches(order) === rows.length - 1);
+  const sortedRows = unbrokenOrder ?? findMaxItem(orders, (order) => countOrderedMatches(order));
   const sequenceEnds = !unbrokenOrder && rows.every(hasBalance) && findSequenceEnds(rows);
   if (sequenceEnds) return sequenceEnds;
 
@@ -80,11 +81,12 @@ function getRunningBalances(rows) {
  */
 export function inferBalanceSign(rows) {
   const orders = listChronologicalOrders(rows.slice(0, BALANCE_SIGN_SAMPLE_SIZE));
-  const countSteps = (sign) => Math.max(...orders.map((order) => countForwardSteps(order, sign)));
-  const stepDifference = countSteps(1) - countSteps(-1);
-  if (stepDifference > 0) return "credit";
-  // One step can be a coincidence, which would turn savings into a debt.
-  return stepDifference < -1 ? "owed" : null;
+  const countMatches = (sign) =>
+    Math.max(...orders.map((order) => countOrderedMatches(order, sign)));
+  const matchDifference = countMatches(1) - countMatches(-1);
+  if (matchDifference > 0) return "credit";
+  // One match can be a coincidence, which would turn savings into a debt.
+  return matchDifference < -1 ? "owed" : null;
 }
 
 /** Returns `{ opening, closing }` for one account's booked rows, with a debt negative. */

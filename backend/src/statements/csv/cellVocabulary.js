@@ -1,22 +1,27 @@
 // What the text of a cell means, in the languages of Europe. Patterns match normalizeWords output.
-import { createContainsPattern, createEqualsPattern, createLabelPattern } from "./words.js";
+import {
+  createContainsPattern,
+  createEqualsPattern,
+  createLabelPattern,
+  normalizeWords,
+} from "./words.js";
 
-export const DEBIT_MARK_PATTERN =
+const DEBIT_MARK_PATTERN =
   createEqualsPattern(`d, dr, db, dbit, debit, debet, debito, s, soll, af, out,
   ausgang, belastung, cargo, debe, addebito, uscita, withdrawal, expense, obciazenie, χ, o,
   outflow, outgoing, money out, paid out, abgang, ausgabe, gasto, saida, dare, sortie, terheles`);
-export const CREDIT_MARK_PATTERN =
+const CREDIT_MARK_PATTERN =
   createEqualsPattern(`c, cr, crdt, credit, kredit, credito, k, h, haben, bij,
   in, eingang, gutschrift, abono, haber, accredito, entrata, deposit, income, uznanie, π, i,
   inflow, incoming, money in, paid in, zugang, einnahme, ingreso, entrada, avere, entree, jovairas`);
 
-export const PENDING_PATTERN =
+const PENDING_PATTERN =
   createContainsPattern(`pending, processing, authorised, authorized, reserved,
   uncleared, vorgemerkt, offen, ausstehend, en attente, en cours, pendiente, pendente, in sospeso,
   in attesa, non contabilizzato, in behandeling, reserverat, reservert, reserveret, venter, varaus,
   oczekuj*, blokada, w toku`);
 // A row with one of these statuses moved no money. A noun such as "cancellation" is no status.
-export const VOID_PATTERN =
+const VOID_PATTERN =
   createContainsPattern(`declined, denied, failed, reverted, cancelled, canceled, cancelad*,
   cancellato, rejected, void, voided, abgelehnt, fehlgeschlagen, ruckgangig*, annule*, annullat*,
   annulliert, anulad*, refuse*, renvoye, rechazad*, revertid*, recusad*, rifiutat*, geweigerd,
@@ -60,3 +65,18 @@ export const CARD_REPAYMENT_PATTERN = createContainsPattern(`payment received, p
 export const SALARY_PATTERN =
   createContainsPattern(`salary, payroll, wages, gehalt, lohn, salaire, nomina,
   salario, stipendio, salaris, ordenado, palkka, wynagrodzenie`);
+
+/** Returns "debit" or "credit" for a cell such as "D", "Af" or "+", or null. */
+export function parseDirection(cell) {
+  const words = /\d/.test(cell) ? "" : normalizeWords(cell);
+  if (cell === "-" || DEBIT_MARK_PATTERN.test(words)) return "debit";
+  return cell === "+" || CREDIT_MARK_PATTERN.test(words) ? "credit" : null;
+}
+
+/** Returns "booked", "pending" or "void" for the text of a status cell. */
+export function parseStatus(cell) {
+  if (!cell) return "booked";
+  const words = normalizeWords(cell);
+  if (VOID_PATTERN.test(words)) return "void";
+  return PENDING_PATTERN.test(words) ? "pending" : "booked";
+}

@@ -4,10 +4,9 @@ import {
   BALANCE_PATTERN,
   CLOSING_LABEL_PATTERN,
   OPENING_LABEL_PATTERN,
-  PENDING_PATTERN,
+  parseStatus,
   TOTAL_PATTERN,
   TURNOVER_LABEL_PATTERN,
-  VOID_PATTERN,
 } from "./cellVocabulary.js";
 import { isDateCell, parseDateCells } from "./dateCells.js";
 import { hasDateAndAmount } from "./readTable.js";
@@ -45,14 +44,6 @@ function isSummaryRow(row, date, { indexes, textIndexes }) {
   const hasAmount = cells[indexes.amount] || cells[indexes.debit] || cells[indexes.credit];
   if (date && hasAmount) return hasOnlySummaryLabel(row, textIndexes);
   return cells.some(isSummaryLabel) || (!date && startsWithSummaryLabel(row));
-}
-
-/** Returns "booked", "pending" or "void" for the text of a status cell. */
-function parseStatus(cell) {
-  if (!cell) return "booked";
-  const words = normalizeWords(cell);
-  if (VOID_PATTERN.test(words)) return "void";
-  return PENDING_PATTERN.test(words) ? "pending" : "booked";
 }
 
 /** A row that is not booked yet has no booking date, or a word such as "Pending" in its place. */
@@ -116,34 +107,37 @@ function joinContinuationRows(rows, descriptionIndex) {
   return joinedRows;
 }
 
+/** Returns the booking date's cell or, for a row that is not booked yet, that of another date. */
+function getDateCell({ cells }, { indexes, otherDateIndexes }) {
+  const bookingCell = cells[indexes.date] ?? "";
+  if (!isUnbookedDate(bookingCell)) return bookingCell;
+  const otherCells = otherDateIndexes.map((index) => cells[index] ?? "");
+  return otherCells.find((cell) => /\d/.test(cell)) ?? bookingCell;
+}
+
 /**
- * Sorts the table's rows into `transactionRows`, which gain `date` and `status`, and `noteRows`,
- * such as balances, totals and footers. Throws for a row that could be a damaged transaction.
+ * Divides the table's rows into `transactionRows`, which gain `date` and `status`, and `noteRows`:
+ * the preamble, balances, totals and footers. Also returns the `dateOrder` of the file. Throws for
+ * a row that could be a damaged transaction.
  */
-export function classifyRows(table, layout, dateOrderAnswer) {
-  const { preambleRows } = table;
-  assertNoTransactions(preambleRows);
-  const { indexes, otherDateIndexes } = layout;
+export function classifyRows(table, layout, options) {
+  assertNoTransactions(table.preambleRows);
+  const { indexes } = layout;
   const rows = joinContinuationRows(table.rows, indexes.description);
-  const getDateCell = ({ cells }) => {
-    const cell = cells[indexes.date] ?? "";
-    if (!isUnbookedDate(cell)) return cell;
-    return (
-      otherDateIndexes.map((index) => cells[index] ?? "").find((text) => /\d/.test(text)) ?? cell
-    );
-  };
-  const { dateOrder, datesByCell } = parseDateCells(rows.map(getDateCell), dateOrderAnswer);
-  const lastDate = [...new Set(datesByCell.values())].filter(Boolean).sort().at(-1);
-  const lastDatedRow = rows.findLast((row) => datesByCell.get(getDateCell(row)));
+  const dateCells = rows.map((row) => getDateCell(row, layout));
+  const { dates, dateOrder } = parseDateCells(dateCells, options.dateOrder);
+  const lastDate = [...new Set(dates)].filter(Boolean).sort().at(-1);
+  const lastDatedIndex = dates.findLastIndex(Boolean);
 
   const transactionRows = [];
-  const noteRows = [...preambleRows];
-  for (const row of rows) {
+  const noteRows = [...table.preambleRows];
+  for (const [index, row] of rows.entries()) {
     const { cells, rowNumber } = row;
-    const dateCell = cells[indexes.date] ?? "";
+    const date = dates[index];
+    const bookingCell = cells[indexes.date] ?? "";
+    const isUnbooked = isUnbookedDate(bookingCell);
     const status = parseStatus(cells[indexes.status]);
-    const date = datesByCell.get(getDateCell(row));
-    const isBetweenTransactions = transactionRows.length > 0 && rowNumber < lastDatedRow.rowNumber;
+    const isBetweenTransactions = transactionRows.length > 0 && index < lastDatedIndex;
     // Payment services write "Memo" as the direction of a row that leaves the balance unchanged.
     if (status === "void" || cells[indexes.direction] === "Memo") continue;
 
@@ -151,14 +145,13 @@ export function classifyRows(table, layout, dateOrderAnswer) {
       noteRows.push(row);
     } else if (date) {
       assertColumnCount(row, layout, table.header);
-      const isPending = status === "pending" || isUnbookedDate(dateCell);
-      transactionRows.push({ cells, rowNumber, date, status: isPending ? "pending" : "booked" });
+      transactionRows.push({ cells, rowNumber, date, status: isUnbooked ? "pending" : status });
     } else if (!resemblesTransaction(row, indexes, isBetweenTransactions)) {
       noteRows.push(row);
-    } else if (lastDate && isUnbookedDate(dateCell) && cells.map(parseStatus).includes("pending")) {
+    } else if (lastDate && isUnbooked && cells.map(parseStatus).includes("pending")) {
       transactionRows.push({ cells, rowNumber, date: lastDate, status: "pending" });
     } else {
-      throw createRowError({ rowNumber, field: "date", text: dateCell });
+      throw createRowError({ rowNumber, field: "date", text: bookingCell });
     }
   }
   return { transactionRows, noteRows, dateOrder };

@@ -87,19 +87,17 @@ function chooseDateOrder(cells, answer) {
   throw createAmbiguityError({ type: "dateOrder", example, options });
 }
 
-/** Returns the one `dateOrder` that fits cells, and `datesByCell`, which maps each to its date or null. */
+/** Returns the one `dateOrder` that fits cells, and `dates`, which holds each cell's date or null. */
 export function parseDateCells(cells, dateOrderAnswer) {
-  const distinctCells = [...new Set(cells)];
-  const texts = [...new Set(distinctCells.map(stripTime))];
-  const dateOrder = chooseDateOrder(
-    texts.filter((text) => YEAR_LAST_PATTERN.test(text)),
-    dateOrderAnswer,
-  );
+  // A file has far fewer distinct dates than rows, so each is parsed once.
+  const textsByCell = new Map([...new Set(cells)].map((cell) => [cell, stripTime(cell)]));
+  const texts = [...new Set(textsByCell.values())];
+  const yearLastTexts = texts.filter((text) => YEAR_LAST_PATTERN.test(text));
+  const dateOrder = chooseDateOrder(yearLastTexts, dateOrderAnswer);
   const parseText = (text) =>
     isSerialDateCell(text)
       ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))
       : parseDateCell(text, dateOrder);
   const datesByText = new Map(texts.map((text) => [text, parseText(text)]));
-  const entries = distinctCells.map((cell) => [cell, datesByText.get(stripTime(cell))]);
-  return { dateOrder, datesByCell: new Map(entries) };
+  return { dateOrder, dates: cells.map((cell) => datesByText.get(textsByCell.get(cell))) };
 }

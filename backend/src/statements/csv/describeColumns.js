@@ -43,13 +43,7 @@ export function describeColumns(header, sample) {
     const label = header[index] ?? "";
     const cells = sample.map((row) => row.cells[index] ?? "");
     const values = cells.filter((cell) => !isBlankAmount(cell));
-    return {
-      index,
-      label,
-      words: getHeaderWords(label),
-      cells,
-      values,
-      kind: getColumnKind(values, getHeaderWords(label)),
-    };
+    const words = getHeaderWords(label);
+    return { index, label, words, cells, values, kind: getColumnKind(values, words) };
   });
 }

@@ -2,21 +2,14 @@ import { AppError } from "@bideworth/domain/errors";
 import { MAX_STATEMENT_ACCOUNTS } from "@bideworth/domain/statements";
 import { countItems, findMaxItem, listGroups } from "../collections.js";
 import { splitCurrency } from "./amountCells.js";
-import { areColumnsEqual, chooseAmountColumns, chooseDateColumn } from "./chooseColumns.js";
+import { parseDirection } from "./cellVocabulary.js";
 import { describeColumns, sampleRows } from "./describeColumns.js";
-import { getHeaderRank, isBilledHeader } from "./headerVocabulary.js";
-import { parseDirection } from "./signs.js";
+import { detectMoneyColumns } from "./detectMoneyColumns.js";
+import { isBilledHeader } from "./headerVocabulary.js";
+import { excludeColumns, findColumns, matchesRole, selectColumn } from "./selectColumns.js";
 
 const MAX_STATUS_WORD_COUNT = 4;
 const TEXT_ROLES = ["counterparty", "payee", "payer", "description", "memo"];
-
-/** Returns the columns of one of kinds whose headers match role best. */
-function findColumns(columns, role, kinds) {
-  const getRank = (column) => getHeaderRank(role, column.words);
-  const matches = columns.filter((column) => kinds.includes(column.kind) && getRank(column) >= 0);
-  const bestRank = Math.min(...matches.map(getRank));
-  return matches.filter((column) => getRank(column) === bestRank);
-}
 
 function detectDateColumn(columns, answer) {
   const candidates = [
@@ -27,44 +20,7 @@ function detectDateColumn(columns, answer) {
     findColumns(columns, "date", ["number", "text", "empty"]).slice(0, 1),
   ].find((list) => list.length > 0);
   if (!candidates) throw new AppError("statement_unrecognized", "No column holds dates");
-  return chooseDateColumn(candidates, answer);
-}
-
-function detectMoneyColumns(columns, answer) {
-  const findNumberColumns = (role, pool) => findColumns(pool, role, ["number", "empty"]);
-  const matchesRole = (column, role) => getHeaderRank(role, column.words) >= 0;
-  const [balance] = findColumns(columns, "balance", ["number"]);
-  const [fee] = findColumns(columns, "fee", ["number"]);
-  // Beside a fee, a tax is another charge. Alone, it is the VAT within the amount.
-  const [tax] = fee ? findColumns(columns, "tax", ["number"]) : [];
-  const pool = columns.filter(
-    (column) => ![fee, tax].includes(column) && !matchesRole(column, "balance"),
-  );
-
-  // One column named "Debit/Credit" holds signed amounts.
-  const oneWayPool = pool.filter(
-    (column) => !(matchesRole(column, "debit") && matchesRole(column, "credit")),
-  );
-  const [debit] = findNumberColumns("debit", oneWayPool);
-  const [credit] = findNumberColumns("credit", oneWayPool);
-  const otherPool = pool.filter((column) => column !== debit && column !== credit);
-  const namedColumns = findColumns(otherPool, "amount", ["number"]);
-  // With amounts in two currencies, the debit and credit columns could hold either.
-  if (debit && (credit || namedColumns.length === 0) && areColumnsEqual(namedColumns)) {
-    return { debit, credit, amount: namedColumns[0], balance, fee, tax };
-  }
-
-  const candidates = [
-    namedColumns,
-    pool.filter((column) => column.kind === "number" && !oneWayPool.includes(column)),
-    findColumns(pool, "amount", ["text"]).slice(0, 1),
-    pool.filter(({ kind }) => kind === "number"),
-    findColumns(pool, "amount", ["empty"]).slice(0, 1),
-  ].find((list) => list.length > 0);
-  if (!candidates) throw new AppError("statement_unrecognized", "No column holds amounts");
-  const chosen = chooseAmountColumns(candidates, { balance, answer });
-  const isNetAmount = /\bnet/.test(chosen.amount?.words);
-  return isNetAmount ? { balance, ...chosen } : { balance, fee, tax, ...chosen };
+  return selectColumn("dateColumn", candidates, answer);
 }
 
 /** A currency that most rows lack, or that stands apart from a billed amount, is the merchant's. */
@@ -95,6 +51,12 @@ function isDirectionColumn({ cells }) {
   return countItems(marks, parseDirection) * 2 > cells.length && marks.some(isConclusive);
 }
 
+function detectDirectionColumn(columns) {
+  return findMaxItem(columns.filter(isDirectionColumn), ({ cells }) =>
+    countItems(cells, parseDirection),
+  );
+}
+
 /** A status is a few fixed words. Free text under a header such as "Info" must not void a row. */
 function detectStatusColumn(columns) {
   return findColumns(columns, "status", ["text", "empty"]).find(({ values }) =>
@@ -107,16 +69,16 @@ function hasAccountNumbers({ kind, words, cells }) {
   const distinctCount = new Set(cells).size;
   return (
     kind !== "date" &&
-    (words === "" || getHeaderRank("accountNumber", words) >= 0) &&
+    (words === "" || matchesRole({ words }, "accountNumber")) &&
     distinctCount > 1 &&
     distinctCount <= Math.min(cells.length - 1, MAX_STATEMENT_ACCOUNTS) &&
     cells.every((cell) => /\d{6}/.test(cell.replace(/[ .-]/g, "")))
   );
 }
 
-function detectDirectionColumn(columns) {
-  return findMaxItem(columns.filter(isDirectionColumn), ({ cells }) =>
-    countItems(cells, parseDirection),
+function detectAccountColumn(columns) {
+  return findColumns(columns, "account", ["text", "number"]).find(({ cells }) =>
+    cells.every(Boolean),
   );
 }
 
@@ -133,7 +95,7 @@ function detectTextColumns(columns) {
   );
   const usedColumns = Object.values(textColumns).filter(Boolean);
   if (usedColumns.some(({ values }) => values.length > 0)) {
-    const unusedColumns = columns.filter((column) => !usedColumns.includes(column));
+    const unusedColumns = excludeColumns(columns, usedColumns);
     return { ...textColumns, fallbackDescription: findTextColumn(unusedColumns, "description") };
   }
   const remarks = findTextColumn(columns, "remarks");
@@ -146,47 +108,51 @@ function detectTextColumns(columns) {
   return { description };
 }
 
+/** Returns the most frequent number of cells in a row, or the lowest of several. */
+function getUsualCellCount(rows) {
+  const cellCounts = rows.map(({ cells }) => cells.length).sort((first, second) => first - second);
+  const groups = listGroups(cellCounts, (cellCount) => cellCount);
+  return findMaxItem(groups, (group) => group.length)[0];
+}
+
 /**
- * Finds the meaning of each column from its header and its content. Returns `indexes`, which maps
- * a role to a column index, with `otherDateIndexes`, `accountNumberIndexes`, `textIndexes`,
- * `headerCurrency` and `columnCount`.
+ * Finds the role of each column from its header and its content. Returns the table's layout:
+ *
+ * - indexes: maps each role to its column index, which is undefined for a role that no column has
+ * - otherDateIndexes: the columns that can date a row which is not booked yet
+ * - accountNumberIndexes: the candidates for splitByAccountNumber
+ * - textIndexes: the columns that describe a row
+ * - headerCurrency: the currency in the header of the amount or the balance, or null
+ * - columnCount
  */
-export function detectColumns({ header, rows }, answers) {
+export function detectColumns({ header, rows }, options) {
   const sample = sampleRows(rows);
   const columns = describeColumns(header, sample);
-  const date = detectDateColumn(columns, answers.dateColumn);
-  const otherColumns = columns.filter((column) => column !== date);
-  const money = detectMoneyColumns(otherColumns, answers.amountColumn);
+  const date = detectDateColumn(columns, options.dateColumn);
+  const otherColumns = excludeColumns(columns, [date]);
+  const money = detectMoneyColumns(otherColumns, options.amountColumn);
   const amountColumn = money.debit ?? money.amount;
   const headerCurrency = splitCurrency(amountColumn.label).currency;
   const direction = money.debit ? undefined : detectDirectionColumn(otherColumns);
-  const usedColumns = [direction, ...Object.values(money)];
-  const freeColumns = otherColumns.filter((column) => !usedColumns.includes(column));
+  const unusedColumns = excludeColumns(otherColumns, [direction, ...Object.values(money)]);
 
   const roles = {
     date,
     ...money,
     direction,
-    currency: headerCurrency ? undefined : detectCurrencyColumn(freeColumns, amountColumn),
-    status: detectStatusColumn(freeColumns),
-    account: findColumns(freeColumns, "account", ["text", "number"]).find(({ cells }) =>
-      cells.every(Boolean),
-    ),
-    ...detectTextColumns(freeColumns),
+    currency: headerCurrency ? undefined : detectCurrencyColumn(unusedColumns, amountColumn),
+    status: detectStatusColumn(unusedColumns),
+    account: detectAccountColumn(unusedColumns),
+    ...detectTextColumns(unusedColumns),
   };
-  const widthGroups = listGroups(
-    sample.map(({ cells }) => cells.length).sort((first, second) => first - second),
-    (width) => width,
-  );
-  const [usualWidth] = findMaxItem(widthGroups, (group) => group.length);
   return {
     indexes: Object.fromEntries(
       Object.entries(roles).map(([role, column]) => [role, column?.index]),
     ),
     otherDateIndexes: otherColumns.filter(({ kind }) => kind === "date").map(({ index }) => index),
-    accountNumberIndexes: freeColumns.filter(hasAccountNumbers).map(({ index }) => index),
+    accountNumberIndexes: unusedColumns.filter(hasAccountNumbers).map(({ index }) => index),
     textIndexes: TEXT_ROLES.flatMap((role) => roles[role]?.index ?? []),
     headerCurrency: headerCurrency ?? splitCurrency(money.balance?.label ?? "").currency,
-    columnCount: Math.max(header.length, usualWidth),
+    columnCount: Math.max(header.length, getUsualCellCount(sample)),
   };
 }

@@ -8,7 +8,7 @@ import {
   isBlankAmount,
   splitAmountCell,
 } from "./amountCells.js";
-import { parseDirection } from "./signs.js";
+import { parseDirection } from "./cellVocabulary.js";
 
 /** Returns splitAmountCell's result for each money column of a row, or null for a blank cell. */
 function splitMoneyCells({ cells, rowNumber }, indexes) {

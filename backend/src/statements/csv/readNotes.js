@@ -24,10 +24,10 @@ export function findNoteIban(noteRows) {
   return IBAN_PATTERN.exec(text)?.[0].replaceAll(" ", "");
 }
 
-function readBalance(row, { indexes, dateOrder, decimalSeparator }) {
+function readBalance(row, { balanceIndex, dateOrder, decimalSeparator }) {
   // A label and its value can share a cell, as in "Balance: 1,200.00".
   const cells = row.cells.flatMap((cell) => cell.split(/: +/));
-  const number = [row.cells[indexes.balance] ?? "", ...cells.toReversed()]
+  const number = [row.cells[balanceIndex] ?? "", ...cells.toReversed()]
     .filter((cell) => !isDateCell(cell))
     .map(splitAmountCell)
     .find(Boolean);

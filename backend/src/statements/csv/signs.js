@@ -3,23 +3,15 @@ import Big from "big.js";
 import { countItems } from "../collections.js";
 import { createRowError } from "../statementErrors.js";
 import { formatAmount, negateAmount } from "../statementValues.js";
-import { countAccountSteps, groupByAccount } from "./accountGroups.js";
+import { countAccountBalanceMatches, groupByAccount } from "./accountGroups.js";
 import { movesBalanceBothWays } from "./balances.js";
-import {
-  CARD_REPAYMENT_PATTERN,
-  CREDIT_MARK_PATTERN,
-  DEBIT_MARK_PATTERN,
-  SALARY_PATTERN,
-} from "./cellVocabulary.js";
+import { CARD_REPAYMENT_PATTERN, SALARY_PATTERN } from "./cellVocabulary.js";
 import { normalizeWords } from "./words.js";
 
 const REPAYMENT_SAMPLE_SIZE = 50;
 
-/** Returns "debit" or "credit" for a cell such as "D", "Af" or "+", or null. */
-export function parseDirection(cell) {
-  const words = /\d/.test(cell) ? "" : normalizeWords(cell);
-  if (cell === "-" || DEBIT_MARK_PATTERN.test(words)) return "debit";
-  return cell === "+" || CREDIT_MARK_PATTERN.test(words) ? "credit" : null;
+export function negateRows(rows) {
+  return rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
 }
 
 function createQuestion(type, values, { date, description, amount, fee, currency }) {
@@ -46,7 +38,7 @@ function inferPurchaseSign(rows) {
   if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
   if (positiveRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "negative";
   if (negativeRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "positive";
-  return positiveRows.length === negativeRows.length && countAccountSteps(rows) > 0
+  return positiveRows.length === negativeRows.length && countAccountBalanceMatches(rows) > 0
     ? "negative"
     : null;
 }
@@ -58,18 +50,12 @@ function assertOneDirection(rows) {
   if (rowNumber) throw createRowError({ rowNumber, field: "direction", text: amount });
 }
 
-/**
- * Card issuers often write purchases as positive numbers. Returns `{ rows, isInverted, question }`,
- * where question is set when neither rows nor answer settle it.
- */
-export function applyPurchaseSign(rows, answer) {
+/** Card issuers often write purchases as positive numbers. */
+function applyPurchaseSign(rows, answer) {
   assertOneDirection(rows);
   const purchaseSign = answer ?? inferPurchaseSign(rows);
   if (purchaseSign === "negative") return { rows };
-  if (purchaseSign === "positive") {
-    const negatedRows = rows.map((row) => ({ ...row, amount: negateAmount(row.amount) }));
-    return { rows: negatedRows, isInverted: true };
-  }
+  if (purchaseSign === "positive") return { rows: negateRows(rows), isInverted: true };
   const example =
     rows.find(({ amount }) => Number(amount) > 0) ?? rows.find(({ amount }) => Number(amount) < 0);
   // The first option is the one under which the example is money out.
@@ -77,27 +63,35 @@ export function applyPurchaseSign(rows, answer) {
   return { rows, question: createQuestion("purchaseSign", values, example) };
 }
 
-/**
- * When a file's only credit is negative, either the bank writes credits so or a credit was taken
- * back. Returns `{ rows, question }`, as applyPurchaseSign does.
- */
-export function applyCreditSign(rows, answer) {
+/** When a file's only credit is negative, either the bank writes credits so or it is a reversal. */
+function applyCreditSign(rows, answer) {
   const credits = rows.filter(({ isNegatedCredit }) => isNegatedCredit);
   if (credits.length !== 1) return { rows };
-  const reversal = { ...credits[0], amount: negateAmount(credits[0].amount) };
+  const [reversal] = negateRows(credits);
   const reversedRows = rows.with(rows.indexOf(credits[0]), reversal);
-  const stepDifference = countAccountSteps(reversedRows) - countAccountSteps(rows);
+  const matchDifference =
+    countAccountBalanceMatches(reversedRows) - countAccountBalanceMatches(rows);
   // A card's balance falls with a repayment as a current account's does with a reversal.
-  if (stepDifference < 0 || answer === "negative") return { rows };
+  if (matchDifference < 0 || answer === "negative") return { rows };
   if (answer === "positive") return { rows: reversedRows };
   return { rows, question: createQuestion("creditSign", ["negative", "positive"], reversal) };
 }
 
 /**
- * A fee column is either charged on top of the amount or already part of it. The running balance
- * shows which. Returns `{ rows, question }`, as applyPurchaseSign does.
+ * Takes the result of readTransactions and makes money out negative. Returns
+ * `{ rows, isInverted, question }`, where question is set when neither rows nor options settle it.
  */
-export function applyFees(rows, answer) {
+export function applySigns({ rows, hasExplicitDirection }, options) {
+  return hasExplicitDirection
+    ? applyCreditSign(rows, options.creditSign)
+    : applyPurchaseSign(rows, options.purchaseSign);
+}
+
+/**
+ * A fee column is either charged on top of the amount or already part of it. The running balance
+ * shows which. Returns `{ rows, question }`, as applySigns does.
+ */
+export function applyFees(rows, { feeMode }) {
   const example = rows.find(({ fee }) => Number(fee) !== 0);
   if (!example) return { rows };
   // A fee with the less usual sign is a refund.
@@ -107,8 +101,8 @@ export function applyFees(rows, answer) {
     ...row,
     amount: formatAmount(Big(row.amount).minus(Big(row.fee ?? 0).times(chargeSign))),
   }));
-  const stepDifference = countAccountSteps(netRows) - countAccountSteps(rows);
-  if (stepDifference !== 0) return { rows: stepDifference > 0 ? netRows : rows };
-  if (answer) return { rows: answer === "separate" ? netRows : rows };
+  const matchDifference = countAccountBalanceMatches(netRows) - countAccountBalanceMatches(rows);
+  if (matchDifference !== 0) return { rows: matchDifference > 0 ? netRows : rows };
+  if (feeMode) return { rows: feeMode === "separate" ? netRows : rows };
   return { rows: netRows, question: createQuestion("feeMode", ["separate", "included"], example) };
 }
