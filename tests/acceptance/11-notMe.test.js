@@ -20,10 +20,14 @@ beforeEach(async () => {
   await pressButton("Not Me");
 });
 
-test("Not Me clears the flag and adds a Priority Action", async () => {
+test("Not Me clears the flag", async () => {
+  await screen.findByText("Marked Not Me");
+  expect(screen.queryByText("New merchant")).not.toBeOnTheScreen();
+});
+
+test("Not Me adds a Priority Action to contact the bank", async () => {
   expect(await screen.findByText(ACTION_TITLE)).toBeOnTheScreen();
   expect(screen.getByText(/Bideworth has not contacted Banco Norte/)).toBeOnTheScreen();
-  expect(screen.queryByText("New merchant")).not.toBeOnTheScreen();
 });
 
 test("ticking the Priority Action removes it", async () => {
