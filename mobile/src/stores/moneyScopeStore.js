@@ -10,3 +10,7 @@ export function selectPartner(partner) {
 export function selectOwnerFilter(ownerFilter) {
   useMoneyScopeStore.setState({ ownerFilter });
 }
+
+export function clearOwnerFilter() {
+  selectOwnerFilter(undefined);
+}

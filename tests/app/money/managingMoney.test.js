@@ -43,6 +43,27 @@ test("a property with a mortgage adds its equity to net worth", async () => {
   expect(await screen.findByText("£80,000.20")).toBeOnTheScreen();
 });
 
+test("updating a property's value keeps its share and mortgage", async () => {
+  const member = await app.backend.createMember();
+  await member.client.post("/properties", {
+    name: "Flat",
+    propertyType: "home",
+    country: "GB",
+    currency: "GBP",
+    value: "400000",
+    sharePct: 50,
+    mortgage: { name: "Flat mortgage", amountOwed: "100000", sharePct: 25 },
+  });
+  await app.launchAs(member);
+  await pressButton(/^Flat/);
+  await pressButton("Update value");
+  await fillField("Estimated value in GBP", "420,000");
+  await pressButton("Save property");
+  await screen.findByText("£210,000.00");
+  await pressButton("Back");
+  expect(await screen.findByText("£185,000.00")).toBeOnTheScreen();
+});
+
 test("the owner filter totals the accounts tagged with that owner", async () => {
   await launchWithBank();
   await pressButton(/^Travel card/);

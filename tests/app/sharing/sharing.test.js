@@ -55,6 +55,14 @@ test("a slow owner filter keeps Home on screen", async () => {
   await deliverResponses();
 });
 
+test("a partner with the member's first name is named in full", async () => {
+  const { viewer } = await createPartnerShare(app);
+  await viewer.client.patch("/me", { displayName: "Sam Morgan" });
+  await app.launchAs(viewer);
+  await chooseShowing(/Sam Rivera/);
+  expect(await screen.findByText("Sam Rivera’s money")).toBeOnTheScreen();
+});
+
 test("a revocation returns the screen to the member's own money", async () => {
   const { owner, shareId } = await launchAsViewer();
   await pressElement("radio", /Sam Rivera/);
@@ -107,7 +115,7 @@ test("an invite on Home can be accepted", async () => {
   const invitee = await app.backend.createMember();
   await owner.client.post("/partner-shares", { email: invitee.email, accountIds: [] });
   await app.launchAs(invitee);
-  await pressButton("View invite");
+  await pressButton(/View invite/);
   await fillField("Your name", "Alex");
   await pressButton("Accept");
   expect(await screen.findByText("Shared with you")).toBeOnTheScreen();

@@ -1,5 +1,18 @@
 import { TEST_LOGINS } from "@bideworth/dev-backend/seed/testLogins.js";
 
+const EXTREME_ACCOUNTS = [
+  {
+    name: "Emirates National Investments discretionary portfolio (joint with Sam)",
+    type: "investment",
+    currency: "AED",
+    balance: "987654321.99",
+    owner: "business",
+  },
+  { name: "Bridging loan", type: "loan", currency: "GBP", balance: "-912345678.90" },
+  { name: "Tokyo", type: "savings", currency: "JPY", balance: "123456789" },
+  { name: "Kuwait", type: "current", currency: "KWD", balance: "250.750" },
+];
+
 function scrollToText(page, text) {
   return page
     .getByText(text, { exact: true })
@@ -11,6 +24,8 @@ function scrollToText(page, text) {
 export async function captureHome({ page, captureScreen, logIn, pressButton, waitForText }) {
   await logIn(TEST_LOGINS.member);
   await captureScreen("home");
+  await pressButton(/^Show all/);
+  await captureScreen("home-actions");
   await scrollToText(page, "Accounts");
   await captureScreen("home-accounts");
   await pressButton(/^Tax Checkup/);
@@ -50,6 +65,16 @@ export async function captureAccounts({
   await pressButton("Add an account or debt by hand");
   await pressElement("radio", "Credit card");
   await captureScreen("manual-account");
+}
+
+export async function captureExtremes({ server, captureScreen, logIn, pressButton, waitForText }) {
+  const member = await server.createMember({ displayName: "Maximiliana-Alexandrina Fairweather" });
+  for (const account of EXTREME_ACCOUNTS) await member.client.post("/accounts").send(account);
+  await logIn(member);
+  await captureScreen("extreme-home");
+  await pressButton("See all accounts");
+  await waitForText("Updated");
+  await captureScreen("extreme-accounts");
 }
 
 export async function captureTransactions({

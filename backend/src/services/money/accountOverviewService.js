@@ -8,7 +8,7 @@ import { listWidenedShares } from "@bideworth/domain/sharing";
 import { listProperties } from "../../repositories/money/propertyRepository.js";
 import { listGivenShares } from "../../repositories/sharing/shareRepository.js";
 import { getViewAndPortfolio, selectHiddenAccounts } from "./moneyViewService.js";
-import { listSubtotals } from "./netWorthService.js";
+import { listExcludedAccountIds, listSubtotals } from "./netWorthService.js";
 
 /** partnerNames lists who would see more after the merge. */
 function describeDuplicate(pair, shares) {
@@ -27,6 +27,7 @@ export async function getAccountOverview(dependencies, scope) {
     accounts: view.accounts,
     currency: portfolio.baseCurrency,
     subtotals: listSubtotals(portfolio, { accounts: view.accounts, field: "owner" }),
+    excludedAccountIds: listExcludedAccountIds(portfolio, view.accounts),
   };
   if (view.partner) return overview;
 

@@ -43,6 +43,13 @@ export function listSubtotals(portfolio, { accounts, field }) {
   return splitNetWorth({ accounts, field, baseCurrency, ratesPerEuro: getRatesPerEuro(portfolio) });
 }
 
+/** Returns the ids of the accounts that no rate converts to the portfolio's currency. */
+export function listExcludedAccountIds(portfolio, accounts) {
+  const { baseCurrency } = portfolio;
+  const ratesPerEuro = getRatesPerEuro(portfolio);
+  return calculateNetWorth({ accounts, baseCurrency, ratesPerEuro }).excludedAccountIds;
+}
+
 /** Returns `{ date, total }` for each of dates, at that date's balances and rates. */
 async function listPastTotals(database, { view, portfolio, dates }) {
   const accountIds = [...view.accountsByMemberId.keys()];

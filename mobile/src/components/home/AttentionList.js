@@ -1,16 +1,20 @@
 import TaskRow from "../advisor/TaskRow";
 import UnreadMessagesRow from "../advisor/UnreadMessagesRow";
 import DuplicateAccountsRow from "../money/DuplicateAccountsRow";
+import FlaggedChargesRow from "../money/FlaggedChargesRow";
 import NotMeRow from "../money/NotMeRow";
 import ReconnectRow from "../money/ReconnectRow";
 import LimitIssueRow from "../residency/LimitIssueRow";
 import UnassignedDaysRow from "../residency/UnassignedDaysRow";
+import ShareInviteRow from "../sharing/ShareInviteRow";
 import Card from "../ui/Card";
 
 const ROWS_BY_TYPE = {
   advisor_message: UnreadMessagesRow,
   duplicate_accounts: DuplicateAccountsRow,
+  flagged_charges: FlaggedChargesRow,
   not_me: NotMeRow,
+  partner_invite: ShareInviteRow,
   reconnect: ReconnectRow,
   residency_limit: LimitIssueRow,
   task: TaskRow,

@@ -7,10 +7,13 @@ import Notice from "../ui/Notice";
 export default function RateNotices({ netWorth, accounts, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const excludedNames = accounts
-    .filter(({ id }) => netWorth.excludedAccountIds.includes(id))
-    .map(({ name }) => name)
-    .join(", ");
+  // Without the base currency's own rate, every foreign account is excluded.
+  const formatExcludedNames = (rate) =>
+    accounts
+      .filter(({ id }) => netWorth.excludedAccountIds.includes(id))
+      .filter(({ currency }) => [currency, netWorth.currency].includes(rate.currency))
+      .map(({ name }) => name)
+      .join(", ");
   const createLink = (labelKey, rate) =>
     isReadOnly
       ? undefined
@@ -24,7 +27,7 @@ export default function RateNotices({ netWorth, accounts, isReadOnly }) {
           tone="warning"
           icon="swap-horizontal"
           title={t("home.missingRate.title", rate)}
-          text={t("home.missingRate.text", { names: excludedNames })}
+          text={t("home.missingRate.text", { names: formatExcludedNames(rate) })}
           link={createLink("home.missingRate.link", rate)}
         />
       ))}

@@ -23,12 +23,7 @@ export default function Sparkline({ history }) {
   const colors = useThemeColors();
   return (
     <View aria-hidden style={styles.container}>
-      <Svg
-        width="100%"
-        height={HEIGHT}
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="none"
-      >
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Polyline
           points={getPoints(history.map(({ total }) => Number(total)))}
           fill="none"

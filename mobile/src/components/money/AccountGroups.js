@@ -12,7 +12,7 @@ import AccountRow from "./AccountRow";
 /** One card per owner tag, under its subtotal. Each row shows its status or the age of its balance. */
 export default function AccountGroups({ overview, scope }) {
   const { t } = useTranslation();
-  const { accounts, subtotals, currency, connections = [] } = overview;
+  const { accounts, subtotals, currency, excludedAccountIds, connections = [] } = overview;
 
   const needsReconnect = ({ connectionId }) =>
     connections.some(({ id, status }) => id === connectionId && status === "needs_reconnect");
@@ -37,6 +37,7 @@ export default function AccountGroups({ overview, scope }) {
               account={account}
               scope={scope}
               note={t("money.accounts.updated", { time: formatInstant(account.balanceUpdatedAt) })}
+              isExcluded={excludedAccountIds.includes(account.id)}
               needsReconnect={needsReconnect(account)}
             />
           ))}

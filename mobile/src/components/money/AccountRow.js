@@ -5,8 +5,21 @@ import Money from "../ui/Money";
 import { ACCOUNT_TILES, describeAccountSource } from "./accountAppearance";
 import LedgerRow from "./LedgerRow";
 
-/** A connection problem replaces `note`. */
-export default function AccountRow({ account, scope, note, needsReconnect }) {
+function findProblemKey({ account, isExcluded, needsReconnect }) {
+  if (isExcluded) return "money.accounts.excluded";
+  if (needsReconnect) return "money.accounts.needsReconnect";
+  return isDisconnectedAccount(account) ? "money.accounts.disconnected" : null;
+}
+
+/** A missing rate or a connection problem replaces `note`. */
+export default function AccountRow({
+  account,
+  scope,
+  showsOwner,
+  note,
+  isExcluded,
+  needsReconnect,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, sharePct } = account;
@@ -14,18 +27,16 @@ export default function AccountRow({ account, scope, note, needsReconnect }) {
     sharePct < 100
       ? t(scope.partner ? "money.accounts.share" : "money.accounts.yourShare", { sharePct })
       : describeAccountSource(t, account);
-  const problemText = needsReconnect
-    ? t("money.accounts.needsReconnect")
-    : isDisconnectedAccount(account) && t("money.accounts.disconnected");
+  const problemKey = findProblemKey({ account, isExcluded, needsReconnect });
   return (
     <LedgerRow
       {...ACCOUNT_TILES[account.type]}
       title={account.name}
-      detail={description}
-      note={problemText || note}
-      noteColor={problemText ? "warning" : "textSecondary"}
+      detail={showsOwner ? `${scope.getOwnerLabel(account.owner)} · ${description}` : description}
+      note={problemKey ? t(problemKey) : note}
+      noteColor={problemKey ? "warning" : "textSecondary"}
       trailing={<Money amount={getOwnedBalance(account)} currency={account.currency} />}
-      onPress={() => navigation.navigate("Account", { accountId: id, ownerId: scope.ownerId })}
+      onPress={() => navigation.navigate("Account", { ...scope.routeParams, accountId: id })}
     />
   );
 }

@@ -17,6 +17,7 @@ export default function AccountSettings({ account, property }) {
     account.id,
   );
   const isProperty = account.type === "property";
+  const amountStepId = isProperty ? "value" : "mortgage";
 
   return (
     <>
@@ -31,12 +32,22 @@ export default function AccountSettings({ account, property }) {
       )}
       <Card isGroup>
         {property ? (
-          <Row
-            icon="create"
-            tone="secondary"
-            title={t("money.account.editProperty")}
-            onPress={() => navigation.navigate("EditProperty", { property })}
-          />
+          <>
+            <Row
+              icon="pricetag"
+              tone="success"
+              title={t(isProperty ? "money.account.updateValue" : "money.account.updateMortgage")}
+              onPress={() =>
+                navigation.navigate("EditProperty", { property, stepId: amountStepId })
+              }
+            />
+            <Row
+              icon="create"
+              tone="secondary"
+              title={t("money.account.editProperty")}
+              onPress={() => navigation.navigate("EditProperty", { property })}
+            />
+          </>
         ) : (
           <>
             <Row

@@ -29,10 +29,10 @@ export default function LedgerRow({
           </Text>
           <View style={styles.trailing}>{trailing}</View>
         </Inline>
-        <Inline isSpread style={styles.line}>
+        <Inline style={styles.line}>
           <Text variant="detail">{detail}</Text>
           {Boolean(note) && (
-            <Text variant="detail" color={noteColor}>
+            <Text variant="detail" color={noteColor} style={styles.trailing}>
               {note}
             </Text>
           )}
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   line: { rowGap: 0 },
   // An amount that would leave the title less than this moves to its own line.
   title: { flexGrow: 1, flexBasis: 72 },
-  trailing: { maxWidth: "100%" },
+  trailing: { maxWidth: "100%", marginLeft: "auto" },
 });

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Card from "../ui/Card";
-import LinkButton from "../ui/LinkButton";
 import StateMessage from "../ui/StateMessage";
+import AddMoneyRows from "./AddMoneyRows";
 
 export default function NoAccountsMessage({ partner }) {
   const { t } = useTranslation();
@@ -18,27 +17,19 @@ export default function NoAccountsMessage({ partner }) {
     );
 
   return (
-    <Card isGroup>
-      <StateMessage
-        icon="wallet"
-        title={t("money.empty.title")}
-        text={t("money.empty.text")}
-        button={{
-          label: t("money.empty.connect"),
-          onPress: () => navigation.navigate("ConnectBank"),
-        }}
-      >
-        <View>
-          <LinkButton
-            label={t("money.manual.open")}
-            onPress={() => navigation.navigate("ManualAccount")}
-          />
-          <LinkButton
-            label={t("money.accounts.addProperty")}
-            onPress={() => navigation.navigate("Property")}
-          />
-        </View>
-      </StateMessage>
-    </Card>
+    <>
+      <Card isGroup>
+        <StateMessage
+          icon="wallet"
+          title={t("money.empty.title")}
+          text={t("money.empty.text")}
+          button={{
+            label: t("money.empty.connect"),
+            onPress: () => navigation.navigate("ConnectBank"),
+          }}
+        />
+      </Card>
+      <AddMoneyRows omittedRouteName="ConnectBank" onSelect={navigation.navigate} />
+    </>
   );
 }

@@ -7,7 +7,8 @@ import useMoneyScope from "../money/useMoneyScope";
 import useShares from "../sharing/useShares";
 
 export default function useHome() {
-  const scope = useMoneyScope(useMoneyScopeStore((state) => state.partner?.id));
+  const ownerId = useMoneyScopeStore((state) => state.partner?.id);
+  const scope = useMoneyScope({ ownerId, keepsOwnerFilter: true });
   const resource = useMoneyResource(HOME_RESOURCE, scope);
   const reportResource = useMoneyResource(NET_WORTH_RESOURCE, scope, { range: "quarter" });
   const { invites, partnerShares } = useShares();

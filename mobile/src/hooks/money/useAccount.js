@@ -27,8 +27,8 @@ function findAccountDetails(
 }
 
 /** `property` is set for a property and for its mortgage. */
-export default function useAccount({ accountId, ownerId }) {
-  const scope = { ...useMoneyScope(ownerId), ownerFilter: undefined };
+export default function useAccount({ accountId, ...scopeParams }) {
+  const scope = { ...useMoneyScope(scopeParams), ownerFilter: undefined };
   const resource = useMoneyResource(ACCOUNTS_RESOURCE, scope);
   const transactionResource = useMoneyResource(TRANSACTIONS_RESOURCE, scope, { accountId });
   return {

@@ -4,8 +4,8 @@ import useBankRefresh from "./useBankRefresh";
 import useMoneyResource from "./useMoneyResource";
 import useMoneyScope from "./useMoneyScope";
 
-export default function useAccounts({ ownerId } = {}) {
-  const scope = useMoneyScope(ownerId);
+export default function useAccounts(scopeParams) {
+  const scope = useMoneyScope(scopeParams);
   const resource = useMoneyResource(ACCOUNTS_RESOURCE, scope);
   return {
     scope,

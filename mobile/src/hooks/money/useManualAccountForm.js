@@ -2,6 +2,7 @@ import { applyDebtDirection, parseBalance } from "@bideworth/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { createAccount, saveAccountChanges } from "../../services/accountService";
+import { clearOwnerFilter, useMoneyScopeStore } from "../../stores/moneyScopeStore";
 import useAction from "../useAction";
 import useBackGuard from "../useBackGuard";
 import useCurrentUser from "../useCurrentUser";
@@ -20,12 +21,13 @@ function readBalance(fields) {
 export default function useManualAccountForm(account) {
   const navigation = useNavigation();
   const { baseCurrency } = useCurrentUser();
+  const ownerFilter = useMoneyScopeStore((state) => state.ownerFilter);
   const [changes, setChanges] = useState(null);
   const fields = {
     name: "",
     type: "current",
     currency: baseCurrency,
-    owner: "me",
+    owner: ownerFilter ?? "me",
     balanceText: "",
     direction: Number(account?.balance) > 0 ? "credit" : "owed",
     ...account,
@@ -41,6 +43,7 @@ export default function useManualAccountForm(account) {
     const balance = reading.amount ?? (changes?.direction && keptBalance);
     if (account) await saveAccountChanges(account.id, { name, owner, balance });
     else await createAccount({ name, type, currency, owner, balance });
+    if (owner !== ownerFilter) clearOwnerFilter();
     navigation.goBack();
   }
 

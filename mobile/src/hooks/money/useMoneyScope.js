@@ -1,19 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { selectOwnerFilter, useMoneyScopeStore } from "../../stores/moneyScopeStore";
+import {
+  clearOwnerFilter,
+  selectOwnerFilter,
+  useMoneyScopeStore,
+} from "../../stores/moneyScopeStore";
 import useCurrentUser from "../useCurrentUser";
 
 function getFirstName(name) {
-  return name.split(" ")[0];
+  return name?.split(" ")[0];
 }
 
 /**
- * Returns whose money a screen shows. It is a partner's only while ownerId is the one chosen under
- * Showing, so a screen opened from an alert shows the member's own. A partner's screen closes when
- * their share ends.
+ * Returns whose money a screen shows. Money screens pass `routeParams` to one another. A screen that
+ * is opened without them, as from an alert, shows the member's own money and clears the owner
+ * filter. A partner's screen closes when their share ends.
  */
-export default function useMoneyScope(ownerId) {
+export default function useMoneyScope({ ownerId, keepsOwnerFilter = false } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -26,17 +30,25 @@ export default function useMoneyScope(ownerId) {
     if (hasShareEnded) navigation.popTo("Tabs");
   }, [hasShareEnded, navigation]);
 
+  useEffect(() => {
+    if (!keepsOwnerFilter) clearOwnerFilter();
+  }, [keepsOwnerFilter]);
+
+  const hasSameFirstName = getFirstName(partner?.name) === getFirstName(user.displayName);
+  const getShortName = (name) => (hasSameFirstName ? name : getFirstName(name));
+
   /** In a partner's view, their "Mine" and "Partner" tags show as names. */
   function getOwnerLabel(owner) {
     const name = partner && { me: partner.name, partner: user.displayName }[owner];
-    return name ? getFirstName(name) : t(`money.owners.${owner}`);
+    return name ? getShortName(name) : t(`money.owners.${owner}`);
   }
 
   return {
     partner,
     ownerId: partner?.id,
+    routeParams: { ownerId: partner?.id, keepsOwnerFilter: true },
     title: ownerName
-      ? t("home.namedMoney", { name: getFirstName(ownerName) })
+      ? t("home.namedMoney", { name: getShortName(ownerName) })
       : t("home.yourMoney"),
     ownerFilter,
     selectOwnerFilter,

@@ -3,8 +3,8 @@ import { NET_WORTH_RESOURCE } from "../../services/accountService";
 import useMoneyResource from "./useMoneyResource";
 import useMoneyScope from "./useMoneyScope";
 
-export default function useNetWorthReport({ ownerId } = {}) {
-  const scope = useMoneyScope(ownerId);
+export default function useNetWorthReport(scopeParams) {
+  const scope = useMoneyScope(scopeParams);
   const [range, setRange] = useState("quarter");
   return {
     scope,

@@ -8,6 +8,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { createProperty, replaceProperty } from "../../services/accountService";
+import { clearOwnerFilter } from "../../stores/moneyScopeStore";
 import useStepFlow from "../useStepFlow";
 
 const NEW_PROPERTY_ANSWERS = { name: "", valueText: "", shareText: "100", owedText: "" };
@@ -67,8 +68,8 @@ function getStoredAnswers({ propertyType, country, account, mortgageAccount }) {
   };
 }
 
-/** Adds a property, or edits storedProperty. */
-export default function usePropertyFlow(storedProperty) {
+/** Adds a property, or edits storedProperty. With stepId, it asks that one question. */
+export default function usePropertyFlow({ property: storedProperty, stepId } = {}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -97,13 +98,17 @@ export default function usePropertyFlow(storedProperty) {
       sharePct,
       mortgage,
     };
-    if (storedProperty) await replaceProperty(storedProperty.accountId, property);
-    else await createProperty(property);
+    if (storedProperty) {
+      await replaceProperty(storedProperty.accountId, property);
+    } else {
+      await createProperty(property);
+      clearOwnerFilter();
+    }
     navigation.goBack();
   }
 
   const flow = useStepFlow({
-    steps: STEPS,
+    steps: stepId ? STEPS.filter(({ id }) => id === stepId) : STEPS,
     initialAnswers: storedProperty ? getStoredAnswers(storedProperty) : NEW_PROPERTY_ANSWERS,
     onFinish: saveProperty,
   });

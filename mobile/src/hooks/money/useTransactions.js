@@ -20,11 +20,11 @@ function useDebouncedText(text) {
 
 export default function useTransactions({
   accountId,
-  ownerId,
   query: initialQuery = "",
   isFlaggedOnly: opensFlagged = false,
+  ...scopeParams
 } = {}) {
-  const fullScope = useMoneyScope(ownerId);
+  const fullScope = useMoneyScope(scopeParams);
   const scope = accountId ? { ...fullScope, ownerFilter: undefined } : fullScope;
   const [queryText, setQueryText] = useState(initialQuery);
   const [isFlaggedOnly, setIsFlaggedOnly] = useState(opensFlagged);

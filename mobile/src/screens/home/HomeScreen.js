@@ -6,6 +6,7 @@ import NetWorthCard from "../../components/home/NetWorthCard";
 import RateNotices from "../../components/home/RateNotices";
 import OwnerFilter from "../../components/money/OwnerFilter";
 import RecentTransactions from "../../components/money/RecentTransactions";
+import HomeNotice from "../../components/settings/HomeNotice";
 import Notice from "../../components/ui/Notice";
 import ResourceView from "../../components/ui/ResourceView";
 import Screen from "../../components/ui/Screen";
@@ -16,7 +17,7 @@ export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { scope, resource, refreshable, history, partnerInvites, partners, selectPartner } =
     useHome();
-  const { ownerId, partner } = scope;
+  const { partner, routeParams } = scope;
 
   return (
     <Screen
@@ -28,7 +29,7 @@ export default function HomeScreen({ navigation }) {
           <>
             <Touchable
               accessibilityHint={t("home.netWorthHint")}
-              onPress={() => navigation.navigate("NetWorth", { ownerId })}
+              onPress={() => navigation.navigate("NetWorth", routeParams)}
             >
               <NetWorthCard
                 netWorth={home.netWorth}
@@ -43,16 +44,13 @@ export default function HomeScreen({ navigation }) {
               isReadOnly={Boolean(partner)}
             />
             {partner ? (
-              <Notice icon="eye" title={t("home.viewOnly")} />
+              <Notice icon="eye" title={t("home.viewOnly")} text={t("home.viewOnlyText")} />
             ) : (
               <AttentionSection home={home} partnerInvites={partnerInvites} />
             )}
-            <AccountsSection
-              accounts={home.accounts}
-              hiddenAccountCount={home.hiddenAccountCount}
-              scope={scope}
-            />
-            <RecentTransactions transactions={home.recentTransactions} listParams={{ ownerId }} />
+            <AccountsSection home={home} scope={scope} isPlaceholder={resource.isPlaceholder} />
+            {!partner && <HomeNotice />}
+            <RecentTransactions transactions={home.recentTransactions} listParams={routeParams} />
           </>
         )}
       </ResourceView>

@@ -62,9 +62,9 @@ export default function AccountScreen({ route }) {
               <RecentTransactions
                 transactions={transactions}
                 listParams={{
+                  ...scope.routeParams,
                   accountId: account.id,
                   accountName: account.name,
-                  ownerId: scope.ownerId,
                 }}
               />
               {!scope.partner && <AccountSettings account={account} property={property} />}

@@ -4,6 +4,7 @@ import AddMoneyRows from "../../components/money/AddMoneyRows";
 import BankRow from "../../components/money/BankRow";
 import ConnectionProblem from "../../components/money/ConnectionProblem";
 import DuplicateQuestion from "../../components/money/DuplicateQuestion";
+import EmptyAccountList from "../../components/money/EmptyAccountList";
 import HiddenAccounts from "../../components/money/HiddenAccounts";
 import OwnerFilter from "../../components/money/OwnerFilter";
 import Card from "../../components/ui/Card";
@@ -12,7 +13,6 @@ import ResourceView from "../../components/ui/ResourceView";
 import Screen from "../../components/ui/Screen";
 import SectionTitle from "../../components/ui/SectionTitle";
 import Sheet from "../../components/ui/Sheet";
-import StateMessage from "../../components/ui/StateMessage";
 import useAccounts from "../../hooks/money/useAccounts";
 
 export default function AccountsScreen({ navigation, route }) {
@@ -46,9 +46,7 @@ export default function AccountsScreen({ navigation, route }) {
       ))}
       <OwnerFilter scope={scope} />
       {resource.data && <AccountGroups overview={resource.data} scope={scope} />}
-      {resource.data?.accounts.length === 0 && (
-        <StateMessage icon="wallet" title={t("home.noOwnerAccounts")} />
-      )}
+      {resource.data?.accounts.length === 0 && <EmptyAccountList scope={scope} />}
       <HiddenAccounts accounts={hiddenAccounts} scope={scope} />
       {connections.length > 0 && (
         <>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import NetWorthCard from "../../components/home/NetWorthCard";
 import NetWorthChart from "../../components/money/NetWorthChart";
 import NetWorthSplit from "../../components/money/NetWorthSplit";
+import OwnerFilter from "../../components/money/OwnerFilter";
 import Notice from "../../components/ui/Notice";
 import ResourceView from "../../components/ui/ResourceView";
 import Screen from "../../components/ui/Screen";
@@ -20,10 +21,11 @@ export default function NetWorthScreen({ route }) {
 
   return (
     <Screen title={t("home.netWorth")} subtitle={scope.title} refreshable={resource}>
+      <OwnerFilter scope={scope} />
       <ResourceView resource={resource}>
         {({ netWorth, history, byType, byCurrency }) => (
           <>
-            <NetWorthCard netWorth={netWorth} scope={scope} />
+            <NetWorthCard netWorth={netWorth} scope={scope} isDimmed={resource.isPlaceholder} />
             {history.length > 0 ? (
               <>
                 <SegmentedControl options={rangeOptions} value={range} onChange={setRange} />

@@ -14,7 +14,7 @@ const ICONS_BY_TYPE = { home: "home", rental: "key", land: "leaf", other: "busin
 
 export default function PropertyScreen({ route }) {
   const { t } = useTranslation();
-  const { flow, reading, defaultName } = usePropertyFlow(route.params?.property);
+  const { flow, reading, defaultName } = usePropertyFlow(route.params);
   const { answers, updateAnswers } = flow;
   const { currency } = reading;
 
