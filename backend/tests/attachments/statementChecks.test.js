@@ -29,6 +29,13 @@ for (const [description, expectedProblem, pages, extraction] of [
     [`${NO_BALANCE_PAGE}\n03 Dec Iberia 160`],
   ],
   [
+    "no table header and no balances",
+    "unverifiable",
+    [
+      "Statement\n01 Dec 2026 | Minimum due | -50.00\n02 Dec | Salary | 2,000.00\n03 Dec | Tesco | -45.20",
+    ],
+  ],
+  [
     "two currencies",
     "mixed_currencies",
     [NO_BALANCE_PAGE.replace("2,000.00", "€2,000.00").replace("45.20", "£45.20")],
@@ -65,4 +72,17 @@ test("summarizeAttachment does not take an invoice for a statement", async () =>
     "Invoice 114\nDate | Description | Amount\n01 Dec 2026 | Consulting | 900.00\n| Total | 900.00",
   ]);
   assert.equal(kind, "document");
+});
+
+test("summarizeAttachment leaves out a card's summary box", async () => {
+  const { totalOut } = await summarizePdf([
+    `Credit card statement
+     Date | Payment due date | Total minimum due
+     01 Dec 2026 | 24 Dec 2026 | 50.00
+     Date | Description | Amount (SGD)
+     02 Dec | Payment received | (100.00)
+     03 Dec | Harbour Cafe | 4.20
+     04 Dec | Metro | 1.30`,
+  ]);
+  assert.equal(Number(totalOut), 5.5);
 });

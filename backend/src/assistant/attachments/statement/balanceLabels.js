@@ -19,7 +19,8 @@ const LABEL_PATTERNS = [
   [
     "opening",
     createLabelPattern(
-      "start balance, previous closing balance, previous statement balance, balance from previous statement",
+      `start balance, previous closing balance, previous statement balance,
+      balance from previous statement, last month s balance`,
     ),
   ],
   ["closing", createLabelPattern("end balance, statement balance")],

@@ -6,6 +6,8 @@ import { getOverlap } from "./cells.js";
 
 const MAX_HEADER_LENGTH = 32;
 const MAX_TITLE_LENGTH = 48;
+// A card's summary box also has a date and an amount under its headings.
+const SUMMARY_HEADING_PATTERN = /statement date|payment due|credit limit|minimum/i;
 const MONEY_ROLES = ["balance", "debit", "credit", "amount"];
 
 function getColumnRole(text) {
@@ -32,6 +34,7 @@ function getAmountRole(tableTitle) {
 /** Returns `[{ role, start, end }]` when cells are the header of a transaction table, or null. */
 export function parseHeader(cells, tableTitle) {
   if (cells.length < 3 || cells.some(({ text }) => /\d/.test(text))) return null;
+  if (cells.some(({ text }) => SUMMARY_HEADING_PATTERN.test(text))) return null;
   const columns = cells.map(({ text, start, end }) => ({ role: getColumnRole(text), start, end }));
   const roles = columns.map((column) => column.role);
   const hasDirectionColumns = roles.includes("debit") && roles.includes("credit");

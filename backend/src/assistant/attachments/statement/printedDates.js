@@ -1,8 +1,10 @@
 // Dates are quoted as the bank printed them. Rows often omit the year, and 03/04 has two readings.
+import { getDayDifference } from "@bideworth/domain/calendar";
 import { isDateCell, parseDateCell } from "../../../statements/csv/dateCells.js";
 
 const MAX_DATE_WORD_COUNT = 5;
 const LEAP_YEAR = 2000;
+const MID_LEAP_YEAR_DATE = `${LEAP_YEAR}-07-01`;
 const RANGE_SEPARATOR_PATTERN = /^(?:to|through|thru|until|bis|au|al|a|tot|t\/m|[-–—])$/i;
 
 function isPrintedDate(text) {
@@ -39,13 +41,40 @@ export function findDateRange(text) {
   return null;
 }
 
-/** Returns the range from the first to the last of dateTexts, which may run newest first. */
+function parsePrintedDate(text, { dateOrder, year }) {
+  return parseDateCell(text, dateOrder) ?? parseDateCell(`${text} ${year}`, dateOrder);
+}
+
+/** Lists the ISO dates of dateTexts in each date order, within one year and across a New Year. */
+function listReadings(dateTexts) {
+  return ["day_first", "month_first"].flatMap((dateOrder) => {
+    const dates = dateTexts.map((text) => parsePrintedDate(text, { dateOrder, year: LEAP_YEAR }));
+    if (!dates.every(Boolean)) return [];
+    const newYearDates = dateTexts.map((text, index) =>
+      dates[index] < MID_LEAP_YEAR_DATE
+        ? dates[index]
+        : parsePrintedDate(text, { dateOrder, year: LEAP_YEAR - 1 }),
+    );
+    return [dates, newYearDates];
+  });
+}
+
+function getSpanDays({ firstDate, lastDate }) {
+  return getDayDifference(firstDate, lastDate);
+}
+
+/** Returns the earliest and latest of dateTexts, in the reading that spans the fewest days. */
 export function getDateRange(dateTexts) {
-  const [firstDateText, lastDateText] = [dateTexts[0], dateTexts.at(-1)];
-  const dates = ["day_first", "month_first"]
-    .map((dateOrder) => dateTexts.map((text) => parseDateCell(text, dateOrder)))
-    .find((candidates) => candidates.every(Boolean));
-  return dates && dates[0] > dates.at(-1)
-    ? { firstDateText: lastDateText, lastDateText: firstDateText }
-    : { firstDateText, lastDateText };
+  const [shortestRange] = listReadings(dateTexts)
+    .map((dates) => {
+      const sortedDates = dates.toSorted();
+      return { dates, firstDate: sortedDates[0], lastDate: sortedDates.at(-1) };
+    })
+    .sort((first, second) => getSpanDays(first) - getSpanDays(second));
+  if (!shortestRange) return { firstDateText: dateTexts[0], lastDateText: dateTexts.at(-1) };
+  const { dates, firstDate, lastDate } = shortestRange;
+  return {
+    firstDateText: dateTexts[dates.indexOf(firstDate)],
+    lastDateText: dateTexts[dates.indexOf(lastDate)],
+  };
 }

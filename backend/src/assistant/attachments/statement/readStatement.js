@@ -62,10 +62,11 @@ export function readStatement(text) {
 
   const currencies = listAmountCurrencies(rows, balances);
   const rowPeriod = getDateRange(rows.map((row) => row.dateText));
+  const hasHeader = lines.some(({ type }) => type === "header");
   const isComplete =
     status === "reconciled" && ["opening", "closing"].every((type) => findBalance(balances, type));
   return {
-    period: headingLines.map((line) => findDateRange(line.text)).find(Boolean) ?? rowPeriod,
+    printedPeriod: headingLines.map((line) => findDateRange(line.text)).find(Boolean) ?? null,
     rowPeriod,
     currency: currencies[0] ?? headingCurrency,
     status,
@@ -74,6 +75,8 @@ export function readStatement(text) {
     isComplete,
     hasMissingPages: hasMissingPages(lines, balances),
     hasMixedCurrencies: currencies.length > 1,
-    hasDoubtfulRows: hasUnreadRows || rows.some((row) => !row.hasOwnDate && !row.balance),
+    // Without a header, a dated line of the account summary reads as a row.
+    hasDoubtfulRows:
+      !hasHeader || hasUnreadRows || rows.some((row) => !row.hasOwnDate && !row.balance),
   };
 }

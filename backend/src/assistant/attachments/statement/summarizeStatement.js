@@ -93,9 +93,11 @@ function describeTotals({ transactionCount, totalIn, totalOut }, formatValue) {
 }
 
 export function summarizeStatement(statement, { question, ...extraction }) {
-  const { period, currency, transactions, status } = statement;
-  const heading = `Statement, ${describePeriod(period)}`;
+  const { printedPeriod, rowPeriod, isComplete, currency, transactions, status } = statement;
   const problem = findProblem(statement, extraction);
+  // The rows give the statement's period only when none can be missing.
+  const period = printedPeriod ?? (isComplete ? rowPeriod : null);
+  const heading = period ? `Statement, ${describePeriod(period)}` : "It looks like a statement";
   if (problem) return { period, currency, problem, text: `${heading}. ${PROBLEM_TEXTS[problem]}` };
 
   const totals = getTotals(transactions);
