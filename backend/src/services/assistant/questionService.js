@@ -1,16 +1,25 @@
 import { randomUUID } from "node:crypto";
 import { MAX_QUESTION_LENGTH } from "@bideworth/domain/assistant";
+import { HOUR_MS } from "@bideworth/domain/calendar";
 import { AppError } from "@bideworth/domain/errors";
 import { extractAttachmentText } from "../../assistant/attachments/index.js";
 import { createTools } from "../../assistant/tools/index.js";
 import { runInTransaction } from "../../database/queries.js";
 import { findTurn, insertTurn, listTurns } from "../../repositories/assistant/turnRepository.js";
+import { consumeRateLimit } from "../auth/rateLimitService.js";
 import { assertFeature } from "../plans/entitlementService.js";
 import { prepareAttachment, prepareVoiceClip, storeFile } from "../vault/fileService.js";
 import { describeTurn, readTurnFile } from "./conversationService.js";
 import { assertQuotaAvailable, consumeQuota, getQuota } from "./quotaService.js";
 
 const HISTORY_TURN_COUNT = 5;
+// A declined question and an unreadable upload use no quota, so each needs a limit of its own.
+export const DECLINE_RATE_LIMIT = {
+  name: "assistant_decline",
+  maxAttempts: 100,
+  windowMs: HOUR_MS,
+};
+export const UPLOAD_RATE_LIMIT = { name: "assistant_upload", maxAttempts: 100, windowMs: HOUR_MS };
 
 /** Transcripts and quoted attachments can contain NUL, which PostgreSQL cannot store. */
 function removeNulCharacters(text) {
@@ -88,8 +97,10 @@ export async function askQuestion(dependencies, { userId, today, ...input }) {
   const quota = await getQuota(dependencies, { userId });
   assertQuotaAvailable(quota);
 
+  if (input.upload) await consumeRateLimit(dependencies, UPLOAD_RATE_LIMIT, userId);
   const question = await prepareQuestion(dependencies, input);
   const answer = await requestAnswer(dependencies, { userId, today, question });
+  if (answer.isDeclined) await consumeRateLimit(dependencies, DECLINE_RATE_LIMIT, userId);
 
   async function saveTurn(client, storedFile) {
     if (!answer.isDeclined) await consumeQuota(client, { userId, quota });
