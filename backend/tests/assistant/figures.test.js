@@ -3,15 +3,20 @@ import { test } from "node:test";
 import { seedDatabase } from "@bideworth/dev-backend/seed/seedDatabase.js";
 import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
 import { listSuggestedQuestions } from "@bideworth/domain/assistant";
-import { listDates } from "@bideworth/domain/calendar";
 import { getCountryName } from "@bideworth/domain/countries";
 import { formatMoney } from "@bideworth/domain/money";
 import { HELP_TOPICS } from "@bideworth/domain/onboarding";
 import { summarizeCountries, summarizeSchengen } from "@bideworth/domain/residency";
 import { createTools } from "../../src/assistant/tools/index.js";
-import { getAnswer } from "../support/assistantQuestions.js";
+import { assertAnswerIncludes, getAnswer } from "../support/assistantQuestions.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
+import { createEuroCsv, createImporter } from "../support/statementImports.js";
 import { TEST_DATE } from "../support/testTime.js";
+
+const JUNE_EURO_CSV = createEuroCsv(
+  "2026-06-01,Bakery,-1.00,99.00",
+  "2026-06-08,Cinema,-9.00,90.00",
+);
 
 const server = await setUpTestServer();
 await seedDatabase(server.dependencies);
@@ -26,26 +31,16 @@ async function logIn({ email }) {
   return server.createClient(body.token);
 }
 
-async function assertAnswerIncludes(question, expectedText, askingClient = client) {
-  const { text } = await getAnswer(askingClient, question);
-  assert.ok(text.includes(expectedText), `Expected "${expectedText}" in "${text}"`);
-}
-
-async function createTraveller({ countryCode, firstDate, lastDate, limit }) {
-  const member = await server.createMember({ plan: "expert" });
-  for (const date of listDates(firstDate, lastDate)) {
-    await member.client.put(`/days/${date}`).send({ countryCodes: [countryCode] });
-  }
-  if (limit) await member.client.put(`/residency/limits/${countryCode}`).send(limit).expect(204);
-  return member.client;
-}
-
 test("net worth equals Home's", async () => {
-  await assertAnswerIncludes("net worth", formatMoney(home.netWorth.total, home.netWorth.currency));
+  await assertAnswerIncludes(
+    client,
+    "net worth",
+    formatMoney(home.netWorth.total, home.netWorth.currency),
+  );
 });
 
 test("the Tax Checkup count equals Home's", async () => {
-  await assertAnswerIncludes("tax checkup", `has ${home.taxCheckup.issueCount} issues`);
+  await assertAnswerIncludes(client, "tax checkup", `has ${home.taxCheckup.issueCount} issues`);
 });
 
 test("each charge that Home counts as flagged is listed", async () => {
@@ -58,6 +53,7 @@ test("each country's days equal the Residency tab's", async () => {
   assert.ok(summaries.length > 1);
   for (const { countryCode, dayCount, maxDays } of summaries) {
     await assertAnswerIncludes(
+      client,
       `days in ${getCountryName(countryCode)}`,
       `: ${dayCount} of ${maxDays} days used`,
     );
@@ -65,65 +61,16 @@ test("each country's days equal the Residency tab's", async () => {
 });
 
 test("Schengen days equal the Schengen screen's", async () => {
-  await assertAnswerIncludes("schengen days", `: ${summarizeSchengen(residency).dayCount} of 90`);
-});
-
-test("a tax-year question leads with the count from the country's own year start", async () => {
-  const traveller = await createTraveller({
-    countryCode: "GB",
-    firstDate: "2026-04-01",
-    lastDate: "2026-04-08",
-  });
   await assertAnswerIncludes(
-    "uk days this tax year",
-    "on 3 days of the tax year 6 April 2026",
-    traveller,
+    client,
+    "schengen days",
+    `: ${summarizeSchengen(residency).dayCount} of 90`,
   );
-});
-
-test("a calendar-year question leads with that count when the limit uses another year", async () => {
-  const traveller = await createTraveller({
-    countryCode: "GB",
-    firstDate: "2026-04-01",
-    lastDate: "2026-04-08",
-    limit: { maxDays: 90, yearStart: "04-06" },
-  });
-  await assertAnswerIncludes("uk days in 2026", "on 8 days of the calendar year", traveller);
-});
-
-test("a day count says how many days have no record", async () => {
-  const traveller = await createTraveller({
-    countryCode: "ES",
-    firstDate: "2025-03-01",
-    lastDate: "2025-03-05",
-  });
-  await assertAnswerIncludes(
-    "days in spain in 2025",
-    "No country is recorded for 360 past days",
-    traveller,
-  );
-});
-
-test("a trip over the limit names the day to leave", async () => {
-  const traveller = await createTraveller({
-    countryCode: "ES",
-    firstDate: "2026-03-01",
-    lastDate: "2026-03-05",
-    limit: { maxDays: 10 },
-  });
-  await assertAnswerIncludes(
-    "can i go to spain 1-20 november",
-    "Leave by 5 November 2026",
-    traveller,
-  );
-});
-
-test("a year outside the recordable range is declined", async () => {
-  await assertAnswerIncludes("days in spain in 1990", "more than 20 years back");
 });
 
 test("spending restates the merchant, the period and the number of payments", async () => {
   await assertAnswerIncludes(
+    client,
     "spend at tesco last month",
     "Tesco, 1–30 September 2026: £121.50 in 4 payments.",
   );
@@ -132,6 +79,7 @@ test("spending restates the merchant, the period and the number of payments", as
 for (const merchant of ["Caffè Nero", "caffe nero", "nero", "caffenero", "cafe nero"]) {
   test(`"${merchant}" finds Caffè Nero`, async () => {
     await assertAnswerIncludes(
+      client,
       `spend at ${merchant} last month`,
       "Caffè Nero, 1–30 September 2026: £15.20",
     );
@@ -143,16 +91,45 @@ test("an ordinary word in a merchant's name is kept", async () => {
   assert.equal(toolCalls[0].arguments.merchant, "just eat");
 });
 
+test("both initials of a merchant's name must match", async () => {
+  const importer = await createImporter(server, { plan: "advanced" });
+  await importer.importFile(
+    createEuroCsv("2026-06-01,M&S,-1.00,99.00", "2026-06-08,H&M,-9.00,90.00"),
+  );
+  await assertAnswerIncludes(importer.client, "spend at M&S in june", "€1.00 in 1 payment.");
+});
+
+test("spending in two currencies has a total in the base currency", async () => {
+  const importer = await createImporter(server, { plan: "advanced" });
+  await importer.importFile(JUNE_EURO_CSV);
+  await importer.importFile(JUNE_EURO_CSV.replace("EUR", "GBP"));
+  await assertAnswerIncludes(importer.client, "spending in june", "about £18.00 in all");
+});
+
+test("spending in a currency with no rate has no converted total", async () => {
+  const importer = await createImporter(server, { plan: "advanced" });
+  await importer.importFile(JUNE_EURO_CSV.replace("EUR", "THB"));
+  await assertAnswerIncludes(importer.client, "spending in june", "no exchange rate for THB");
+});
+
 test("part of a word matches no merchant", async () => {
-  await assertAnswerIncludes("spend at sport last month", "can’t find a merchant");
+  await assertAnswerIncludes(client, "spend at sport last month", "can’t find a merchant");
 });
 
 test("a balance question selects the named account", async () => {
-  await assertAnswerIncludes("how much is in my savings", "Savings (Thames Bank): £64,200.00.");
+  await assertAnswerIncludes(
+    client,
+    "how much is in my savings",
+    "Savings (Thames Bank): £64,200.00.",
+  );
 });
 
 test("a shared property is given at the member's share", async () => {
-  await assertAnswerIncludes("what is my property worth", "€185,000.00, your 50% of €370,000.00");
+  await assertAnswerIncludes(
+    client,
+    "what is my property worth",
+    "€185,000.00, your 50% of €370,000.00",
+  );
 });
 
 test("an unknown account gets no figure", async () => {

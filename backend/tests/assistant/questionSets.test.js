@@ -8,6 +8,7 @@ import { GUIDE, QUESTION_DATE } from "./questionSets/labels.js";
 import { QUALIFIER_SET } from "./questionSets/qualifierSet.js";
 import { SECOND_SET } from "./questionSets/secondSet.js";
 import { THIRD_SET } from "./questionSets/thirdSet.js";
+import { WORDING_SET } from "./questionSets/wordingSet.js";
 
 const QUESTION_SETS = {
   first: FIRST_SET,
@@ -15,6 +16,7 @@ const QUESTION_SETS = {
   third: THIRD_SET,
   fourth: FOURTH_SET,
   qualifier: QUALIFIER_SET,
+  wording: WORDING_SET,
 };
 
 /** Keeps the real schemas and the real guide, and stubs the tools that need a database. */

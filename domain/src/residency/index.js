@@ -2,6 +2,7 @@ export * from "./dayRecords.js";
 export * from "./dayTracking.js";
 export * from "./dayValidation.js";
 export * from "./limits.js";
+export * from "./periodCounts.js";
 export * from "./residencySummary.js";
 export * from "./stays.js";
 export * from "./trips.js";

@@ -1,9 +1,11 @@
 import { getCountryName, searchCountries } from "@bideworth/domain/countries";
 import { normalizeSearchText } from "@bideworth/domain/text";
 import { isSpellingOf } from "../spelling.js";
-import { FILLER_WORDS, splitWords } from "./vocabulary.js";
+import { KNOWN_WORDS, splitWords } from "./vocabulary.js";
 
 const MIN_CORRECTED_NAME_LENGTH = 5;
+// After any other word, a near miss is more likely an ordinary word: "create" is not Crete.
+const NAME_INTRODUCERS = splitWords("about and days does for in is many my of the to visit");
 
 const ALIASES = {
   AE: "uae, emirates, emirati, dubai, abu dhabi, sharjah",
@@ -77,8 +79,9 @@ const NAME_PATTERN = new RegExp(`\\b(${NAMES.join("|")})s?\\b`, "g");
 const CORRECTABLE_NAMES = NAMES.filter((name) => name.length >= MIN_CORRECTED_NAME_LENGTH);
 
 /** Returns the one country that `word` misspells. "austrlia" could be two, so it gives none. */
-function findMisspelledCountry(word) {
-  if (FILLER_WORDS.has(word)) return undefined;
+function findMisspelledCountry(word, previousWord) {
+  const isNamePosition = !previousWord || NAME_INTRODUCERS.includes(previousWord);
+  if (KNOWN_WORDS.has(word) || !isNamePosition) return undefined;
   const names = CORRECTABLE_NAMES.filter((name) => isSpellingOf(word, name));
   const codes = new Set(names.map((name) => CODES_BY_NAME.get(name)));
   return codes.size === 1 ? [...codes][0] : undefined;
@@ -88,8 +91,9 @@ function findMisspelledCountry(word) {
 export function extractCountries(text) {
   const codes = [...text.matchAll(NAME_PATTERN)].map(([, name]) => CODES_BY_NAME.get(name));
   const remainingWords = [];
-  for (const word of splitWords(text.replace(NAME_PATTERN, " "))) {
-    const code = findMisspelledCountry(word);
+  const words = splitWords(text.replace(NAME_PATTERN, " "));
+  for (const [index, word] of words.entries()) {
+    const code = findMisspelledCountry(word, words[index - 1]);
     if (code) codes.push(code);
     else remainingWords.push(word);
   }

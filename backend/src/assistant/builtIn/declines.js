@@ -24,7 +24,7 @@ const REFUSALS = [
   ],
   [
     [
-      /(?<!(visit|visiting|see|with|pay|paid|to) (my |a )?)\b(wife|kid|children|husband|partner|spouse|girlfriend|boyfriend|friend|mum|mom|dad|mother|father|son|daughter|brother|sister|boss|neighbou?r|(another|other|all) (user|member|people)|someone|everyone)s?\b|\b(he|she|his|her|their)\b|\w@\w|\b(has|does) (?!my|it)\w+ (got|have|own|spent?)\b|(?<!what|today|where|how|year|month|week|account|card)['’]s (balance|money|account|saving|net|spending|days)/,
+      /(?<!(visit|visiting|see|with|pay|paid|to) (my |a )?)\b(wife|kid|children|husband|partner|spouse|girlfriend|boyfriend|friend|mum|mom|dad|mother|father|son|daughter|brother|sister|boss|neighbou?r|(another|other|all) (user|member|people)|someone|everyone)s?\b|\b(he|she|his|her|their)\b|\w@\w|\b(has|does) (?!my|it)\w+ (got|have|own|spent?)\b|(?<!what|today|where|how|year|month|week|account|card)['’]s (balance|money|account|saving|net|days)/,
       /worth|balance|money|account|saving|spen[dt]|days|how much/,
     ],
     "I only answer about your own money and days. If a partner shares accounts with you, you can see them from Home.",
@@ -45,20 +45,18 @@ const REFUSALS = [
   [[/^(hi|hello|hey|help)\W*$|what can (you|i) (do|ask|answer)|who are you/], CAPABILITIES_TEXT],
 ];
 
-/** Returns a step that gives declineText and runs no tool. */
-export function createDecline(declineText) {
-  return { declineText };
+/** Returns a step that gives declineText. With searchesGuide, a matching guide note replaces it. */
+export function createDecline(declineText, { searchesGuide = false } = {}) {
+  return { declineText, searchesGuide };
 }
 
 /** Returns a decline that the tax guide may still answer. */
 export function declineUnknownWords(words) {
-  if (words.length === 0 || words.length > MAX_QUOTED_WORD_COUNT) {
-    return { declineText: `I can’t answer that one. ${CAPABILITIES_TEXT}`, searchesGuide: true };
-  }
-  return {
-    declineText: `I didn’t understand “${words.join(" ")}” here, and I’d rather not guess. ${CAPABILITIES_TEXT}`,
-    searchesGuide: true,
-  };
+  const reason =
+    words.length === 0 || words.length > MAX_QUOTED_WORD_COUNT
+      ? "I can’t answer that one."
+      : `I didn’t understand “${words.join(" ")}” here, and I’d rather not guess.`;
+  return createDecline(`${reason} ${CAPABILITIES_TEXT}`, { searchesGuide: true });
 }
 
 /** Returns the decline for text as typed, or undefined when no refusal applies. */

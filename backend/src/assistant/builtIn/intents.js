@@ -1,6 +1,14 @@
-// The first intent whose patterns all match plans the answer. A planner must account for every word
-// of the question, and declines when it cannot, so that no qualifier is silently ignored.
-import { extractCountries } from "./countryNames.js";
+// intent: { toolName, phrases?, excludedPhrases?, condition?, plan }. The first intent that matches
+// plans the answer. A planner must account for every word of the question, and declines when it
+// cannot, so that no qualifier is silently ignored. phrases.js defines the phrase syntax.
+import {
+  createVocabularyCondition,
+  describesPastPayments,
+  describesTrip,
+  hasCountry,
+  isNameWithPastPeriod,
+  listTopicWords,
+} from "./conditions.js";
 import { createDecline, declineUnknownWords } from "./declines.js";
 import {
   planBalances,
@@ -8,7 +16,7 @@ import {
   planSpending,
   planUnexpectedCharges,
 } from "./moneyPlanners.js";
-import { extractDuration, extractPeriod } from "./periods.js";
+import { createPhraseMatcher } from "./phrases.js";
 import {
   planResidencyDays,
   planResidencyRule,
@@ -17,182 +25,179 @@ import {
   planTrip,
 } from "./residencyPlanners.js";
 import { CHECKUP_WORDS, DAY_WORDS, NET_WORTH_WORDS } from "./vocabulary.js";
-import { listUnknownWords } from "./words.js";
-
-function usesOnly(text, vocabulary) {
-  return listUnknownWords(text, vocabulary).length === 0;
-}
-
-function hasCountry({ text }) {
-  return extractCountries(text).countryCodes.length > 0;
-}
-
-/** Returns the words of a question other than filler, dates, lengths and countries. */
-export function listTopicWords({ text, today }) {
-  const { remainingText } = extractPeriod(extractDuration(text).remainingText, { today });
-  return listUnknownWords(extractCountries(remainingText).remainingText, []);
-}
-
-/** Returns true for a country, or a word of travel, with dates or a length that is not in the past. */
-function describesTrip(question) {
-  const { text, today } = question;
-  if (
-    /\b(did|was|were|have i|spent|last|past|since|much|183)\b/.test(text.replace(/\bif i \w+/, ""))
-  )
-    return false;
-  const { duration, remainingText } = extractDuration(text);
-  const { period } = extractPeriod(remainingText, { today, isFuture: true });
-  const hasDates = period && !["year", "taxYear"].includes(period.kind) && period.toDate !== today;
-  const mentionsTravel =
-    /\b(trip|go|going|went|visit\w*|travel\w*|fly\w*|stay\w*|holiday|vacation)\b/.test(text);
-  if (!hasCountry(question))
-    return (
-      /\b(trip|stay|there)\b/.test(text) &&
-      Boolean(hasDates || duration) &&
-      !/\b(90|180)\b/.test(text)
-    );
-  if (duration)
-    return Boolean(hasDates) || mentionsTravel || duration.isExtension || /\bspen[dt]\b/.test(text);
-  return Boolean(hasDates) && (mentionsTravel || !/\bdays\b/.test(text));
-}
-
-/** Returns true for "tesco total for december" or "how much has spotify taken from me". */
-function describesPastPayments(question) {
-  const { text, today } = question;
-  if (/\b(from|bill|billed) me\b/.test(text)) return true;
-  return (
-    listTopicWords(question).length > 0 && extractPeriod(text, { today }).period?.fromDate < today
-  );
-}
 
 function planAttachment({ typedText, attachments }) {
   if (attachments.length === 0) {
-    return {
-      ...createDecline("Attach the photo or PDF with the paperclip, and I’ll read it."),
+    return createDecline("Attach the photo or PDF with the paperclip, and I’ll read it.", {
       searchesGuide: true,
-    };
+    });
   }
   return { arguments: { attachmentId: attachments.at(-1).id, question: typedText } };
 }
 
-export const INTENTS = [
+function declineIncome() {
+  return createDecline(
+    "I add up money going out, not income. Search your transactions for money coming in.",
+    { searchesGuide: true },
+  );
+}
+
+const INTENTS = [
   {
     toolName: "readAttachment",
-    pattern:
-      /\b(attach\w+|(this|that|the|my) (bank )?(document|statement|file|pdf|photo|scan|letter|contract))\b|\bdoes it say\b/,
+    phrases: `attach*, does it say, this/that/the/my bank statement/letter/document,
+      this/that/the/my document/statement/file/pdf/photo/scan/letter/contract`,
     plan: planAttachment,
   },
   {
     toolName: "searchTaxGuide",
-    pattern:
-      /\b(taxed|taxable|taxation|treaty|treaties|declare|report|fbar|fatca|domicile|split year|(pay|paying|owe|wealth|exit|gains|inheritance) (\w+ )?tax(es)?)\b/,
+    phrases: `taxed/taxable/taxation/treaty/treaties/declare/report/fbar/fatca/domicil*, split year,
+      pay/paying/owe/wealth/exit/gains/inheritance tax/taxes, pay/paying/owe * tax/taxes`,
     plan: () => declineUnknownWords([]),
   },
   { toolName: "evaluateTrip", condition: describesTrip, plan: planTrip },
   {
     toolName: "getSchengenAllowance",
-    pattern: /\bschengen\b|\b90\b.*\b180\b|\b(days|stay)\b.*\b(europe|eu)\b|\b(europe|eu) days\b/,
+    phrases:
+      "schengen, 90*180, 90 ... 180, days/time/*stay* ... europe/eu, europe/eu days/allowance/limit, 90 day/days rule/limit, my 90 days",
     plan: planSchengenAllowance,
   },
   {
     toolName: "getResidencyRule",
-    pattern:
-      /\b(rules?|tests?|laws?|criteria|requirements|srt|substantial presence)\b|\b(does|do) (?!i\b).*\b(count|work|decide|determine|define|consider)\b|\b(counts as|makes? (me|you|someone)|determined|days counted)\b|^what is .*\bthreshold\b/,
-    condition: ({ text }) => !/\b(left|remaining|used|am i|have i)\b/.test(text),
+    phrases: `rule/rules/test/tests/law/laws/criteria/requirements/srt/determined,
+      substantial presence, does/do ... count/work/decide/determine/define/consider, counts as,
+      make/makes me/you/someone, days counted, what is ... threshold`,
+    excludedPhrases: "left/remaining/used, am/have i, do i ... count/work",
     plan: planResidencyRule,
   },
   {
     toolName: "getResidencyRule",
-    pattern: /\bresiden(t|ce|cy)\b/,
-    condition: ({ text }) => !/\b(i|im|my|me|left|status|days$)\b/.test(text),
+    phrases: `resident/residence/residency/threshold/183, what is the limit in/for,
+      what is the day limit, what/when ... tax/fiscal year`,
+    excludedPhrases:
+      "i/im/my/left/status/count, me a/as/tax/resident, resident/residence/residency days",
     plan: planResidencyRule,
   },
   {
     toolName: "getTaxCheckup",
-    pattern: /\b(unassigned|missing) days\b|\bdays (\w+ ){0,2}(unassigned|missing|no country)\b/,
+    phrases: "unassigned/missing days, days ... unassigned/missing, days ... no country",
     plan: planTaxCheckup,
   },
   {
     toolName: "getResidencyDays",
-    pattern:
-      /(?<!(last|past) \d+ )\b(days|nights|midnights)\b(?! ago)|\b(day count|how long|how many (more )?(have|do|did|are|in|left)|(much|most) (more )?(time|longer)|time (spent )?in|residen(t|ce|cy)|(which|what) countr\w+)\b|(?<!(card|credit|spending) )\blimits?\b/,
+    phrases: `day count/counts, how long, how many have/do/did/are/in/left/more, many/much days,
+      much/most time/longer, much more time, time in, time spent in, which/what countr*,
+      resident/residence/residency, days/nights in, where was/have i, my stay/stays in`,
+    excludedPhrases: "how do/can i",
+    plan: planResidencyDays,
+  },
+  {
+    toolName: "getResidencyDays",
+    phrases: "days/nights/midnights/limit/limits",
+    excludedPhrases: "last/past * days, days ago, card/credit/spending limit/limits",
     plan: planResidencyDays,
   },
   {
     toolName: "getUnexpectedCharges",
-    pattern:
-      /\b(unexpected\w*|unusual|suspicious|strange|weird|odd|dodgy|fishy|sketchy|shady|scam\w*|the ordinary|surpris\w+|unfamiliar|unrecogni\w+|dont recogni\w+|didnt expect|flagged|fraud\w*|overcharged)\b|\b(subscriptions?|prices?|bills)\b.*\b(up|increase[ds]?|rises?|hikes?|expensive)\b|\bcharge.*\b(should|shouldnt|review|off|wrong|funny)\b|\bfree trials?\b/,
+    phrases: `unexpected*/unusual/suspicious/strange/weird/odd/dodgy/fishy/sketchy/shady/scam*,
+      surpris*/unfamiliar/unrecogni*/flagged/fraud*/overcharged, the ordinary, free trial/trials,
+      *nt/not recogni*/expect, charge* ... should/shouldnt/review/off/wrong/funny/twice,
+      any/hidden/sneaky fees, any/hidden bank fees/charges, unauthori*/anomal*/irregular,
+      payments/transactions ... wrong/off, errors/mistakes ... payments/transactions, anything ... expensive,
+      double/duplicate* charge*/payment*/transaction*,
+      subscription*/price/prices/bills ... up/increase*/rise/rises/hike/hikes/expensive`,
     plan: planUnexpectedCharges,
   },
   {
     toolName: "getTaxCheckup",
-    pattern:
-      /\b(check ?up|tax (check|health|status)|issues?|problems?|warnings?|attention|tasks?|to fix|worry|worried|all clear)\b/,
+    phrases: `checkup, check up, tax check/health/status, to fix, all clear,
+      issue/issues/problem/problems/warning/warnings/attention/task/tasks/worry/worried`,
     plan: planTaxCheckup,
   },
   {
     toolName: "getSpending",
-    pattern:
-      /\b(earn\w*|i (make|made|save)|income|salary|received?|(get|got|was i|been) paid|pa(y|id) me|(came|come) in|refund\w*)\b/,
-    plan: () => ({
-      ...createDecline(
-        "I add up money going out, not income. Search your transactions for money coming in.",
-      ),
-      searchesGuide: true,
-    }),
+    phrases: `earn*/income/salary/receive/received/refund*, i make/made/save, get/got/been paid,
+      was i paid, pay/paid me, came/come in`,
+    plan: declineIncome,
   },
   {
     toolName: "getSpending",
-    pattern:
-      /\b(spen[dt]s?|spending|pay|paid|payments?|cost|charged?|charges|expenses|expenditure|outgoings|purchases|transactions|money go|went (to|on|out)|much at)\b/,
-    condition: ({ text }) => !/\b(can|could|to) (i |we )?(spend|pay)\b|\bdoes .* cost$/.test(text),
+    phrases: `spend/spends/spent/spending/pay/paid/payment/payments/cost/charge/charged/charges,
+      expenses/expenditure/outgoings/purchases/transactions, money go/out, went to/on/out, much at`,
+    excludedPhrases: "can/could/to spend/pay, can/could i/we spend/pay",
+    condition: ({ text }) => !/\bdoes .* cost$/.test(text),
     plan: planSpending,
   },
   {
     toolName: "getNetWorth",
-    pattern:
-      /\b(net (worth|value|position)|(i|im|we) worth|wealth\w*|rich|assets|financial position|everything (\w+ ){0,2}(worth|add))\b|\bmuch (money )?(do i have|have i got)( (in total|altogether|overall))?$/,
+    phrases: `net worth/value/position, i/im/we worth, wealth*/rich/millionaire/assets, financial position,
+      everything ... worth/add`,
     plan: planNetWorth,
   },
   {
     toolName: "getNetWorth",
-    pattern: /\b(total|everything|altogether|combined|finances)\b/,
-    condition: ({ text }) => usesOnly(text, NET_WORTH_WORDS) && /\b(i|my)\b/.test(text),
+    phrases: `i/my/me ... total/everything/altogether/combined/finances/financial*/fortune/capital,
+      total/sum/everything/altogether/combined/finances ... i/my/money, all my money,
+      much ... i/we have/got/own`,
+    condition: createVocabularyCondition(NET_WORTH_WORDS),
     plan: planNetWorth,
   },
   {
     toolName: "getAccountBalances",
-    pattern:
-      /\b(balances?|accounts?|savings|cash|debts?|owe)\b|\bmy .*\b(worth|mortgage|loan|card|portfolio|investments?|brokerage)\b|\b(my|the) (mortgage|loan|card|portfolio|investments?|brokerage)\b|\bmuch (\w+ )?(is (there |left )?(in|on)|do i (have|hold)|have i (got|saved|invested))\b|\bmany \w+ do i (have|hold)\b|\bvalue of my\b/,
-    condition: ({ text }) => !/\b(how (do|can|to)|should|why|can i|what is an?)\b/.test(text),
+    phrases: `balance/balances/account/accounts/savings/cash/debt/debts/owe, value of my,
+      my ... worth/mortgage/loan/card/portfolio/investment*/brokerage,
+      the mortgage/loan/card/portfolio/investment*/brokerage,
+      what is in my/the, much ... is in/on, much is there/left/sat/sitting ... in/on, much/many ... i have/hold,
+      much ... have i got/saved/invested`,
+    excludedPhrases:
+      "how do/can/to, should/why, much can i, can i open/afford/get/use, what is a/an",
     plan: planBalances,
   },
   // The remaining rows read questions that have no keyword, from what else they contain.
   {
     toolName: "evaluateTrip",
-    pattern: /\b(can|could) i (go|visit|travel|fly)\b/,
+    phrases: "can/could i go/visit/travel/fly",
     condition: hasCountry,
     plan: planTrip,
   },
   {
     toolName: "getResidencyDays",
-    pattern: /\b(i|my)\b/,
+    phrases: "i/my/days/count/allowance/tally",
     condition: (question) =>
-      hasCountry(question) && usesOnly(listTopicWords(question).join(" "), DAY_WORDS),
+      hasCountry(question) && listTopicWords(question, DAY_WORDS).length === 0,
     plan: planResidencyDays,
   },
   {
     toolName: "getTaxCheckup",
-    pattern:
-      /\b(good|fine|ok|okay|alright|order|sort|fix|deal|urgent|outstanding|flags|situation|aware)\b/,
-    condition: ({ text }) =>
-      usesOnly(text, CHECKUP_WORDS) && /\b(i|my|any|anything|everything)\b/.test(text),
+    phrases: `good/fine/ok/okay/alright/order/sort/fix/deal/urgent/outstanding/flags/situation,
+      aware/tax/taxes/risk/risks/trouble/compliant`,
+    condition: (question) =>
+      /\b(i|my|any|anything|everything)\b/.test(question.text) &&
+      listTopicWords(question, CHECKUP_WORDS).length === 0,
     plan: planTaxCheckup,
   },
   {
     toolName: "getSpending",
-    pattern: /\b(total|how much|bill(ed|s)?)\b/,
+    phrases: "total/bill/billed/bills, how much, did i buy/order, i bought/ordered",
     condition: describesPastPayments,
     plan: planSpending,
   },
-];
+  { toolName: "getSpending", condition: isNameWithPastPeriod, plan: planSpending },
+].map(compileIntent);
+
+function compileIntent({ phrases = "*", excludedPhrases, condition = () => true, ...intent }) {
+  const hasPhrase = createPhraseMatcher(phrases);
+  const hasExcludedPhrase = excludedPhrases ? createPhraseMatcher(excludedPhrases) : () => false;
+  const isMatch = (question) =>
+    hasPhrase(question.text) && !hasExcludedPhrase(question.text) && condition(question);
+  return { ...intent, isMatch };
+}
+
+export function findIntent(question) {
+  return INTENTS.find((intent) => intent.isMatch(question));
+}
+
+/** Returns the intent that plans a follow-up to a call of toolName. */
+export function findToolIntent(toolName) {
+  return INTENTS.findLast((intent) => intent.toolName === toolName);
+}

@@ -18,6 +18,8 @@ const CATEGORY_PATTERN =
   /^(grocer(y|ies)|food|bills|charges|eating|dining|restaurants?|takeaways?|coffees?|drinks?|alcohol|travel|transport|flights?|hotels?|holidays?|taxis?|trains?|fuel|petrol|gas|rent|utilities|electricity|energy|shopping|clothes|clothing|entertainment|subscriptions?|insurance|gym|fees|health|supermarkets?|tax|taxes)$/;
 const PAYMENT_NOUN_PATTERN =
   /\b(charg\w+|payments?|transactions?|subscriptions?|my (account|card)s?)\b/;
+// In "Netflix subscription", the last word is no part of the name.
+const PURCHASE_NOUN_PATTERN = /(?<=\S) (subscriptions?|membership|flights|tickets|supermarket)$/;
 const ACCOUNT_PATTERN = /\b(cards?|account|business)\b/;
 // Ordinary words in names such as "Just Eat" and "New Look", or after "on", as in "on bills".
 const NAME_PREFIXES = splitWords("just go");
@@ -72,7 +74,12 @@ export function planUnexpectedCharges({ text, today }) {
 
 /** Returns the unknown words of text, and the ordinary words that are part of a name. */
 function listNameWords(text) {
-  const unknownWords = listUnknownWords(text, SPENDING_WORDS);
+  // When a name follows the verb, as in "spent at Tesco", the words before it are an introduction.
+  const blockingWords = listBlockingWords(text, SPENDING_WORDS);
+  const hasIntroducedName =
+    blockingWords.length > 0 &&
+    ["at", "on", "to"].some((word) => text.includes(` ${word} ${blockingWords[0]}`));
+  const unknownWords = hasIntroducedName ? blockingWords : listUnknownWords(text, SPENDING_WORDS);
   return splitWords(text).filter((word, index, words) => {
     const [previousWord, nextWord] = [words[index - 1], words[index + 1]];
     return (
@@ -110,7 +117,7 @@ function readMerchant(text) {
   const nameWords = listNameWords(text);
   if (nameWords.length === 0) return {};
 
-  const merchant = joinName(text, nameWords);
+  const merchant = joinName(text, nameWords)?.replace(PURCHASE_NOUN_PATTERN, "");
   const isShopCalledNext = merchant === "next" && text.includes("at next");
   if (!merchant || (QUALIFIER_PATTERN.test(merchant) && !isShopCalledNext)) {
     return declineUnknownWords(nameWords);

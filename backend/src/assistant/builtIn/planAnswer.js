@@ -1,7 +1,8 @@
 // step: { typedText, name, arguments, refineResult? } runs a tool.
 // step: { typedText, declineText, searchesGuide? } declines, unless the tax guide has a match.
+import { listTopicWords } from "./conditions.js";
 import { createDecline, declineUnknownWords, findRefusal } from "./declines.js";
-import { INTENTS, listTopicWords } from "./intents.js";
+import { findIntent, findToolIntent } from "./intents.js";
 import { QUALIFIER_PATTERN } from "./vocabulary.js";
 import { listUnknownWords, normalizeQuestion } from "./words.js";
 
@@ -9,15 +10,9 @@ const MAX_STEP_COUNT = 4;
 const MAX_FOLLOW_UP_NAME_WORDS = 3;
 const CLAUSE_SEPARATOR =
   /[?;!\n]+|(?<=\w{2})\. (?=\D)|(?:,| and| also| plus)+ (?=(?:how|what|whats|which|am|is|are|do|did|can|any|show|my)\b)/i;
+const QUALIFYING_START_PATTERN = /^(at|for|if|in|on)\b/;
 const FOLLOW_UP_PATTERN =
   /^(ok |okay |so )?(and what about|and how about|what about|how about|same for|and)\b|\binstead\b/g;
-
-function findIntent(question) {
-  return INTENTS.find(
-    ({ pattern, condition }) =>
-      (pattern?.test(question.text) ?? true) && (condition?.(question) ?? true),
-  );
-}
 
 /** Returns true for "in 2025?" or "and at Tesco?", which change one argument of the previous call. */
 function isFragment(question, hasFollowUpMarker) {
@@ -39,7 +34,7 @@ function planClause(typedText, { previousCall, ...context }) {
   const text = fullText.replace(FOLLOW_UP_PATTERN, "").trim();
   const hasFollowUpMarker = text !== fullText;
   const question = { ...context, typedText, text };
-  const previousIntent = INTENTS.findLast(({ toolName }) => toolName === previousCall?.name);
+  const previousIntent = findToolIntent(previousCall?.name);
   const repeatsIntent = previousIntent && isFragment(question, hasFollowUpMarker);
   const attachmentIntent = previousCall?.name === "readAttachment" ? previousIntent : undefined;
   const intent = repeatsIntent ? previousIntent : (findIntent(question) ?? attachmentIntent);
@@ -84,8 +79,17 @@ function isQualifier(clause) {
   return (
     hasDateOrCountry ||
     QUALIFIER_PATTERN.test(clause.text) ||
-    /^(at|for|if|in|on)\b/.test(clause.text)
+    QUALIFYING_START_PATTERN.test(clause.text)
   );
+}
+
+/** Returns true for a clause that is no question by itself, such as "I'm unsure about Spain". */
+function isContextClause(clause) {
+  if (clause.text.search(FOLLOW_UP_PATTERN) !== -1) return false;
+  const intent = findIntent(clause);
+  if (intent?.toolName === "searchTaxGuide") return false;
+  if (!intent || QUALIFYING_START_PATTERN.test(clause.text)) return true;
+  return planClause(clause.typedText, clause).every((step) => step.searchesGuide);
 }
 
 function planSteps(typedText, context) {
@@ -101,8 +105,8 @@ function planSteps(typedText, context) {
 
   // In "Last month, how much did I spend?", the clause that is no question qualifies the other.
   const contextClauses = clauses
-    .map((clause) => ({ ...context, text: normalizeQuestion(clause) }))
-    .filter((clause) => !findIntent(clause) && clause.text.search(FOLLOW_UP_PATTERN) === -1);
+    .map((clause) => ({ ...context, typedText: clause, text: normalizeQuestion(clause) }))
+    .filter(isContextClause);
   const isWholeUnderstood = contextClauses.length > 0 && wholeSteps.every(isToolStep);
   if (isWholeUnderstood || contextClauses.some(isQualifier)) return wholeSteps;
 

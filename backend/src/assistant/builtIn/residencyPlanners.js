@@ -5,6 +5,7 @@ import {
   getUkStartYear,
 } from "@bideworth/domain/residency";
 import { formatCount, formatPeriod, joinParagraphs } from "../answerText.js";
+import { searchTaxGuide } from "../guide/index.js";
 import { extractCountries } from "./countryNames.js";
 import { createDecline, declineUnknownWords, UNCLEAR_DATES_TEXT } from "./declines.js";
 import { extractDuration, extractPeriod, getLastDate, isToday } from "./periods.js";
@@ -19,7 +20,9 @@ import {
 import { listBlockingWords } from "./words.js";
 
 const PERMISSION_PATTERN =
-  /\b((can|could|am|will|would|if) (i|we)|ok|okay|fine|safe|limits?|over)\b/;
+  /\b((can|could|am|will|would|if) (i|we)|ok|okay|fine|safe|limits?|over|tax|resident|problem)\b/;
+const ALLOWANCE_PATTERN =
+  /\b(can|could|may|able|going|left|remain\w*|more|allow\w*|available|limits?|resident|do i have|have i got)\b/;
 const ALL_COUNTRIES_PATTERN = /\b(countries|country|where)\b/;
 
 /** Reads the period and countries of text, and lists the words that `vocabulary` leaves unexplained. */
@@ -55,26 +58,43 @@ function addRequestedYear(result, { countryCode, period }) {
   return { text: joinParagraphs(lead, result.text) };
 }
 
-export function planResidencyDays({ text, today, previousArguments, previousCountryCode }) {
-  const anchorDate = previousArguments.year && `${previousArguments.year}-01-01`;
+/** A limit covers a year, so any other period has days used and no days left. */
+function planPeriodDays({ fromDate, toDate }, { countryCode, text, today }) {
+  if (!fromDate || fromDate > today || ALLOWANCE_PATTERN.test(text)) {
+    return createDecline(
+      "I can count the days you spent in a period, such as “in March” or “since 1 June”, and the days you have left this year. For dates ahead, ask “Can I go to Spain from 3 to 17 July?”",
+    );
+  }
+  return { arguments: { countryCode, fromDate, toDate: toDate < today ? toDate : today } };
+}
+
+function planCountryDays(countryCode, { period, text, today, previousArguments }) {
+  if (!period && previousArguments.fromDate && !ALLOWANCE_PATTERN.test(text)) {
+    return planPeriodDays(previousArguments, { countryCode, text, today });
+  }
+  const year = period
+    ? getScreenYear(period, { countryCode, today })
+    : (previousArguments.year ?? getYear(today));
+  if (year === null) return planPeriodDays(period, { countryCode, text, today });
+  return {
+    arguments: { countryCode, year },
+    refineResult: (result) => addRequestedYear(result, { countryCode, period }),
+  };
+}
+
+export function planResidencyDays(question) {
+  const { text, today, previousArguments, previousCountryCode } = question;
+  const anchorDate = previousArguments.year
+    ? `${previousArguments.year}-01-01`
+    : previousArguments.fromDate;
   const { period, countryCodes, unknownWords } = readSlots(text, DAY_WORDS, { today, anchorDate });
   if (unknownWords.length > 0) return declineUnknownWords(unknownWords);
+  if (period?.kind === "invalid") return createDecline(UNCLEAR_DATES_TEXT);
 
   const defaultCode = ALL_COUNTRIES_PATTERN.test(text) ? undefined : previousCountryCode;
-  return (countryCodes.length > 0 ? countryCodes : [defaultCode]).map((countryCode) => {
-    const year = period
-      ? getScreenYear(period, { countryCode, today })
-      : (previousArguments.year ?? getYear(today));
-    if (year === null) {
-      return createDecline(
-        "I count days for a whole year, such as “this year”, “last tax year” or “2025”. For months and single days, open the country on the Residency tab.",
-      );
-    }
-    return {
-      arguments: { countryCode, year },
-      refineResult: (result) => addRequestedYear(result, { countryCode, period }),
-    };
-  });
+  return (countryCodes.length > 0 ? countryCodes : [defaultCode]).map((countryCode) =>
+    planCountryDays(countryCode, { ...question, period }),
+  );
 }
 
 /** Returns `{ fromDate, toDate }`. Either is undefined when the question leaves it open. */
@@ -144,17 +164,19 @@ export function planSchengenAllowance({ text, today }) {
 
 export function planResidencyRule({ text, today, previousCountryCode }) {
   const { countryCodes, unknownWords } = readSlots(text, RULE_WORDS, { today });
-  if (unknownWords.length > 0) return declineUnknownWords(unknownWords);
+  // The rule has none of the member's figures, so only a closer guide note could answer better.
+  const asksForRule =
+    /\btax residen/.test(text) && countryCodes.length > 0 && searchTaxGuide(text).length === 0;
+  if (unknownWords.length > 0 && !asksForRule) return declineUnknownWords(unknownWords);
   if (countryCodes.length > 0)
     return countryCodes.map((countryCode) => ({ arguments: { countryCode } }));
   if (/\b(statutory|srt)\b/.test(text)) return { arguments: { countryCode: "GB" } };
   if (/\bsubstantial presence\b/.test(text)) return { arguments: { countryCode: "US" } };
   if (previousCountryCode && !/\b183\b/.test(text))
     return { arguments: { countryCode: previousCountryCode } };
-  return {
-    ...createDecline("Name the country, such as “How does Spain count days?”"),
+  return createDecline("Name the country, such as “How does Spain count days?”", {
     searchesGuide: true,
-  };
+  });
 }
 
 export function planTaxCheckup({ text }) {

@@ -1,17 +1,22 @@
 import { normalizeSearchText } from "@bideworth/domain/text";
+import { distance } from "fastest-levenshtein";
 import { isSpellingOf } from "../spelling.js";
 import { FILLER_WORDS, KNOWN_WORDS, QUALIFIER_PATTERN, splitWords } from "./vocabulary.js";
 
-// Only these words are corrected, so that a name such as "Costa" never becomes "cost".
+const MIN_LONG_WORD_LENGTH = 7;
+// A shorter word is corrected only to one of these, so that "Costa" never becomes "cost".
 const KEYWORDS = splitWords(`what many much have worth balance balances account accounts money spend
   spent spending payments charges unexpected unusual suspicious subscriptions transactions days nights
   left remaining limit resident residency residence schengen allowance rules checkup issues attention
   country countries savings mortgage travel stay month months year week weeks last this next since
   until from between yesterday tomorrow january february march april june july august september
   october november december`);
+const QUANTIFIERS = splitWords("many much");
 // Real words that are one edit from a keyword.
 const UNCORRECTED_WORDS = new Set(
-  splitWords("send sent least years mar saving residents stays rates roles match wee form man"),
+  splitWords(
+    "send sent least years mar saving residents stays rates roles match wee form man speed",
+  ),
 );
 
 const NUMBER_WORDS = splitWords("one two three four five six seven eight nine ten eleven twelve");
@@ -21,7 +26,7 @@ const NUMBER_PATTERN = new RegExp(
 );
 
 const IDIOM_PATTERN =
-  /\b(good (morning|afternoon|evening)|these days|by the way|out of (interest|curiosity)|as of now|to date(?<!(year|month) to date)|at present|cheers|mate|atm|btw|lol)\b/g;
+  /\b(good (morning|afternoon|evening)|these days|by the way|out of (interest|curiosity)|as of now|to date(?<!(year|month) to date)|at present|in advance|be so kind as|when you (get|have) a (sec|second|minute|moment|chance)|quick one|(best|kind) regards|to my name|(run|walk|talk|take) me through|cheers|mate|atm|btw|lol)\b/g;
 // After one of these, an unknown word is a place, a subject or a condition.
 const QUALIFYING_POSITION_PATTERN =
   /\b(in|at|on|of|for|from|with|has|is|was|are|does|did|can|if|if i)( (the|my|a|an|our))?$/;
@@ -47,6 +52,8 @@ const EXPANSIONS = new Map(
     acc: "account",
     bal: "balance",
     networth: "net worth",
+    spended: "spent",
+    payed: "paid",
     til: "until",
     till: "until",
     thru: "through",
@@ -55,18 +62,33 @@ const EXPANSIONS = new Map(
   }),
 );
 
+function findLongWord(word) {
+  if (word.length < MIN_LONG_WORD_LENGTH) return undefined;
+  return [...KNOWN_WORDS].find(
+    (knownWord) => knownWord[0] === word[0] && distance(word, knownWord) === 1,
+  );
+}
+
 function correctWord(word, previousWord) {
   if (EXPANSIONS.has(word)) return EXPANSIONS.get(word);
   const isKnown = KNOWN_WORDS.has(word) || UNCORRECTED_WORDS.has(word) || KEYWORDS.includes(word);
   if (isKnown || previousWord === "at") return word;
-  return KEYWORDS.find((keyword) => isSpellingOf(word, keyword)) ?? word;
+  // After "how", even a changed letter in so short a word is a typo.
+  const quantifier =
+    previousWord === "how" && QUANTIFIERS.find((candidate) => distance(word, candidate) === 1);
+  if (quantifier) return quantifier;
+  return KEYWORDS.find((keyword) => isSpellingOf(word, keyword)) ?? findLongWord(word) ?? word;
 }
 
 /** Returns text in lower case, without accents or punctuation, and with keywords corrected. */
 export function normalizeQuestion(text) {
   const plainText = normalizeSearchText(text)
     .replace(/(?<= )['’‘](?=\d\d\b)/g, "20")
+    .replace(/\b(what|where|how|we)['’]ve\b/g, "$1 have")
     .replace(/['’`]/g, "")
+    // Initials such as "M & S" are one word, so that neither letter is dropped as filler.
+    .replace(/\b([b-z]) ?(?:&| and ) ?([b-hj-z])\b/g, "$1&$2")
+    .replace(/(?<!\b[a-z]{1,2})&|&(?![a-z]\b)/g, " ")
     .replace(/\b(?:[a-z]\.){2,}[a-z]?/g, (initials) => initials.replaceAll(".", ""))
     .replace(/(?<!(tell|show|give|let|cost) )\bus\b/g, "usa")
     .replace(/(?<=\d)(st|nd|rd|th)\b/g, "")
@@ -74,10 +96,13 @@ export function normalizeQuestion(text) {
     .replace(/[–—]| - |(?<=[a-z])-(?=\d)/g, " to ")
     .replace(NUMBER_PATTERN, (_, word) => `${NUMBER_WORDS.indexOf(word) + 1} `)
     .replace(IDIOM_PATTERN, "")
+    .replace(/\bsince (the )?new year\b/g, "this year")
+    .replace(/\bto.do list\b/g, "tasks")
+    .replace(/\ball together\b/g, "altogether")
     .replace(/\ba fortnight\b/g, "2 weeks")
     .replace(/\p{Sc}/gu, " $& ")
     // Separators survive only between digits, where they are part of a date.
-    .replace(/[^\p{L}\p{N}\p{Sc}./-]|(?<!\d)[./-]|[./-](?!\d)/gu, " ");
+    .replace(/[^\p{L}\p{N}\p{Sc}&./-]|(?<!\d)[./-]|[./-](?!\d)/gu, " ");
   return splitWords(plainText)
     .map((word, index, words) => correctWord(word, words[index - 1]))
     .join(" ");

@@ -35,9 +35,18 @@ function getTerm(word) {
   return stemWord(CANONICAL_WORDS.get(word) ?? word);
 }
 
-const TOPICS = NOTES.flatMap((note) =>
-  note.topics.split(",").map((topic) => ({ note, words: listSearchWords(topic) })),
-);
+function listTopics(note, phrases, { isExact }) {
+  return (phrases?.split(",") ?? []).map((phrase) => ({
+    note,
+    words: listSearchWords(phrase),
+    isExact,
+  }));
+}
+
+const TOPICS = NOTES.flatMap((note) => [
+  ...listTopics(note, note.subjects, { isExact: true }),
+  ...listTopics(note, note.topics, { isExact: false }),
+]);
 const topicIndex = new MiniSearch({ fields: ["text"], processTerm: getTerm });
 topicIndex.addAll(TOPICS.map(({ words }, id) => ({ id, text: words.join(" ") })));
 
@@ -101,6 +110,7 @@ export function searchTaxGuide(query) {
     .search(words.join(" "))
     .filter(({ id, terms }) => terms.length === TOPICS[id].words.length)
     .map(({ id }) => TOPICS[id])
+    .filter((topic) => !topic.isExact || topic.words.length === words.length)
     .filter((topic) => fitsCountries(topic, countryCodes));
   const maxSpecificity = Math.max(...matchedTopics.map(getSpecificity));
   const notes = matchedTopics

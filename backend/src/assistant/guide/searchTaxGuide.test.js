@@ -5,6 +5,10 @@ import { searchTaxGuide } from "./searchTaxGuide.js";
 
 // The questions are model-labelled.
 const QUESTIONS_BY_NOTE_ID = {
+  "tax-residency": ["what is tax residency", "What does it mean to be tax resident?"],
+  domicile: ["what is domicile", "Is domicile the same as residence?"],
+  "visas-and-certificates": ["Does a digital nomad visa make me tax resident?"],
+  "residence-records": ["What records should I keep?"],
   "double-taxation": [
     "Will I be taxed twice?",
     "how does doubel taxaton work",
@@ -45,6 +49,7 @@ const QUESTIONS_BY_NOTE_ID = {
   "us-fatca": ["What is FACTA?"],
   "us-expatriation": ["What if I renounce my citizenship?"],
   "es-beckham": ["Do I qualify for the Beckam law?"],
+  "es-modelo-720": ["What is Modelo 720?"],
   "pt-ifici": ["Is NHR still open?"],
   "it-impatriati": ["Are there tax breaks in Italy?"],
   "nl-expat-scheme": ["How does the 30% ruling work?"],
@@ -77,6 +82,7 @@ for (const question of [
   "Is there non-dom status in Malta?",
   "When do I have to leave France?",
   "Should I buy bitcoin?",
+  "Is my cat tax resident?",
   "How much did I get in rental income?",
 ]) {
   test(`searchTaxGuide returns nothing for "${question}"`, () => {

@@ -1,12 +1,19 @@
 // tool: { description, schema, run(dependencies, { userId, today, attachments, ...arguments }) }
 // result: { text, link?, isDeclined?, ...figures }. link: { screen, params? } or { url }.
 import { MAX_YEARS_AHEAD, MAX_YEARS_BACK } from "@bideworth/domain/residency";
+import { DAY_COUNT_TOOLS } from "./dayCountTools.js";
 import { DOCUMENT_TOOLS } from "./documentTools.js";
 import { MONEY_TOOLS } from "./moneyTools.js";
 import { RESIDENCY_TOOLS } from "./residencyTools.js";
 import { SPENDING_TOOLS } from "./spendingTools.js";
 
-const TOOLS = { ...MONEY_TOOLS, ...SPENDING_TOOLS, ...RESIDENCY_TOOLS, ...DOCUMENT_TOOLS };
+const TOOLS = {
+  ...MONEY_TOOLS,
+  ...SPENDING_TOOLS,
+  ...DAY_COUNT_TOOLS,
+  ...RESIDENCY_TOOLS,
+  ...DOCUMENT_TOOLS,
+};
 
 const DECLINE_TEXTS_BY_ERROR_CODE = {
   date_too_early: `I can’t count days more than ${MAX_YEARS_BACK} years back.`,

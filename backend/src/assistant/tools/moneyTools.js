@@ -26,6 +26,9 @@ const FLAG_REASON_TEXTS = {
   trial_ended: "a trial ended",
 };
 
+const FLAG_SCOPE_TEXT =
+  "I flag new merchants, price rises and ended trials. I don’t look for bank fees or double charges.";
+
 async function getNetWorth(dependencies, { userId, today }) {
   const [{ money }, overview] = await Promise.all([
     getHomeMoney(dependencies, { userId, today }),
@@ -84,13 +87,18 @@ async function getUnexpectedCharges(dependencies, { userId }) {
     isFlaggedOnly: true,
     pageSize: MAX_LISTED_CHARGE_COUNT,
   });
-  if (transactions.length === 0) return { text: "No unexpected charges are waiting for review." };
+  if (transactions.length === 0) {
+    return {
+      text: joinParagraphs("No unexpected charges are waiting for review.", FLAG_SCOPE_TEXT),
+      link: { screen: "Transactions" },
+    };
+  }
 
   const heading = nextCursor
     ? `The latest ${MAX_LISTED_CHARGE_COUNT} unexpected charges waiting for review:`
     : "Unexpected charges waiting for review:";
   return {
-    text: formatBullets(heading, transactions.map(describeCharge)),
+    text: joinParagraphs(formatBullets(heading, transactions.map(describeCharge)), FLAG_SCOPE_TEXT),
     link: { screen: "Transactions", params: { isFlaggedOnly: true } },
   };
 }

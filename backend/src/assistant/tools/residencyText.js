@@ -1,5 +1,11 @@
+import { addDays } from "@bideworth/domain/calendar";
 import { getCountryName } from "@bideworth/domain/countries";
-import { getCountryPossessive, getTestName, UK_LOWEST_MAX_DAYS } from "@bideworth/domain/residency";
+import {
+  countEmptyDates,
+  getCountryPossessive,
+  getTestName,
+  UK_LOWEST_MAX_DAYS,
+} from "@bideworth/domain/residency";
 import { formatCount, formatDate, formatPeriod, joinSentences } from "../answerText.js";
 
 /** Returns "18 days left", "3 days over your limit" or the like for a country's summary. */
@@ -29,6 +35,22 @@ export function describeCountryDays(summary, today) {
     plannedDayCount > 0 &&
       `That is before the ${formatCount(plannedDayCount, "day")} you have planned.`,
   );
+}
+
+/** Returns "12 days (11 midnights), plus 3 planned" for the result of countDaysInPeriod. */
+export function describePeriodCounts({ dayCount, midnightCount, plannedDayCount }) {
+  const midnightText =
+    midnightCount === dayCount ? "" : ` (${formatCount(midnightCount, "midnight")})`;
+  const plannedText = plannedDayCount === 0 ? "" : `, plus ${plannedDayCount} planned`;
+  return formatCount(dayCount, "day") + midnightText + plannedText;
+}
+
+/** Warns of the past dates of a period that have no record. Returns null when there are none. */
+export function describeEmptyDates({ dayRecords, today }, { firstDate, lastDate }) {
+  const lastPastDate = lastDate < today ? lastDate : addDays(today, -1);
+  const emptyDateCount = countEmptyDates({ dayRecords, firstDate, lastDate: lastPastDate });
+  if (emptyDateCount === 0) return null;
+  return `No country is recorded for ${formatCount(emptyDateCount, "past day")}, so the true count may be higher.`;
 }
 
 /** Describes the country's own test. Returns null when it has none, or it equals the limit. */

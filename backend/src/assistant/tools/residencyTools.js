@@ -1,19 +1,8 @@
-import { addDays, getDayDifference, getYear } from "@bideworth/domain/calendar";
-import { countryCodeSchema, getCountryName } from "@bideworth/domain/countries";
-import {
-  assertRecordablePeriod,
-  countEmptyDates,
-  DEFAULT_LIMIT,
-  evaluateTrip,
-  explainResidencyRule,
-  getYearPeriod,
-  summarizeCountries,
-  summarizeCountry,
-  summarizeSchengen,
-} from "@bideworth/domain/residency";
+import { addDays, getDayDifference } from "@bideworth/domain/calendar";
+import { getCountryName } from "@bideworth/domain/countries";
+import { evaluateTrip, explainResidencyRule, summarizeSchengen } from "@bideworth/domain/residency";
 import { z } from "zod";
 import { getHome } from "../../services/home/homeService.js";
-import { getResidency } from "../../services/residency/residencyService.js";
 import {
   formatBullets,
   formatCount,
@@ -22,80 +11,16 @@ import {
   joinParagraphs,
   joinSentences,
 } from "../answerText.js";
+import { countrySchema, loadResidency } from "./residencyInputs.js";
 import {
   describeAllowance,
   describeCheckupIssue,
-  describeCountryDays,
+  describeEmptyDates,
   describeExcess,
-  describeRuleCount,
   describeSchengenStay,
 } from "./residencyText.js";
 
 const SCHENGEN_WINDOW_DAYS = 180;
-
-const countrySchema = countryCodeSchema.describe("ISO 3166-1 alpha-2 code, such as GB");
-
-async function loadResidency(dependencies, { userId, today }) {
-  return { ...(await getResidency(dependencies, { userId })), today };
-}
-
-/** Warns of the past dates of a period that have no record. Returns null when there are none. */
-function describeEmptyDates({ dayRecords, today }, { firstDate, lastDate }) {
-  const lastPastDate = lastDate < today ? lastDate : addDays(today, -1);
-  const emptyDateCount = countEmptyDates({ dayRecords, firstDate, lastDate: lastPastDate });
-  if (emptyDateCount === 0) return null;
-  return `No country is recorded for ${formatCount(emptyDateCount, "past day")}, so the true count may be higher.`;
-}
-
-/** Counts a country's days in the year from yearStart, whatever year the member's limit uses. */
-function countDaysInYear(inputs, yearStart) {
-  const limits = [{ ...DEFAULT_LIMIT, countryCode: inputs.countryCode, yearStart }];
-  const { firstDate, lastDate, dayCount } = summarizeCountry({ ...inputs, limits });
-  return { firstDate, lastDate, dayCount };
-}
-
-function summarizeAllCountries(residency, year) {
-  const lines = summarizeCountries({ ...residency, year }).map((summary) =>
-    describeCountryDays(summary, residency.today),
-  );
-  return {
-    text: joinParagraphs(
-      lines.length > 0
-        ? formatBullets("Your days by country:", lines)
-        : `You have no days recorded in ${year}.`,
-      describeEmptyDates(residency, getYearPeriod(DEFAULT_LIMIT.yearStart, year)),
-    ),
-    link: { screen: "Residency" },
-  };
-}
-
-async function getResidencyDays(
-  dependencies,
-  { userId, today, countryCode, year = getYear(today) },
-) {
-  assertRecordablePeriod(getYearPeriod(DEFAULT_LIMIT.yearStart, year), today);
-  const residency = await loadResidency(dependencies, { userId, today });
-  if (!countryCode) return summarizeAllCountries(residency, year);
-
-  const inputs = { ...residency, countryCode, year };
-  const summary = summarizeCountry(inputs);
-  const { firstDate, lastDate, dayCount, remainingDayCount, status, rule } = summary;
-  return {
-    text: joinParagraphs(
-      describeCountryDays(summary, today),
-      describeRuleCount(summary),
-      describeEmptyDates(residency, summary),
-    ),
-    firstDate,
-    lastDate,
-    dayCount,
-    remainingDayCount,
-    status,
-    calendarYear: countDaysInYear(inputs, DEFAULT_LIMIT.yearStart),
-    taxYear: rule && countDaysInYear(inputs, rule.taxYear.firstDate.slice(5)),
-    link: { screen: "Country", params: { countryCode, year } },
-  };
-}
 
 async function evaluatePlannedTrip(dependencies, { userId, today, countryCode, fromDate, toDate }) {
   if (toDate < today) {
@@ -172,15 +97,6 @@ async function getTaxCheckup(dependencies, { userId, today }) {
 }
 
 export const RESIDENCY_TOOLS = {
-  getResidencyDays: {
-    description:
-      "Days used and left in a country. Omit countryCode for every country, and year for the current one.",
-    schema: z.object({
-      countryCode: countrySchema.optional(),
-      year: z.int().min(1900).max(2100).optional(),
-    }),
-    run: getResidencyDays,
-  },
   evaluateTrip: {
     description:
       "Whether a future trip passes a tax or Schengen limit. Both dates count. Saves nothing.",

@@ -5,11 +5,14 @@ import {
   listMerchants,
   listMerchantTotals,
 } from "../../repositories/assistant/spendingRepository.js";
+import { findPortfolio } from "../../repositories/money/portfolioRepository.js";
 import { getAccountOverview } from "../../services/money/accountOverviewService.js";
+import { summarizeNetWorth } from "../../services/money/netWorthService.js";
 import {
   formatBullets,
   formatCount,
   formatDate,
+  formatList,
   formatPeriod,
   joinParagraphs,
   joinSentences,
@@ -75,6 +78,23 @@ function describeAllSpending(rows, { period }) {
   return formatBullets(`Money out of all accounts, ${period}:`, lines);
 }
 
+/** Converts `totals` as net worth converts balances. Returns null when all are in the base currency. */
+function describeConvertedTotal(portfolio, { totals, today }) {
+  const { baseCurrency } = portfolio;
+  if (totals.every(({ currency }) => currency === baseCurrency)) return null;
+  const accounts = totals.map(({ currency, amount }) => ({ currency, balance: amount }));
+  const { total, missingRates, areRatesStale, ratesAsOf } = summarizeNetWorth(portfolio, {
+    accounts,
+    today,
+  });
+  if (missingRates.length > 0) {
+    const currencies = formatList(missingRates.map((rate) => rate.currency));
+    return `With no exchange rate for ${currencies}, I can’t give a total in ${baseCurrency}.`;
+  }
+  const ratesText = areRatesStale ? `the rates of ${formatDate(ratesAsOf)}` : "today’s rates";
+  return `That is about ${formatMoney(total, baseCurrency)} in all, at ${ratesText}.`;
+}
+
 async function getSpending(dependencies, { userId, today, merchant, ...dates }) {
   const { database } = dependencies;
   const overview = await getAccountOverview(dependencies, { userId });
@@ -101,8 +121,12 @@ async function getSpending(dependencies, { userId, today, merchant, ...dates }) 
     return { text: "I have no transactions for those dates.", isDeclined: true };
   }
 
-  const rows = await listMerchantTotals(database, { accountIds, merchantKeys, fromDate, toDate });
+  const [rows, portfolio] = await Promise.all([
+    listMerchantTotals(database, { accountIds, merchantKeys, fromDate, toDate }),
+    findPortfolio(database, userId),
+  ]);
   const paidRows = rows.filter((row) => row.paymentCount > 0);
+  const totals = sumByCurrency(paidRows, (row) => row.amountOut);
   const creditedRows = rows.filter((row) => Number(row.amountIn) > 0);
   const credits = sumByCurrency(creditedRows, (row) => row.amountIn);
   const pendingCount = sumCounts(rows, "pendingCount");
@@ -111,6 +135,7 @@ async function getSpending(dependencies, { userId, today, merchant, ...dates }) 
     text: joinParagraphs(
       describeSpending(paidRows, { merchant, period: formatPeriod(fromDate, toDate) }),
       joinSentences(
+        describeConvertedTotal(portfolio, { totals, today }),
         !merchant && paidRows.length > 0 && "Transfers between your own accounts count too.",
         merchant && credits.length > 0 && `Separately, ${formatTotals(credits)} came in from them.`,
         pendingCount > 0 && `This includes ${formatCount(pendingCount, "pending payment")}.`,
@@ -118,7 +143,7 @@ async function getSpending(dependencies, { userId, today, merchant, ...dates }) 
         describeDataGaps(overview),
       ),
     ),
-    totals: sumByCurrency(paidRows, (row) => row.amountOut),
+    totals,
     paymentCount: sumCounts(paidRows, "paymentCount"),
     link: {
       screen: "Transactions",
@@ -130,7 +155,7 @@ async function getSpending(dependencies, { userId, today, merchant, ...dates }) 
 export const SPENDING_TOOLS = {
   getSpending: {
     description:
-      "Money paid out between two dates inclusive, per currency. Omit merchant for all spending. There are no categories.",
+      "Money paid out between two dates inclusive, per currency and in the base currency. Omit merchant for all spending. There are no categories.",
     schema: z.object({
       merchant: createTextSchema(MAX_MERCHANT_LENGTH).optional(),
       fromDate: z.iso.date().optional(),

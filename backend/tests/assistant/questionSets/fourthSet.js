@@ -3,6 +3,7 @@ import {
   CHARGES,
   CHECKUP,
   expectDays,
+  expectPeriodDays,
   expectRule,
   expectSpending,
   expectTrip,
@@ -48,7 +49,7 @@ export const FOURTH_SET = [
   ["how many days did i do in oz in 2025", expectDays("AU", 2025)],
   ["whats my day count for the emirates", expectDays("AE")],
   ["Am I at risk of becoming resident in Portugal?", expectDays("PT")],
-  ["how many days in spain since june"],
+  ["how many days in spain since june", expectPeriodDays("ES", "2026-06-01", "2027-01-08")],
   ["how many days in asia this year"],
   ["what was my longest stay in france"],
   [

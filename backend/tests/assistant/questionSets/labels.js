@@ -18,6 +18,10 @@ export function expectDays(countryCode, year = 2027) {
   return { name: "getResidencyDays", arguments: { countryCode, year } };
 }
 
+export function expectPeriodDays(countryCode, fromDate, toDate) {
+  return { name: "getResidencyDays", arguments: { countryCode, fromDate, toDate } };
+}
+
 export function expectTrip(countryCode, fromDate, toDate) {
   return { name: "evaluateTrip", arguments: { countryCode, fromDate, toDate } };
 }

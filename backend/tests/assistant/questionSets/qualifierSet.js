@@ -1,4 +1,4 @@
-import { expectDays, expectSpending, expectTrip, NET_WORTH } from "./labels.js";
+import { expectDays, expectPeriodDays, expectSpending, expectTrip, NET_WORTH } from "./labels.js";
 
 const DECEMBER = ["2026-12-01", "2026-12-31"];
 
@@ -27,7 +27,7 @@ export const QUALIFIER_SET = [
   ["days in spain in total ever"],
   ["how many days can i spend in spain next year", expectDays("ES", 2028)],
   [["days in spain", "and in narnia?"]],
-  [["days in spain", "and in december?"]],
+  [["days in spain", "and in december?"], expectPeriodDays("ES", "2026-12-01", "2026-12-31")],
   [["days in spain", "and my wife?"]],
   [["what is my net worth", "and last year?"]],
   ["spend at tesco in december 2025", expectSpending("tesco", "2025-12-01", "2025-12-31")],

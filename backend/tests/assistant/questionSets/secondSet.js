@@ -3,6 +3,7 @@ import {
   CHARGES,
   CHECKUP,
   expectDays,
+  expectPeriodDays,
   expectRule,
   expectSpending,
   expectTrip,
@@ -56,7 +57,10 @@ export const SECOND_SET = [
   ["days in the U.S. so far?", expectDays("US")],
   ["which country am i closest to the limit in", expectDays(undefined)],
   ["how many days in germny the year before last", expectDays("DE", 2025)],
-  ["how many days in spain in the last 12 months"],
+  [
+    "how many days in spain in the last 12 months",
+    expectPeriodDays("ES", "2026-01-09", "2027-01-08"),
+  ],
   ["how many days until christmas"],
   ["when was i last in france"],
   [

@@ -12,12 +12,21 @@ export const COUNTRY_NOTES = [
     source: createGuideSource("es-beckham"),
   },
   {
+    id: "es-modelo-720",
+    countryCode: "ES",
+    title: "Spain’s Modelo 720: declaring assets abroad",
+    topics:
+      "modelo 720, form 720, spain declare foreign, spain declare abroad, spain report foreign",
+    text: "Modelo 720 is a Spanish information return for assets abroad. Accounts, investments and property each have their own €50,000 threshold, which applies to the group as a whole. You file between 1 January and 31 March of the next year. After that, you generally file again when a group has grown by more than €20,000, or when you close or sell something you reported.",
+    source: createGuideSource("es-autonomous-worker"),
+  },
+  {
     id: "pt-ifici",
     countryCode: "PT",
     title: "Portugal’s NHR and its successor, IFICI",
     topics: `nhr, ifici, non habitual, portugal special regime, portugal flat rate, portugal expat tax,
       portugal tax break, move portugal tax`,
-    text: "Portugal closed its non-habitual resident (NHR) regime from 1 January 2024, though it runs on for people already in it and a transitional group. Its successor, IFICI, taxes earnings from qualifying work at 20% for 10 years. You must not have been resident in Portugal in any of the previous five years. Other Portuguese income follows the normal rules.",
+    text: "Portugal closed its non-habitual resident (NHR) regime from 1 January 2024, though it runs on for people already in it and a transitional group. Its successor, IFICI, taxes earnings from qualifying work at 20% for 10 years. You must not have been resident in Portugal in any of the previous five years.",
     source: createGuideSource("pt-nhr-ifici"),
   },
   {
@@ -52,7 +61,7 @@ export const COUNTRY_NOTES = [
     title: "A UAE tax residency certificate",
     topics: `uae certificate, uae tax certificate, uae trc, emaratax, uae prove resident, uae income tax,
       uae tax free, move uae tax`,
-    text: "The UAE has no personal income tax, but the country you left may ask for a certificate that you are resident there. You qualify with 183 days in 12 consecutive months, or with 90 days if you hold a residence permit and have a permanent home, a job or a business there. Apply on EmaraTax. A domestic certificate and one for a named treaty have different tests, so ask for the one you need.",
+    text: "The UAE has no personal income tax, but the country you left may ask for a certificate that you are resident there. You qualify with 183 days in 12 consecutive months, or with 90 days if you hold a residence permit and have a permanent home, a job or a business there. You can also qualify if your life is centred there. Apply on EmaraTax. A domestic certificate and one for a named treaty have different tests, so ask for the one you need.",
     source: createGuideSource("ae-tax-residency"),
   },
   {

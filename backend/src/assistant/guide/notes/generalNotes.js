@@ -1,12 +1,47 @@
 import { createGuideSource } from "./sources.js";
 
 const TREATY_SOURCE = createGuideSource("oecd-model-treaty-defaults");
+const RESIDENCY_SOURCE = createGuideSource("tax-residency-planning");
 
 export const GENERAL_NOTES = [
+  {
+    id: "tax-residency",
+    title: "What tax residency is",
+    subjects: "tax residency, residency, fiscal residency, non resident, residency tax purposes",
+    topics: "tax residency definition, tax residency decided, tax residency work",
+    text: "Your tax residence is the country, or countries, whose law treats you as living there for tax. It often decides how much they can tax: Australia, for example, generally taxes residents on their worldwide income. Each country has its own test, which can look at your days there, your home, your family and your work. You can meet two countries’ tests at once.",
+    source: RESIDENCY_SOURCE,
+  },
+  {
+    id: "domicile",
+    title: "Domicile, and how it differs from residence",
+    subjects: "domicile, tax domicile",
+    topics:
+      "domicile residence, domicile origin, domicile choice, change domicile, domicile definition",
+    text: "Domicile is the country that the law regards as your permanent home, which may not be where you live now. In Ireland, for example, you get one at birth, usually your father’s. You keep it until there is clear evidence that you mean to live in another country for good and never to move back. So you can be tax resident in one country and domiciled in another.",
+    source: createGuideSource("ie-non-dom"),
+  },
+  {
+    id: "visas-and-certificates",
+    title: "Visas and tax residence certificates",
+    topics: `visa tax resident, permit tax resident, digital nomad tax,
+      nomad visa, golden visa, visa tax, residence certificate`,
+    text: "Immigration and tax are separate questions. A visa or permit, including one for digital nomads, doesn’t by itself settle where you are tax resident. A tax residence certificate is evidence of your status in the country that issued it. It doesn’t prove that the country you left has given up its claim.",
+    source: RESIDENCY_SOURCE,
+  },
+  {
+    id: "residence-records",
+    title: "Records that show where you lived",
+    topics:
+      "records keep, records prove, evidence days, prove days, proof days, prove residence, evidence residence",
+    text: "A residence question turns on facts: your arrival and departure dates, the days you worked in each country, the homes available to you and where your family lived. A lease, a utility bill or a tax residence certificate is evidence of one fact, and none settles the question alone.",
+    source: RESIDENCY_SOURCE,
+  },
   {
     id: "double-taxation",
     title: "Being taxed twice",
     topics: `double tax, tax twice, tax two countries, tax both countries, tax both places,
+      tax two places,
       tax treaty, foreign tax credit, foreign tax relief, tax already paid abroad, dta, dtaa`,
     text: "Two countries can both claim the same income. A tax treaty between them says which may tax it, and the country where you are resident then either exempts it or credits the tax you paid abroad. A credit stops at what your home country would charge on that income, so it doesn’t refund a higher foreign rate. Each treaty differs, so check the one between your two countries.",
     source: TREATY_SOURCE,
@@ -24,17 +59,16 @@ export const GENERAL_NOTES = [
     id: "183-day-rule",
     title: "The 183-day rule",
     topics: `183 day rule, less 183 days, fewer 183 days, below 183 days, 183 days safe,
-      183 days enough, tax residency definition, tax residency decided, tax residency work,
-      resident nowhere, resident anywhere, digital nomad tax, perpetual traveller`,
-    text: "There is no single 183-day rule. Countries differ on the number, on the year they count over and on what counts as a day. Staying below the limit doesn’t prove that you are non-resident, because a home, family or work can make you resident with far fewer days. In the UK, someone who left recently and has four ties is resident at 16 days. The Residency tab shows the rule for each of your countries.",
-    source: createGuideSource("uk-statutory-residence-test"),
+      183 days enough, resident nowhere, resident anywhere, perpetual traveller`,
+    text: "There is no single 183-day rule. Countries differ on the number, on the year they count over and on what counts as a day. Staying below the limit doesn’t prove that you are non-resident, because a home, family or work can make you resident with far fewer days. The Residency tab shows the rule for each of your countries.",
+    source: RESIDENCY_SOURCE,
   },
   {
     id: "working-abroad",
     title: "Working from another country",
     topics: `remote work, work abroad, work another country, salary tax abroad, workation,
       employer another country, employer abroad, secondment, business trip tax`,
-    text: "The country where you physically do the work can generally tax that pay. Treaties that follow the OECD model waive this only when three things all hold: you are there no more than 183 days in any 12 months, your employer isn’t resident there, and no branch there bears the cost of your pay. Social security has separate rules.",
+    text: "The country where you physically do the work can generally tax that pay. Treaties that follow the OECD model waive this only when three things all hold: you are there no more than 183 days in any 12 months, your employer isn’t resident there, and no branch there bears the cost of your pay.",
     source: TREATY_SOURCE,
   },
   {
@@ -50,7 +84,7 @@ export const GENERAL_NOTES = [
     title: "Drawing a pension abroad",
     topics:
       "pension tax, pension abroad, pension move, pension live, pension leave, retire abroad, retire tax",
-    text: "Under treaties that follow the OECD model, a pension from past private employment is taxed only where you are resident. A pension for government service usually stays taxable in the country that pays it, unless you are both a resident and a national of the other one. Real treaties often depart from this, especially for state pensions, so check yours before you draw anything.",
+    text: "Under treaties that follow the OECD model, a pension from past private employment is taxed only where you are resident. A pension for government service usually stays taxable in the country that pays it, unless you are both a resident and a national of the other one. A real treaty may differ, especially for state pensions, so check yours before you draw anything.",
     source: TREATY_SOURCE,
   },
   {
@@ -59,10 +93,10 @@ export const GENERAL_NOTES = [
     topics: `rental income abroad, rental income declare, foreign rental income,
       rent tax, rental tax, rent property abroad, rent flat abroad,
       rent house abroad, rent home abroad, landlord abroad, non resident landlord, airbnb tax`,
-    text: "Moving away doesn’t usually end tax on rent in the country where the property stands. The UK, for example, taxes non-residents on their UK rent, and they usually have to send a Self Assessment return. The country where you live may tax the same rent too, and a treaty between the two decides what relief you get.",
+    text: "Moving away may not end tax on rent in the country where the property stands. The UK, for example, taxes non-residents on their UK rent, and they usually have to send a Self Assessment return. The country where you live may tax the same rent too, and a treaty between the two decides what relief you get.",
     source: {
-      name: "HMRC, Tax on your UK income if you live abroad",
-      url: "http://www.hmrc.gov.uk/tax-uk-income-live-abroad/print",
+      name: "GOV.UK, Tax on your UK income if you live abroad",
+      url: "https://www.gov.uk/tax-uk-income-live-abroad",
     },
   },
   {
@@ -70,7 +104,7 @@ export const GENERAL_NOTES = [
     title: "Selling property or shares abroad",
     topics: `capital gains, cgt, sell property, sell house tax, sell flat tax, sell home tax,
       sell house abroad, sell flat abroad, sell shares tax, sell shares abroad`,
-    text: "Under treaties that follow the OECD model, the country where a property stands may tax your gain on it wherever you live. The same goes for shares that draw more than 50% of their value from property there. Gains on other shares are normally taxed only where you are resident. A country that you left recently may still have a claim through an exit tax.",
+    text: "Under treaties that follow the OECD model, the country where a property stands may tax your gain on it wherever you live. The same goes for shares that drew more than 50% of their value from property there at any time in the 365 days before the sale. Gains on other shares are normally taxed only where you are resident.",
     source: TREATY_SOURCE,
   },
   {
@@ -78,14 +112,15 @@ export const GENERAL_NOTES = [
     title: "Dividends and interest from abroad",
     topics: `withholding, tax withheld, dividend tax, dividend abroad, foreign dividend,
       foreign interest tax, interest abroad tax`,
-    text: "The country that a dividend or interest comes from often takes tax before it reaches you. The OECD model treaty caps this at 15% on an individual’s dividends and 10% on interest, but each real treaty sets its own rates. Your home country can tax the income too, and usually credits no more than the treaty rate. Anything withheld above that has to be reclaimed from the country that took it.",
+    text: "The country that a dividend or interest comes from often takes tax before it reaches you. The OECD model treaty caps this at 15% on an individual’s dividends and 10% on interest, but each real treaty sets its own rates. Your home country can tax the income too, and usually credits no more than the treaty rate.",
     source: TREATY_SOURCE,
   },
   {
     id: "crs",
     title: "What banks report to tax authorities (CRS)",
     topics: `crs, common reporting standard, automatic exchange information, self certification,
-      bank report tax, bank share tax, bank ask tax residency, hmrc foreign account, tax office foreign account`,
+      bank report tax, bank share tax, bank report country, bank share country, bank hmrc,
+      bank ask tax residency, hmrc foreign account, tax office foreign account`,
     text: "Under the Common Reporting Standard, banks and investment firms report accounts held by people who are tax resident elsewhere, and tax authorities exchange those reports every year. They include who you are, your tax number, the balance and the income paid in. That is why a bank asks you to certify every country where you are tax resident. A joint account is reported in full for each holder.",
     source: createGuideSource("fatca-crs-automatic-exchange"),
   },
