@@ -6,10 +6,13 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from "expo-audio";
+import { Platform } from "react-native";
 
 // Mono AAC in an .m4a file: five minutes take 2.4 MB.
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,
+  // The AudioRecorder constructor reads the platform's options from the top level.
+  ...RecordingPresets.HIGH_QUALITY[Platform.OS],
   numberOfChannels: 1,
   bitRate: 64000,
   isMeteringEnabled: true,
@@ -23,7 +26,48 @@ function getPermissionState({ granted, canAskAgain }) {
 }
 
 function setRecordingAllowed(allowsRecording) {
-  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  return setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: "doNotMix",
+  });
+}
+
+async function releaseRecorder(recorder) {
+  recorder.release();
+  await setRecordingAllowed(false);
+}
+
+/** `level` is the microphone level from 0 to 1. */
+function getRecorderStatus(recorder) {
+  const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
+  const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
+  return { durationSec: durationMillis / 1000, level };
+}
+
+function createRecording(recorder) {
+  const { uri } = recorder;
+  // A stopped recorder reports a duration of 0.
+  let finalStatus = null;
+  let stopPromise = null;
+
+  function stopRecorder() {
+    finalStatus ??= getRecorderStatus(recorder);
+    stopPromise ??= recorder.stop();
+    return stopPromise;
+  }
+
+  return {
+    getStatus: () => finalStatus ?? getRecorderStatus(recorder),
+    // Both systems would resume a recorder that is only paused when the app returns to the front.
+    pauseRecording: stopRecorder,
+    /** Resolves with the URI of the .m4a file. */
+    async stopRecording() {
+      await stopRecorder();
+      await releaseRecorder(recorder);
+      return uri;
+    },
+  };
 }
 
 export const audio = {
@@ -35,26 +79,14 @@ export const audio = {
     await setRecordingAllowed(true);
     const { AudioRecorder } = AudioModule;
     const recorder = new AudioRecorder(RECORDING_OPTIONS);
-    // Unlike the constructor, this call applies the `ios` or `android` section of the options.
-    await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
-    recorder.record();
-    return {
-      /** `level` is the microphone level from 0 to 1. */
-      getStatus() {
-        const { durationMillis, metering = SILENCE_DECIBELS } = recorder.getStatus();
-        const level = Math.min(1, Math.max(0, 1 - metering / SILENCE_DECIBELS));
-        return { durationSec: durationMillis / 1000, level };
-      },
-      pauseRecording: () => recorder.pause(),
-      /** Resolves with the URI of the .m4a file. */
-      async stopRecording() {
-        const { uri } = recorder;
-        await recorder.stop();
-        recorder.release();
-        await setRecordingAllowed(false);
-        return uri;
-      },
-    };
+    try {
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+    } catch (error) {
+      await releaseRecorder(recorder);
+      throw error;
+    }
+    return createRecording(recorder);
   },
 
   /** Plays uri and calls onStatus with `{ positionSec, isPlaying, hasFinished, error }`. */
@@ -73,9 +105,9 @@ export const audio = {
     return {
       pausePlayback: () => player.pause(),
       resumePlayback: () => player.play(),
+      // No pause() here: on iOS it deactivates the audio session, which a new recording may hold.
       stopPlayback() {
         subscription.remove();
-        player.pause();
         player.remove();
         player.release();
       },

@@ -1,11 +1,11 @@
-import { getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
+import { AudioModule, getRecordingPermissionsAsync, setAudioModeAsync } from "expo-audio";
 import { audio } from "./audio";
 
 const mockRecorder = {
   uri: "file:///cache/recording.m4a",
   prepareToRecordAsync: jest.fn(),
   record: jest.fn(),
-  getStatus: () => ({ durationMillis: 1500, metering: -25 }),
+  getStatus: jest.fn(),
   stop: jest.fn(),
   release: jest.fn(),
 };
@@ -19,13 +19,16 @@ const mockPlayer = {
 
 jest.mock("expo-audio", () => ({
   AudioModule: { AudioRecorder: jest.fn(() => mockRecorder) },
-  RecordingPresets: { HIGH_QUALITY: { extension: ".m4a" } },
+  RecordingPresets: { HIGH_QUALITY: { extension: ".m4a", ios: { outputFormat: "aac " } } },
   createAudioPlayer: () => mockPlayer,
   getRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockRecorder.getStatus.mockReturnValue({ durationMillis: 1500, metering: -25 });
+});
 
 test("getPermission returns denied when the system will not ask again", async () => {
   getRecordingPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
@@ -34,10 +37,34 @@ test("getPermission returns denied when the system will not ask again", async ()
 
 test("startRecording sets both audio mode flags that iOS requires", async () => {
   await audio.startRecording();
-  expect(setAudioModeAsync).toHaveBeenCalledWith({
-    allowsRecording: true,
-    playsInSilentMode: true,
-  });
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsRecording: true, playsInSilentMode: true }),
+  );
+});
+
+test("startRecording passes the platform's format to the recorder", async () => {
+  await audio.startRecording();
+  const { AudioRecorder } = AudioModule;
+  expect(AudioRecorder).toHaveBeenCalledWith(expect.objectContaining({ outputFormat: "aac " }));
+});
+
+test("startRecording releases a recorder that cannot be prepared", async () => {
+  mockRecorder.prepareToRecordAsync.mockRejectedValueOnce(new Error("Failed to prepare recorder"));
+  await audio.startRecording().catch(() => {});
+  expect(mockRecorder.release).toHaveBeenCalledTimes(1);
+});
+
+test("pauseRecording stops the recorder, so that the system cannot resume it", async () => {
+  const recording = await audio.startRecording();
+  recording.pauseRecording();
+  expect(mockRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
+test("getStatus keeps the duration after pauseRecording", async () => {
+  const recording = await audio.startRecording();
+  recording.pauseRecording();
+  mockRecorder.getStatus.mockReturnValue({ durationMillis: 0 });
+  expect(recording.getStatus().durationSec).toBe(1.5);
 });
 
 test("getStatus converts milliseconds and decibels", async () => {
@@ -63,8 +90,21 @@ test("startPlayback reports the player's status", async () => {
   });
 });
 
+test("startPlayback interrupts another app's audio", async () => {
+  await audio.startPlayback("file:///note.m4a", jest.fn());
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ interruptionMode: "doNotMix" }),
+  );
+});
+
 test("stopPlayback releases the native player", async () => {
   const playback = await audio.startPlayback("file:///note.m4a", jest.fn());
   playback.stopPlayback();
   expect(mockPlayer.release).toHaveBeenCalled();
+});
+
+test("stopPlayback does not call pause, which would end a recording on iOS", async () => {
+  const playback = await audio.startPlayback("file:///note.m4a", jest.fn());
+  playback.stopPlayback();
+  expect(mockPlayer.pause).not.toHaveBeenCalled();
 });
