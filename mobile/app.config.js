@@ -1,3 +1,33 @@
+// What the server stores about a member, as Apple's NSPrivacyCollectedDataType suffixes.
+const COLLECTED_DATA_TYPES = [
+  "AudioData",
+  "CoarseLocation",
+  "DeviceID",
+  "EmailAddress",
+  "EmailsOrTextMessages",
+  "Name",
+  "OtherDataTypes",
+  "OtherFinancialInfo",
+  "OtherUserContent",
+  "PhotosorVideos",
+  "PurchaseHistory",
+  "UserID",
+];
+
+/** `pod install` adds the required-reason APIs from each native module's own manifest. */
+function addPrivacyManifest(config) {
+  const privacyManifests = {
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+      NSPrivacyCollectedDataTypeLinked: true,
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+    })),
+  };
+  return { ...config, ios: { ...config.ios, privacyManifests } };
+}
+
 /** Declares the server's /open/ addresses as iOS universal links and Android app links. */
 function addAppLinks(config, publicUrl) {
   const { hostname } = new URL(publicUrl);
@@ -16,5 +46,6 @@ function addAppLinks(config, publicUrl) {
 
 module.exports = ({ config }) => {
   const apiUrl = process.env.PUBLIC_URL;
-  return { ...(apiUrl ? addAppLinks(config, apiUrl) : config), extra: { apiUrl } };
+  const appConfig = { ...addPrivacyManifest(config), extra: { apiUrl } };
+  return apiUrl?.startsWith("https:") ? addAppLinks(appConfig, apiUrl) : appConfig;
 };

@@ -4,10 +4,19 @@ const { ios, android } = JSON.parse(
   execFileSync(
     process.execPath,
     [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
-    { cwd: __dirname, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+    {
+      cwd: __dirname,
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        PUBLIC_URL: "https://app.example.com",
+      },
+    },
   ),
 )._internal.modResults;
 
+const [androidApplication] = android.manifest.manifest.application;
 const androidPermissions = android.manifest.manifest["uses-permission"]
   .filter(({ $: attributes }) => attributes["tools:node"] !== "remove")
   .map(({ $: attributes }) => attributes["android:name"].replace("android.permission.", ""));
@@ -16,6 +25,13 @@ test.each([
   ["NSLocationWhenInUseUsageDescription", /only the country and the date/],
   ["NSLocationAlwaysAndWhenInUseUsageDescription", /even when the app is closed/],
   ["NSPhotoLibraryUsageDescription", /past trips/],
+  ["NSCameraUsageDescription", /photograph a document/],
+  ["NSMicrophoneUsageDescription", /voice note/],
+  ["NSFaceIDUsageDescription", /unlock/],
+  // The share sheet's Save Image action needs this key.
+  ["NSPhotoLibraryAddUsageDescription", /Save Image/],
+  // expo-location links Core Motion, so App Store Connect rejects a binary without this key.
+  ["NSMotionUsageDescription", /doesn’t read/],
 ])("Info.plist gives the purpose of %s", (key, expectedText) => {
   expect(ios.infoPlist[key]).toMatch(expectedText);
 });
@@ -38,9 +54,38 @@ test.each([
   expect(androidPermissions).toContain(permission);
 });
 
-test.each(["READ_MEDIA_VIDEO", "READ_MEDIA_AUDIO", "FOREGROUND_SERVICE_LOCATION"])(
-  "Android does not declare %s",
-  (permission) => {
-    expect(androidPermissions).not.toContain(permission);
-  },
-);
+test.each([
+  "READ_MEDIA_VIDEO",
+  "READ_MEDIA_AUDIO",
+  "FOREGROUND_SERVICE_LOCATION",
+  "SYSTEM_ALERT_WINDOW",
+])("Android does not declare %s", (permission) => {
+  expect(androidPermissions).not.toContain(permission);
+});
+
+test("iOS refuses unencrypted connections", () => {
+  expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test("iOS declares only exempt encryption", () => {
+  expect(ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+});
+
+test("iOS associates the host of PUBLIC_URL", () => {
+  expect(ios.entitlements["com.apple.developer.associated-domains"]).toEqual([
+    "applinks:app.example.com",
+  ]);
+});
+
+test("Android opens the /open/ addresses of PUBLIC_URL", () => {
+  const intentFilter = androidApplication.activity[0]["intent-filter"].at(-1);
+  expect(intentFilter.data[0].$).toEqual({
+    "android:scheme": "https",
+    "android:host": "app.example.com",
+    "android:pathPrefix": "/open/",
+  });
+});
+
+test("Android does not back up the app's data", () => {
+  expect(androidApplication.$["android:allowBackup"]).toBe("false");
+});
