@@ -14,13 +14,14 @@ import { Platform } from "react-native";
 
 const DURABLE_DIRECTORY_NAME = "queued-files";
 const TEMPORARY_DIRECTORY_NAME = "temporary-files";
-// Ours, then those in which the pickers and the recorder (iOS, Android) leave their output.
+// Ours, then those in which the pickers, the recorder (iOS, Android) and iOS uploads leave files.
 const CACHE_DIRECTORY_NAMES = [
   TEMPORARY_DIRECTORY_NAME,
   "DocumentPicker",
   "ImagePicker",
   "ExpoAudio",
   "Audio",
+  "uploads",
 ];
 const DEFAULT_MIME_TYPE = "application/octet-stream";
 const GRANT_READ_URI_PERMISSION_FLAG = 1;
@@ -58,6 +59,31 @@ function convertPickerResult({ canceled, assets }) {
     mimeType: mimeType ?? DEFAULT_MIME_TYPE,
     sizeBytes: file.size,
   };
+}
+
+/** Both systems end a native upload after 60 seconds without data, and no option changes that. */
+async function uploadWithProgress({ url, file, headers, fields, onProgress, signal }) {
+  const { status, body } = await resolveFile(file.uri).upload(url, {
+    uploadType: UploadType.MULTIPART,
+    fieldName: "file",
+    mimeType: file.mimeType,
+    parameters: fields,
+    headers,
+    signal,
+    // An iOS background session waits for a connection instead of failing.
+    sessionType: "foreground",
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+  });
+  return { status, bodyText: body };
+}
+
+async function uploadWithTimeout({ url, file, headers, fields, timeoutMs }) {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.append(name, value);
+  body.append("file", resolveFile(file.uri));
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = await fetch(url, { method: "POST", headers, body, signal });
+  return { status: response.status, bodyText: await response.text() };
 }
 
 /** A file is `{ uri, name, mimeType, sizeBytes }`. A cancelled picker resolves with null. */
@@ -99,21 +125,12 @@ export const files = {
     for (const name of CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
   },
 
-  /** Resolves with `{ status, bodyText }` for any HTTP status. onProgress receives 0 to 1. */
-  async uploadFile({ url, file, headers, fields, onProgress, signal }) {
-    const { status, body } = await resolveFile(file.uri).upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: "file",
-      mimeType: file.mimeType,
-      parameters: fields,
-      headers,
-      signal,
-      // An iOS background session waits for a connection instead of failing.
-      sessionType: "foreground",
-      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
-    });
-    return { status, bodyText: body };
-  },
+  /**
+   * Resolves with `{ status, bodyText }` for any HTTP status. onProgress receives 0 to 1. A request
+   * with timeoutMs can wait longer than 60 seconds for its response, and ignores onProgress and signal.
+   */
+  uploadFile: (request) =>
+    request.timeoutMs ? uploadWithTimeout(request) : uploadWithProgress(request),
   /** Resolves with `{ status, uri }`, or with `{ status, bodyText }` for an error response. */
   async downloadFile({ url, headers, name }) {
     // File.downloadFileAsync discards the body of an error response, which holds the error code.

@@ -94,6 +94,13 @@ test("uploadFile sends a multipart request with the headers and fields", async (
   );
 });
 
+test("uploadFile with timeoutMs posts the fields and the file through fetch", async () => {
+  fetch.mockResolvedValue({ status: 201, text: async () => "{}" });
+  await files.uploadFile({ ...REQUEST, file, fields: { text: "Hello" }, timeoutMs: 1 });
+  const [, { body }] = fetch.mock.lastCall;
+  expect([...body.keys()]).toEqual(["text", "file"]);
+});
+
 test("downloadFile streams the response into a file", async () => {
   fetch.mockResolvedValue({ ok: true, status: 200, body: ReadableStream.from([BYTES]) });
   const { uri } = await files.downloadFile({ ...REQUEST, name: "Report.pdf" });

@@ -4,6 +4,7 @@ import { httpClient } from "./httpClient";
 
 // Longer than the server's own timeouts for a language model and for reading a file.
 const ANSWER_TIMEOUT_MS = 3 * MINUTE_MS;
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** Keeps the older turns of cachedConversation that lead up to the fetched page. */
 async function fetchConversation(_params, cachedConversation) {
@@ -31,9 +32,11 @@ export function fetchOlderTurns(beforeTurnId) {
 
 /** media is `{ kind, file }` or null. Resolves with the stored turn and the quota. */
 export function postQuestion({ text, media }) {
-  if (media)
-    return uploadFile("/assistant/turns", media.file, { fields: { text, kind: media.kind } });
-  return httpClient.post("/assistant/turns", { text }, { timeout: ANSWER_TIMEOUT_MS });
+  if (!media) return httpClient.post("/assistant/turns", { text }, { timeout: ANSWER_TIMEOUT_MS });
+  return uploadFile("/assistant/turns", media.file, {
+    fields: { text, kind: media.kind },
+    timeoutMs: UPLOAD_TIMEOUT_MS + ANSWER_TIMEOUT_MS,
+  });
 }
 
 export function deleteConversation() {

@@ -32,14 +32,17 @@ function encodeFields(fields) {
   return Object.fromEntries(entries.map(([name, value]) => [name, String(value)]));
 }
 
-/** Posts file as multipart and resolves with the response body. onProgress receives 0 to 1. */
-export async function uploadFile(path, file, { fields, onProgress = () => {}, signal } = {}) {
+/**
+ * Posts file as multipart and resolves with the response body. onProgress receives 0 to 1.
+ * options: `{ signal }`, or `{ timeoutMs }` for a response that can take over a minute.
+ */
+export async function uploadFile(path, file, { fields, onProgress = () => {}, ...options } = {}) {
   const { files } = getAdapters();
   if (!(await files.hasFile(file.uri)))
     throw new AppError("file_missing", "file.uri does not exist");
   const textFields = encodeFields({ ...fields, fileName: file.name });
   const { body } = await runTransfer(path, (request) =>
-    files.uploadFile({ ...request, file, fields: textFields, onProgress, signal }),
+    files.uploadFile({ ...request, ...options, file, fields: textFields, onProgress }),
   );
   return body;
 }
