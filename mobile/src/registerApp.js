@@ -10,6 +10,7 @@ export function registerApp({ apiUrl, adapters }) {
   if (typeof apiUrl !== "string")
     throw new Error("apiUrl is not set; build with PUBLIC_URL set to the server's address");
   registerAdapters(adapters);
+  adapters.device.keepSplashScreen();
   configureHttpClient({ apiUrl, onSessionEnd: handleSessionEnd });
   for (const syncModule of SYNC_MODULES) syncModule.defineBackgroundTasks?.();
   registerRootComponent(App);

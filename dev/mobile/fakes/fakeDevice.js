@@ -3,6 +3,8 @@ export function createFakeDevice() {
     isAppSwitcherProtected: false,
     sharedTexts: [],
     getName: () => "Test phone",
+    async keepSplashScreen() {},
+    hideSplashScreen() {},
     async setAppSwitcherProtection(isEnabled) {
       device.isAppSwitcherProtected = isEnabled;
     },
