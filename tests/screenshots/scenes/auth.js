@@ -39,7 +39,7 @@ export async function captureSignup({
   await pressButton("Continue");
   await pickCountry("Spain");
   await pressButton("Continue");
-  await pressButton("20");
+  await pressButton(/^20 /);
   await captureScreen("onboarding-date");
   await pressButton("Continue");
   await captureScreen("onboarding-review");

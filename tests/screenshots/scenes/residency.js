@@ -48,7 +48,7 @@ export async function captureResidency({ page, captureScreen, logIn, openTab, pr
   await pressButton("Day report");
   await captureScreen("report");
   await pressButton("Back");
-  for (const buttonName of ["Add a trip", "Continue", "13", "Continue", "31", "Continue"])
+  for (const buttonName of ["Add a trip", "Continue", /^13 /, "Continue", /^31 /, "Continue"])
     await pressButton(buttonName);
   await captureScreen("trip-review");
 }

@@ -1,69 +1,107 @@
-import { getYear } from "@bideworth/domain/calendar";
-import DateTimePicker from "react-native-ui-datepicker";
+import { addDays, clampDate, listDates } from "@bideworth/domain/calendar";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { COMPACT_FONT_SCALE, MIN_TARGET_SIZE } from "../../constants/layout";
 import useThemeColors from "../../hooks/useThemeColors";
-import { getLocalDate, getToday } from "../../utils/dates";
+import { formatDate, getMonthStart, getToday } from "../../utils/dates";
+import CalendarGrid from "./CalendarGrid";
 import Card from "./Card";
-import Icon from "./Icon";
+import PeriodSelector from "./PeriodSelector";
+import Text from "./Text";
+import Touchable from "./Touchable";
 
-const NAVIGATION_ICONS = {
-  IconPrev: <Icon name="chevron-back" color="primary" />,
-  IconNext: <Icon name="chevron-forward" color="primary" />,
-};
+const PERIODS = [
+  { unit: "month", monthCount: 1, pattern: "MMM" },
+  { unit: "year", monthCount: 12, pattern: "YYYY" },
+];
 
-function getPickerStyles(colors) {
-  const label = { color: colors.text, fontSize: 14, fontWeight: "600" };
-  const selectorLabel = { color: colors.text, fontSize: 16, fontWeight: "800" };
-  const selected = { backgroundColor: colors.primary, borderRadius: 12 };
-  const selectedLabel = { color: colors.onPrimary };
-  const target = { minHeight: 44, minWidth: 36, alignItems: "center", justifyContent: "center" };
-  return {
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    weekday_label: { color: colors.textSecondary, fontSize: 12 },
-    today: { borderColor: colors.text, borderWidth: 1, borderRadius: 12 },
-    disabled_label: { opacity: 0.3 },
-    selected,
-    selected_month: selected,
-    selected_year: selected,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-    month_selector: target,
-    year_selector: target,
-    button_prev: target,
-    button_next: target,
-  };
+function DayButton({ day: { date, isSelected, isToday, isDisabled }, onPress }) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const dateText = formatDate(date, "D MMMM YYYY");
+  return (
+    <Touchable
+      aria-label={isSelected ? t("common.calendar.selectedDate", { date: dateText }) : dateText}
+      disabled={isDisabled}
+      style={[
+        styles.day,
+        isToday && { borderWidth: 1, borderColor: colors.text },
+        isSelected && { backgroundColor: colors.primary },
+        isDisabled && styles.disabled,
+      ]}
+      onPress={onPress}
+    >
+      <Text
+        variant="rowTitle"
+        color={isSelected ? "onPrimary" : "text"}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {Number(date.slice(8))}
+      </Text>
+    </Touchable>
+  );
 }
 
 /** Picks one calendar date. It opens on the month of `date`, or else of initialDate. */
 export default function DateCalendar({
   date,
   initialDate = getToday(),
-  minDate,
-  maxDate,
+  minDate = "1900-01-01",
+  maxDate = "2099-12-31",
   onChange,
 }) {
-  const colors = useThemeColors();
-  const visibleDate = date ?? initialDate;
+  const { t } = useTranslation();
+  const [visibleDate, setVisibleDate] = useState(date ?? initialDate);
+  const clampMonth = (dateInMonth) =>
+    getMonthStart(clampDate(dateInMonth, { firstDate: minDate, lastDate: maxDate }));
+  const monthStart = clampMonth(visibleDate);
+  const today = getToday();
+  const days = listDates(monthStart, addDays(getMonthStart(monthStart, 1), -1)).map((dayDate) => ({
+    date: dayDate,
+    isSelected: dayDate === date,
+    isToday: dayDate === today,
+    isDisabled: dayDate < minDate || dayDate > maxDate,
+  }));
+
+  function getArrowProps(label, monthOffset) {
+    const targetMonthStart = clampMonth(getMonthStart(monthStart, monthOffset));
+    return {
+      label,
+      disabled: targetMonthStart === monthStart,
+      onPress: () => setVisibleDate(targetMonthStart),
+    };
+  }
 
   return (
-    <Card isGroup>
-      <DateTimePicker
-        mode="single"
-        date={date ?? undefined}
-        year={getYear(visibleDate)}
-        month={Number(visibleDate.slice(5, 7)) - 1}
-        minDate={minDate}
-        maxDate={maxDate}
-        firstDayOfWeek={1}
-        components={NAVIGATION_ICONS}
-        styles={getPickerStyles(colors)}
-        // The picker reports local midnight of the selected day.
-        onChange={(selection) => onChange(getLocalDate(selection.date))}
+    <Card>
+      <View style={styles.header}>
+        {PERIODS.map(({ unit, monthCount, pattern }) => (
+          <View key={unit} style={styles.period}>
+            <PeriodSelector
+              title={formatDate(monthStart, pattern)}
+              previous={getArrowProps(t(`common.calendar.previous.${unit}`), -monthCount)}
+              next={getArrowProps(t(`common.calendar.next.${unit}`), monthCount)}
+            />
+          </View>
+        ))}
+      </View>
+      <CalendarGrid
+        days={days}
+        renderDay={(day) => <DayButton day={day} onPress={() => onChange(day.date)} />}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", gap: 20 },
+  period: { flex: 1 },
+  day: {
+    height: MIN_TARGET_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 12,
+  },
+  disabled: { opacity: 0.3 },
+});
