@@ -1,4 +1,4 @@
-import { CODE_LENGTH, extractDigits } from "@bideworth/domain/auth";
+import { CODE_LENGTH, extractCode } from "@bideworth/domain/auth";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { COMPACT_FONT_SCALE } from "../../constants/layout";
@@ -34,7 +34,7 @@ export default function CodeField({ value, onChange, disabled = false }) {
       <TextInput
         aria-label={t("auth.code.label")}
         value={value}
-        onChangeText={(text) => onChange(extractDigits(text).slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChange(extractCode(text))}
         editable={!disabled}
         autoFocus
         caretHidden

@@ -28,6 +28,7 @@ export default function useCodeInput(onVerify) {
   const requestAction = useAction(sendRequest, { hasInlineError: true });
 
   function changeCode(nextCode) {
+    if (requestAction.isPending) return;
     setCode(nextCode);
     if (nextCode.length === CODE_LENGTH) requestAction.runAction(() => onVerify(nextCode));
   }
