@@ -31,3 +31,12 @@ test("saving answers again keeps trackingStartDate", async () => {
   await client.put("/onboarding").send(ANSWERS).expect(204);
   assert.equal((await client.get("/me")).body.trackingStartDate, TEST_DATE);
 });
+
+test("helpTopics may hold a topic that the app does not offer", async () => {
+  const { client } = await server.createMember();
+  await client
+    .put("/onboarding")
+    .send({ ...ANSWERS, helpTopics: ["pensions"] })
+    .expect(204);
+  assert.deepEqual((await client.get("/onboarding")).body.helpTopics, ["pensions"]);
+});

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { isCalendarDate } from "../calendar/index.js";
 import { countryCodeSchema } from "../countries/index.js";
+import { createTextSchema } from "../text/index.js";
 
+/** The topics that the app offers. The API stores any text. */
 export const HELP_TOPICS = ["residency", "net_worth", "tax", "moving", "property", "advisor"];
 export const MOVING_OPTIONS = ["yes", "no", "unsure"];
 
@@ -9,7 +11,7 @@ export const onboardingAnswersSchema = z
   .object({
     citizenships: z.array(countryCodeSchema).min(1).max(20),
     taxResidence: countryCodeSchema,
-    helpTopics: z.array(z.enum(HELP_TOPICS)).max(HELP_TOPICS.length),
+    helpTopics: z.array(createTextSchema(100)).max(20),
     moving: z.enum(MOVING_OPTIONS),
     moveCountry: countryCodeSchema.nullable().default(null),
     moveDate: z.string().refine(isCalendarDate, "Expected YYYY-MM-DD").nullable().default(null),

@@ -1,4 +1,5 @@
 import { getCountryName } from "@bideworth/domain/countries";
+import { HELP_TOPICS } from "@bideworth/domain/onboarding";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/dates";
 import ReviewList from "../ui/ReviewList";
@@ -8,7 +9,9 @@ export default function AnswerReview({ answers, onEdit }) {
   const valuesByStepId = {
     citizenships: answers.citizenships.map(getCountryName).join(", "),
     taxResidence: getCountryName(answers.taxResidence),
-    helpTopics: answers.helpTopics.map((topic) => t(`onboarding.helpTopics.${topic}`)).join(", "),
+    helpTopics: HELP_TOPICS.filter((topic) => answers.helpTopics.includes(topic))
+      .map((topic) => t(`onboarding.helpTopics.${topic}`))
+      .join(", "),
     moving: t(`onboarding.moving.${answers.moving}`),
     ...(answers.moving === "yes" && {
       moveCountry: getCountryName(answers.moveCountry),
