@@ -69,8 +69,10 @@ test("the export holds no password hash or logoutKey", () => {
 });
 
 test("a new member's export holds no rows of the seeded members", async () => {
-  const { readJson } = await downloadExport((await server.createMember()).client);
-  const tableNamePerRow = exportedTableNames.flatMap((name) => readJson(name).map(() => name));
+  const { entries, readJson } = await downloadExport((await server.createMember()).client);
+  const tableNamePerRow = exportedTableNames
+    .filter((name) => entries[`json/${name}.json`])
+    .flatMap((name) => readJson(name).map(() => name));
   assert.deepEqual(tableNamePerRow, ["onboarding_answers", "sessions", "subscriptions", "users"]);
 });
 
@@ -89,6 +91,29 @@ for (const name of ["=1+1", "+1+1", "-1+1", "@SUM(A1)"]) {
   });
 }
 
+for (const name of ["5355220000007710", "00123456", "01-01"]) {
+  test(`the CSV keeps the numeric text ${name} as text`, async () => {
+    const { readCsv } = await exportWithAccount({ name });
+    assert.equal(readCsv("accounts")[0].name, `'${name}`);
+  });
+}
+
+test("the CSV names the account of a transaction", () => {
+  const [transaction] = seededExport.readCsv("transactions");
+  const account = seededExport.readJson("accounts").find(({ id }) => id === transaction.account_id);
+  assert.equal(transaction.account_name, account.name);
+});
+
+test("the CSV has its id columns last", () => {
+  const [file] = seededExport.readCsv("files");
+  assert.deepEqual(Object.keys(file).slice(-2), ["id", "user_id"]);
+});
+
+test("an empty table has no CSV file", async () => {
+  const { entries } = await downloadExport((await server.createMember()).client);
+  assert.equal(entries["csv/transactions.csv"], undefined);
+});
+
 test("the JSON keeps text exactly", async () => {
   const { readJson } = await exportWithAccount({ name: '="Épargne", 2' });
   assert.equal(readJson("accounts")[0].name, '="Épargne", 2');
@@ -105,7 +130,9 @@ test("two documents with one name are both exported, decrypted", async () => {
   await uploadDocument(client, { name: "Déclaration.pdf", bytes });
   await uploadDocument(client, { name: "Déclaration.pdf", bytes });
   const { entries } = await downloadExport(client);
-  const fileNames = Object.keys(entries).filter((name) => name.endsWith("/Déclaration.pdf"));
+  const fileNames = Object.keys(entries).filter((name) =>
+    /^files\/Déclaration-.*\.pdf$/.test(name),
+  );
   assert.deepEqual(
     fileNames.map((name) => entries[name]),
     [bytes, bytes],

@@ -1,17 +1,22 @@
+import pg from "pg";
 import { queryRows } from "../../database/queries.js";
 import { EXCLUDED_COLUMNS, EXPORTED_TABLES } from "./userDataTables.js";
 
-/** Returns `{ columnNames, rows }` for a key of EXPORTED_TABLES. Rows keep their SQL column names. */
+/**
+ * Returns `{ columns: [{ name, isText }], rows }` for a key of EXPORTED_TABLES. Rows keep their SQL
+ * column names.
+ */
 export async function readUserTable(database, { tableName, userId }) {
   const { fields } = await database.query(`SELECT * FROM ${tableName} LIMIT 0`);
-  const columnNames = fields
-    .map(({ name }) => name)
-    .filter((name) => !EXCLUDED_COLUMNS.includes(name));
+  const columns = fields
+    .filter(({ name }) => !EXCLUDED_COLUMNS.includes(name))
+    .map(({ name, dataTypeID }) => ({ name, isText: dataTypeID === pg.types.builtins.TEXT }));
+  const columnNames = columns.map(({ name }) => name);
   const { rows } = await database.query(
     `SELECT ${columnNames.join(", ")} FROM ${tableName} ${EXPORTED_TABLES[tableName]}`,
     [userId],
   );
-  return { columnNames, rows };
+  return { columns, rows };
 }
 
 /** Returns the user's bank consents, with the encrypted `credentials` in base64. */

@@ -1,4 +1,4 @@
-// Both formats take a table `{ columnNames, rows }` and yield its text in batches, so that a large
+// Both formats take a table `{ columns, rows }` and yield its text in batches, so that a large
 // table never blocks the event loop.
 import Papa from "papaparse";
 
@@ -7,11 +7,23 @@ const BATCH_ROW_COUNT = 1000;
 const BYTE_ORDER_MARK = "\uFEFF";
 // Matches what a spreadsheet would evaluate, apart from a plain negative number.
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r]/;
+// Matches text that a spreadsheet would convert to a number or date, which drops leading zeros and
+// every digit after the fifteenth.
+const NUMERIC_TEXT_PATTERN = /^\d[\d.,:/e-]*$/i;
 
-function formatCell(value) {
-  if (value instanceof Date) return value.toISOString();
-  if (Array.isArray(value)) return value.map(formatCell).join(" ");
+function formatValue(value) {
+  if (value instanceof Date) return value.toISOString().slice(0, 19).replace("T", " ");
+  if (Array.isArray(value)) return value.map(formatValue).join(" ");
   return typeof value === "object" && value !== null ? JSON.stringify(value) : value;
+}
+
+function formatCell(row, { name, isText }) {
+  const value = row[name];
+  return isText && NUMERIC_TEXT_PATTERN.test(value) ? `'${value}` : formatValue(value);
+}
+
+function isIdColumn({ name }) {
+  return /(^|_)ids?$/.test(name);
 }
 
 function* generateBatches(rows) {
@@ -20,10 +32,12 @@ function* generateBatches(rows) {
   }
 }
 
-export function* generateCsv({ columnNames, rows }) {
-  yield `${BYTE_ORDER_MARK}${columnNames.join(",")}\r\n`;
+/** The id columns come last, so that the first screen of a spreadsheet is readable. */
+export function* generateCsv({ columns, rows }) {
+  const sortedColumns = columns.toSorted((first, second) => isIdColumn(first) - isIdColumn(second));
+  yield `${BYTE_ORDER_MARK}${sortedColumns.map(({ name }) => name).join(",")}\r\n`;
   for (const batch of generateBatches(rows)) {
-    const cells = batch.map((row) => columnNames.map((name) => formatCell(row[name])));
+    const cells = batch.map((row) => sortedColumns.map((column) => formatCell(row, column)));
     yield `${Papa.unparse(cells, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
   }
 }
