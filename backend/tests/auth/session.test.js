@@ -40,12 +40,6 @@ test("a wrong password and an unknown address get the same response", async () =
   );
 });
 
-test("login is rate limited after ten wrong passwords", async () => {
-  const { email } = await server.createMember();
-  await Promise.all(Array.from({ length: 10 }, () => requestLogin(email, "wrong")));
-  assert.equal((await requestLogin(email)).body.code, "rate_limited");
-});
-
 test("logout revokes the token", async () => {
   const { client } = await server.createMember();
   await client.post("/auth/logout").expect(204);

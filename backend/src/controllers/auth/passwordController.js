@@ -25,8 +25,10 @@ export function addPasswordResetRoutes(router, dependencies) {
     response.sendStatus(204);
   });
 
-  router.post("/auth/password-reset/verify", async ({ body }, response) => {
-    response.json(await confirmPasswordReset(dependencies, verifyBodySchema.parse(body)));
+  router.post("/auth/password-reset/verify", async ({ body, ip: ipAddress }, response) => {
+    response.json(
+      await confirmPasswordReset(dependencies, { ...verifyBodySchema.parse(body), ipAddress }),
+    );
   });
 }
 

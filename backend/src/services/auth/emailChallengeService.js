@@ -15,6 +15,7 @@ import {
   updateChallengeCode,
 } from "../../repositories/auth/emailChallengeRepository.js";
 import { findCredentialsByEmail } from "../../repositories/auth/userRepository.js";
+import { getNetworkKey } from "../../utils/networkKey.js";
 import { createToken, hashToken } from "../../utils/tokens.js";
 import { runAuthTransaction } from "./authTransaction.js";
 import { assertNotLocked, runCodeAttempt } from "./codeLockoutService.js";
@@ -27,7 +28,7 @@ const HOURLY_CODES_PER_EMAIL = {
   windowMs: HOUR_MS,
 };
 const DAILY_CODES_PER_EMAIL = { name: "daily_codes_per_email", maxAttempts: 20, windowMs: DAY_MS };
-const CODES_PER_IP_ADDRESS = { name: "codes_per_ip_address", maxAttempts: 300, windowMs: HOUR_MS };
+const CODES_PER_NETWORK = { name: "codes_per_network", maxAttempts: 300, windowMs: HOUR_MS };
 
 /** The key is the challenge token, which is not stored, so a stored hash cannot be brute-forced. */
 function hashCode(token, code) {
@@ -55,7 +56,7 @@ async function issueCode(dependencies, challengeType, { token, email, ipAddress 
   const { config, database, clock } = dependencies;
   const { purpose, needsRegisteredEmail, createCodeEmail, createIneligibleEmail } = challengeType;
   await assertNotLocked(dependencies, getLockoutSubjects(token, { purpose, email }));
-  await consumeRateLimit(dependencies, CODES_PER_IP_ADDRESS, ipAddress);
+  await consumeRateLimit(dependencies, CODES_PER_NETWORK, getNetworkKey(ipAddress));
   await consumeRateLimit(dependencies, HOURLY_CODES_PER_EMAIL, email);
   await consumeRateLimit(dependencies, DAILY_CODES_PER_EMAIL, email);
 

@@ -3,7 +3,7 @@ import { createNoAccountEmail, createResetCodeEmail } from "../../emails/authEma
 import { findCredentialsByEmail } from "../../repositories/auth/userRepository.js";
 import { runUserTransaction } from "./authTransaction.js";
 import { confirmChallenge, resendCode, startChallenge } from "./emailChallengeService.js";
-import { resetLoginLimit } from "./loginService.js";
+import { resetLoginLimits } from "./loginService.js";
 import { completeFirstStep } from "./signInStepService.js";
 
 const RESET_CHALLENGE = {
@@ -23,12 +23,15 @@ export async function resendResetCode(dependencies, { resetToken, ipAddress }) {
 }
 
 /** Returns `{ token, user }`, or `{ twoStepToken }` when a second step is needed. */
-export async function confirmPasswordReset(dependencies, { resetToken: token, code, deviceName }) {
+export async function confirmPasswordReset(
+  dependencies,
+  { resetToken: token, code, deviceName, ipAddress },
+) {
   const challenge = await confirmChallenge(dependencies, RESET_CHALLENGE, { token, code });
   const user = await findCredentialsByEmail(dependencies.database, challenge.email);
   if (!user) throw new AppError("challenge_expired", "email no longer belongs to a user");
 
-  await resetLoginLimit(dependencies, challenge.email);
+  await resetLoginLimits(dependencies, { email: challenge.email, ipAddress });
   return runUserTransaction(dependencies, user.id, (transaction) =>
     completeFirstStep(transaction, {
       userId: user.id,
