@@ -51,9 +51,10 @@ export const TURNOVER_LABEL_PATTERN = createLabelPattern(
 export const BALANCE_PATTERN = createContainsPattern(
   "balance, *saldo, solde, kontostand, zustatek, egyenleg",
 );
-export const AVAILABLE_PATTERN = createContainsPattern(
-  "available, verfugbar*, disponi*, dostepn*, average",
-);
+// A balance with one of these words in its label is not the money in the account.
+export const OTHER_BALANCE_PATTERN =
+  createContainsPattern(`available, verfugbar*, disponi*, dostepn*, average, medio, minimum, minimo,
+  limit, limite, uncleared, retenido, transfer*, reward*, points, miles, cashback`);
 export const TOTAL_PATTERN =
   createContainsPattern(`total*, totaal, subtotal, sum, summe, summa, suma, somme,
   gesamt*, razem, celkem, osszesen, yhteensa, i alt, turnover`);

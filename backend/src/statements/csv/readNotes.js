@@ -1,17 +1,21 @@
 // Reads what a file says about its account outside the transactions: in a preamble or a footer.
 import { sortByDate } from "../collections.js";
-import { convertToAmount, splitAmountCell, splitCurrency } from "./amountCells.js";
+import { convertToAmount, isAmountCell, splitAmountCell, splitCurrency } from "./amountCells.js";
 import {
-  AVAILABLE_PATTERN,
   BALANCE_PATTERN,
   CLOSING_LABEL_PATTERN,
   OPENING_LABEL_PATTERN,
+  OTHER_BALANCE_PATTERN,
 } from "./cellVocabulary.js";
 import { isDateCell, parseDateCell } from "./dateCells.js";
 import { normalizeWords } from "./words.js";
 
 const IBAN_PATTERN = /\b[A-Z]{2}\d{2}(?: ?[A-Z\d]{4}){2,7}(?: ?\d{1,3})?\b/;
 const NUMERIC_DATE_PATTERN = /\d{1,4}[-/.]\d{1,2}[-/.]\d{2,4}/;
+// Longer than a currency code or a debit mark, which can follow a number.
+const WORD_PATTERN = /\p{L}{4}/u;
+const DEBIT_MARKS = ["S", "D", "DR"];
+const MAX_CELL_PARTS = 4;
 
 export function findNoteCurrency(noteRows) {
   const cells = noteRows.flatMap((row) => row.cells);
@@ -24,34 +28,60 @@ export function findNoteIban(noteRows) {
   return IBAN_PATTERN.exec(text)?.[0].replaceAll(" ", "");
 }
 
-function readBalance(row, { balanceIndex, dateOrder, decimalSeparator }) {
-  // A label and its value can share a cell, as in "Balance: 1,200.00".
-  const cells = row.cells.flatMap((cell) => cell.split(/: +/));
-  const number = [row.cells[balanceIndex] ?? "", ...cells.toReversed()]
-    .filter((cell) => !isDateCell(cell))
-    .map(splitAmountCell)
-    .find(Boolean);
+/** Returns "opening", "closing", "current" or "other" for the label of a balance, or null. */
+function getBalanceKind(cell) {
+  const words = normalizeWords(splitCurrency(cell).label);
+  if (OPENING_LABEL_PATTERN.test(words)) return "opening";
+  if (CLOSING_LABEL_PATTERN.test(words)) return "closing";
+  if (!BALANCE_PATTERN.test(words)) return null;
+  return OTHER_BALANCE_PATTERN.test(words) ? "other" : "current";
+}
+
+function isNumberCell(cell) {
+  return isAmountCell(cell) && !isDateCell(cell);
+}
+
+/**
+ * Returns the cells of each balance in a row. A balance ends at the first word after its number,
+ * because a row can state several values, as in "Balance,500.00,Overdraft limit,2000.00".
+ */
+function splitBalanceCells(cells) {
+  const labelIndex = cells.findIndex(getBalanceKind);
+  if (labelIndex < 0) return [];
+  const numberIndex = cells.findIndex((cell, index) => index > labelIndex && isNumberCell(cell));
+  const endIndex = cells.findIndex((cell, index) => index > numberIndex && WORD_PATTERN.test(cell));
+  if (numberIndex < 0 || endIndex < 0) return [cells];
+  return [cells.slice(0, endIndex), ...splitBalanceCells(cells.slice(endIndex))];
+}
+
+/** Returns `{ kind, amount, date }`. The amount is that of balanceCell, or else the last of cells. */
+function readBalance(cells, balanceCell, { dateOrder, decimalSeparator }) {
+  const number = splitAmountCell([...cells, balanceCell].findLast(isNumberCell) ?? "");
+  const isNegative = number?.isNegative || DEBIT_MARKS.includes(cells.findLast(Boolean));
   const dateText = cells.find(isDateCell) ?? NUMERIC_DATE_PATTERN.exec(cells.join(" "))?.[0];
-  const isNegative = number?.isNegative || ["S", "D", "DR"].includes(cells.findLast(Boolean));
   return {
-    labels: cells.map((cell) => normalizeWords(splitCurrency(cell).label)),
+    kind: cells.map(getBalanceKind).findLast(Boolean),
     amount: number && convertToAmount({ ...number, isNegative }, decimalSeparator),
     date: parseDateCell(dateText ?? "", dateOrder),
   };
 }
 
+function listBalances(row, { balanceIndex, ...format }) {
+  // A label and its value can share a cell, as in "Balance: 1,200.00".
+  const cellGroups = splitBalanceCells(
+    row.cells.flatMap((cell) => cell.split(/: +/, MAX_CELL_PARTS)),
+  );
+  const balanceCell = cellGroups.length === 1 ? row.cells[balanceIndex] : undefined;
+  return cellGroups.map((cells) => readBalance(cells, balanceCell ?? "", format));
+}
+
 /** Returns the `{ opening, closing }` balances that noteRows state. Either can be undefined. */
 export function findNoteBalances(noteRows, format) {
-  const balances = noteRows.map((row) => readBalance(row, format)).filter(({ amount }) => amount);
-  const hasLabel = (pattern) => (balance) => balance.labels.some((label) => pattern.test(label));
-  const isCurrentBalance = (balance) =>
-    hasLabel(BALANCE_PATTERN)(balance) &&
-    !hasLabel(OPENING_LABEL_PATTERN)(balance) &&
-    !hasLabel(AVAILABLE_PATTERN)(balance);
+  const balances = noteRows.flatMap((row) => listBalances(row, format));
+  const listByKind = (kind) =>
+    balances.filter((balance) => balance.amount && balance.kind === kind);
   return {
-    opening: sortByDate(balances.filter(hasLabel(OPENING_LABEL_PATTERN))).at(0),
-    closing:
-      sortByDate(balances.filter(hasLabel(CLOSING_LABEL_PATTERN))).at(-1) ??
-      balances.find(isCurrentBalance),
+    opening: sortByDate(listByKind("opening")).at(0),
+    closing: sortByDate(listByKind("closing")).at(-1) ?? listByKind("current").at(0),
   };
 }
