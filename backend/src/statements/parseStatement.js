@@ -58,19 +58,19 @@ function decodeText(buffer) {
  * where an account is `{ currency, closingBalance, transactions }` and more (see combineStatements).
  * Money out is negative. A currency or balance that the file does not state is null.
  *
- * `answers` settles what a CSV file leaves ambiguous; see importChoicesSchema for its keys. A missing
- * dateOrder, decimalSeparator, dateColumn or amountColumn throws `statement_ambiguous`. A missing
- * purchaseSign, creditSign or feeMode is listed in the result's `openQuestions`, and until they are
- * answered the amounts are provisional.
+ * `options` settles what a file leaves ambiguous: the answers of importChoicesSchema, `savedAnswers`
+ * (see parseCsv) and `isCardAccount`. A file that cannot be read without a missing answer throws
+ * `statement_ambiguous`. Any other question is listed in the result's `openQuestions`, and until
+ * that list is empty the transactions are provisional and must not be stored.
  */
-export function parseStatement(bytes, answers = {}) {
+export function parseStatement(bytes, options = {}) {
   const buffer = Buffer.from(bytes);
   assertSupportedFile(buffer);
   const text = decodeText(buffer).replace(/\r\n?/g, "\n");
   const start = text.slice(0, SIGNATURE_SEARCH_LENGTH);
   const { format, rowPattern, parseText } = FORMATS.find(({ signature }) => signature.test(start));
   if (rowPattern) assertRowCount(text.match(rowPattern)?.length ?? 0);
-  const { statements, openQuestions = [], layoutKey = format } = parseText(text, answers);
+  const { statements, openQuestions = [], layoutKey = format } = parseText(text, options);
   return { format, layoutKey, openQuestions, accounts: combineStatements(statements) };
 }
 

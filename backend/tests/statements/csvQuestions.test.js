@@ -3,7 +3,8 @@ import { test } from "node:test";
 import { getParseError, parseAccount, parseField, parseText } from "../support/statementFiles.js";
 
 const createCsv = (...rows) => ["Date;Description;Amount", ...rows].join("\n");
-const listOpenQuestionTypes = (text) => parseText(text).openQuestions.map(({ type }) => type);
+const listOpenQuestionTypes = (text, options) =>
+  parseText(text, options).openQuestions.map(({ type }) => type);
 
 test("a date that reads both ways is a question with both readings", () => {
   assert.deepEqual(getParseError(createCsv("01/02/2026;Shop;-1.00")).details.question, {
@@ -24,6 +25,18 @@ test("dateOrder settles a date that reads both ways", () => {
 test("a day above 12 overrules dateOrder", () => {
   const text = createCsv("01/02/2026;Shop;-1.00", "13/02/2026;Shop;-1.00");
   assert.equal(parseField(text, "date", { dateOrder: "month_first" })[0], "2026-02-01");
+});
+
+const DOTTED_DATE_CSV = createCsv("01.02.2026;Shop;-1.00");
+
+test("a date with dots that reads both ways leaves dateOrder open", () => {
+  assert.deepEqual(listOpenQuestionTypes(DOTTED_DATE_CSV), ["dateOrder"]);
+});
+
+test("dateOrder settles a date with dots", () => {
+  assert.deepEqual(parseField(DOTTED_DATE_CSV, "date", { dateOrder: "month_first" }), [
+    "2026-01-02",
+  ]);
 });
 
 test("26-03-01 can also have the year first", () => {
@@ -59,6 +72,20 @@ test("a negative card repayment shows that purchases are positive", () => {
 test("a file with only a negative card repayment leaves the sign of purchases open", () => {
   const text = createCsv("2026-03-02;PAYMENT RECEIVED - THANK YOU;-9.00");
   assert.deepEqual(listOpenQuestionTypes(text), ["purchaseSign"]);
+});
+
+test("a positive repayment settles the sign of a card's purchases", () => {
+  const text = createCsv(
+    "2026-03-01;Shop;-2.00",
+    "2026-03-02;Taxi;-7.00",
+    "2026-03-03;Payment Thank You;9.00",
+  );
+  assert.deepEqual(listOpenQuestionTypes(text, { isCardAccount: true }), []);
+});
+
+test("a card file with only zero amounts has no question", () => {
+  const text = createCsv("2026-03-01;Card check;0.00");
+  assert.deepEqual(listOpenQuestionTypes(text, { isCardAccount: true }), []);
 });
 
 test("a column of C for cleared leaves the sign of purchases open", () => {

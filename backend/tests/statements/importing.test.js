@@ -41,16 +41,19 @@ test("an equal fare on another day is not a known row", async () => {
   assert.equal(await countRows(april, may), 3);
 });
 
-test("overlapping files share their common row in either order", async () => {
+test("overlapping files share their common row when the older is imported first", async () => {
   assert.equal(await countRows(EARLY_JUNE_CSV, MID_JUNE_CSV), 3);
+});
+
+test("overlapping files share their common row when the newer is imported first", async () => {
   assert.equal(await countRows(MID_JUNE_CSV, EARLY_JUNE_CSV), 3);
 });
 
 test("a booked row replaces the pending row of an earlier file", async () => {
   const header = "Balance 01.03.2026;9,00\nDate;Text;Amount (EUR);Status\n";
   const member = await importFiles(
-    `${header}02.03.2026;Taxi;-3,00;Pending`,
-    `${header}04.03.2026;Taxi;-3,00;Booked`,
+    `${header}22.03.2026;Taxi;-3,00;Pending`,
+    `${header}24.03.2026;Taxi;-3,00;Booked`,
   );
   assert.deepEqual(
     (await member.listTransactions()).map(({ status }) => status),

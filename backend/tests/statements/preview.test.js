@@ -60,7 +60,27 @@ test("a positive balance on a card is a question when the rows do not explain it
   const member = await createImporter(server);
   const defaultTarget = { name: "Visa", type: "card" };
   const text = createEuroCsv("2026-06-01,Shop,-1.00,500.00");
-  assert.equal((await member.previewFile(text, { defaultTarget })).question.type, "balanceSign");
+  const choices = { defaultTarget, answers: { purchaseSign: "negative" } };
+  assert.equal((await member.previewFile(text, choices)).question.type, "balanceSign");
+});
+
+const MOSTLY_NEGATIVE_CSV = `Date,Description,Amount
+2026-06-14,DIRECTPAY FULL BALANCE,-412.00
+2026-06-15,CASHBACK BONUS,-5.00
+2026-06-16,STREAMING PLAN,15.49`;
+
+test("mostly negative amounts are a question for a card", async () => {
+  const member = await createImporter(server);
+  const defaultTarget = { accountId: await member.addAccount({ type: "card" }) };
+  const { question } = await member.previewFile(MOSTLY_NEGATIVE_CSV, { defaultTarget });
+  assert.equal(question.type, "purchaseSign");
+});
+
+test("mostly negative amounts are money out of a current account", async () => {
+  const member = await createImporter(server);
+  const defaultTarget = { accountId: await member.addAccount({ type: "current" }) };
+  const { accounts } = await member.previewFile(MOSTLY_NEGATIVE_CSV, { defaultTarget });
+  assert.equal(accounts[0].latestTransactions.at(-1).amount, "-412.00");
 });
 
 test("an account in another currency is not offered", async () => {

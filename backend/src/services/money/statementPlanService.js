@@ -103,6 +103,11 @@ function getSavedAnswers(entries, targets) {
   );
 }
 
+function isCardTarget(target, accounts) {
+  const account = accounts.find(({ id }) => id === target.accountId) ?? target;
+  return account.type === "card";
+}
+
 /**
  * Returns `{ question }`, or `{ items, layoutKey, answers, hasSavedAnswers }`. An item pairs `source`,
  * an account of the file, with the `account` that receives it. The account is asked first, because
@@ -115,8 +120,10 @@ export async function planImport(dependencies, { userId, bytes, choices }) {
   const entries = await listImportEntries(dependencies.database, userId);
   const targets = [choices.defaultTarget, ...Object.values(choices.targets)].filter(Boolean);
   const savedAnswers = choices.usesSavedAnswers ? getSavedAnswers(entries, targets) : {};
+  const isCardAccount = targets.some((target) => isCardTarget(target, accounts));
 
-  const { statement, question } = await parseInWorker(bytes, { ...choices.answers, savedAnswers });
+  const options = { ...choices.answers, savedAnswers, isCardAccount };
+  const { statement, question } = await parseInWorker(bytes, options);
   if (question) {
     return {
       question: targets.length > 0 ? question : createAccountQuestion({ accounts, entries }),

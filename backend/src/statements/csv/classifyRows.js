@@ -117,15 +117,15 @@ function getDateCell({ cells }, { indexes, otherDateIndexes }) {
 
 /**
  * Divides the table's rows into `transactionRows`, which gain `date` and `status`, and `noteRows`:
- * the preamble, balances, totals and footers. Also returns the `dateOrder` of the file. Throws for
- * a row that could be a damaged transaction.
+ * the preamble, balances, totals and footers. Also returns the `dateOrder` of the file and any
+ * `question` about it. Throws for a row that could be a damaged transaction.
  */
 export function classifyRows(table, layout, options) {
   assertNoTransactions(table.preambleRows);
   const { indexes } = layout;
   const rows = joinContinuationRows(table.rows, indexes.description);
   const dateCells = rows.map((row) => getDateCell(row, layout));
-  const { dates, dateOrder } = parseDateCells(dateCells, options.dateOrder);
+  const { dates, dateOrder, question } = parseDateCells(dateCells, options.dateOrder);
   const lastDate = [...new Set(dates)].filter(Boolean).sort().at(-1);
   const lastDatedIndex = dates.findLastIndex(Boolean);
 
@@ -154,5 +154,5 @@ export function classifyRows(table, layout, options) {
       throw createRowError({ rowNumber, field: "date", text: bookingCell });
     }
   }
-  return { transactionRows, noteRows, dateOrder };
+  return { transactionRows, noteRows, dateOrder, question };
 }

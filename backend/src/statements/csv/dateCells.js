@@ -69,6 +69,7 @@ export function isSerialDateCell(cell) {
   return /^[345]\d{4}([.,]\d+)?$/.test(cell);
 }
 
+/** Returns `{ dateOrder, question }`: the order that reads the most cells, or answer on a tie. */
 function chooseDateOrder(cells, answer) {
   const dateCounts = DATE_ORDERS.map((order) =>
     countItems(cells, (cell) => parseDateCell(cell, order)),
@@ -77,27 +78,30 @@ function chooseDateOrder(cells, answer) {
   const example = cells.find(
     (cell) => new Set(orders.map((order) => parseDateCell(cell, order))).size > 1,
   );
-  // No country writes the month first with dots.
-  if (!example || /^\d+\./.test(example)) return orders[0];
-  if (orders.includes(answer)) return answer;
+  if (!example) return { dateOrder: orders[0] };
+  if (orders.includes(answer)) return { dateOrder: answer };
 
   const options = orders.map((order) => ({ value: order, date: parseDateCell(example, order) }));
   // The file mixes orders, so no answer can read it. The caller names the first row that fails.
-  if (options.some(({ date }) => date === null)) return orders[0];
-  throw createAmbiguityError({ type: "dateOrder", example, options });
+  if (options.some(({ date }) => date === null)) return { dateOrder: orders[0] };
+  const question = { type: "dateOrder", example, options };
+  // Dates with dots nearly always have the day first, so they have a provisional reading.
+  if (/^\d+\./.test(example)) return { dateOrder: "day_first", question };
+  throw createAmbiguityError(question);
 }
 
-/** Returns the one `dateOrder` that fits cells, and `dates`, which holds each cell's date or null. */
+/** Returns `dates`, which holds each cell's date or null, with the result of chooseDateOrder. */
 export function parseDateCells(cells, dateOrderAnswer) {
   // A file has far fewer distinct dates than rows, so each is parsed once.
   const textsByCell = new Map([...new Set(cells)].map((cell) => [cell, stripTime(cell)]));
   const texts = [...new Set(textsByCell.values())];
   const yearLastTexts = texts.filter((text) => YEAR_LAST_PATTERN.test(text));
-  const dateOrder = chooseDateOrder(yearLastTexts, dateOrderAnswer);
+  const { dateOrder, question } = chooseDateOrder(yearLastTexts, dateOrderAnswer);
   const parseText = (text) =>
     isSerialDateCell(text)
       ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))
       : parseDateCell(text, dateOrder);
   const datesByText = new Map(texts.map((text) => [text, parseText(text)]));
-  return { dateOrder, dates: cells.map((cell) => datesByText.get(textsByCell.get(cell))) };
+  const dates = cells.map((cell) => datesByText.get(textsByCell.get(cell)));
+  return { dates, dateOrder, question };
 }

@@ -45,7 +45,7 @@ function readStatements(table, options) {
   };
   return {
     statements: accountGroups.map((rows) => createStatement(rows, balanceOptions)),
-    openQuestions: [signed.question, net.question].filter(Boolean),
+    openQuestions: [classified.question, signed.question, net.question].filter(Boolean),
   };
 }
 

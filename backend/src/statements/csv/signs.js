@@ -19,28 +19,35 @@ function createQuestion(type, values, { date, description, amount, fee, currency
   return { type, options, transaction: { date, description, amount, fee, currency } };
 }
 
+const isRepayment = ({ description }) => CARD_REPAYMENT_PATTERN.test(normalizeWords(description));
+const isSalary = ({ description }) => SALARY_PATTERN.test(normalizeWords(description));
+const isMarkedDebit = ({ direction }) => direction === "debit";
+
+/** Returns true when at least a third of the first rows are card repayments. */
+function hasManyRepayments(rows) {
+  const sample = rows.slice(0, REPAYMENT_SAMPLE_SIZE);
+  return sample.length > 0 && countItems(sample, isRepayment) * 3 >= sample.length;
+}
+
 /** Returns "negative" or "positive", or null when the rows do not show how purchases are signed. */
-function inferPurchaseSign(rows) {
-  const matchesText = (pattern) => (row) => pattern.test(normalizeWords(row.description));
+function inferPurchaseSign(rows, isCardAccount) {
   const positiveRows = rows.filter(({ amount }) => Number(amount) > 0);
   const negativeRows = rows.filter(({ amount }) => Number(amount) < 0);
-  const countDebits = (list) => countItems(list, ({ direction }) => direction === "debit");
-  const debitDifference = countDebits(negativeRows) - countDebits(positiveRows);
+  if (negativeRows.length === 0 && positiveRows.length === 0) return "negative";
+
+  const debitDifference =
+    countItems(negativeRows, isMarkedDebit) - countItems(positiveRows, isMarkedDebit);
   if (debitDifference !== 0) return debitDifference > 0 ? "negative" : "positive";
 
-  if (positiveRows.length === 0 || positiveRows.length < negativeRows.length) {
-    // A little-used card can have more repayments than purchases.
-    const sample = negativeRows.slice(0, REPAYMENT_SAMPLE_SIZE);
-    const repaymentCount = countItems(sample, matchesText(CARD_REPAYMENT_PATTERN));
-    return repaymentCount > 0 && repaymentCount * 3 >= sample.length ? null : "negative";
+  // The share of negative rows says nothing about a card, which can have more refunds than purchases.
+  if (!isCardAccount && negativeRows.length > positiveRows.length) {
+    return hasManyRepayments(negativeRows) ? null : "negative";
   }
-  if (negativeRows.length === 0) return null;
-  if (positiveRows.some(matchesText(SALARY_PATTERN))) return "negative";
-  if (positiveRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "negative";
-  if (negativeRows.some(matchesText(CARD_REPAYMENT_PATTERN))) return "positive";
-  return positiveRows.length === negativeRows.length && countAccountBalanceMatches(rows) > 0
-    ? "negative"
-    : null;
+  if (negativeRows.length === 0 || positiveRows.length === 0) return null;
+  if (positiveRows.some(isSalary) || positiveRows.some(isRepayment)) return "negative";
+  if (negativeRows.some(isRepayment)) return "positive";
+  if (isCardAccount || negativeRows.length < positiveRows.length) return null;
+  return countAccountBalanceMatches(rows) > 0 ? "negative" : null;
 }
 
 /** No one answer can sign unsigned amounts that move the running balance both up and down. */
@@ -51,9 +58,9 @@ function assertOneDirection(rows) {
 }
 
 /** Card issuers often write purchases as positive numbers. */
-function applyPurchaseSign(rows, answer) {
+function applyPurchaseSign(rows, options) {
   assertOneDirection(rows);
-  const purchaseSign = answer ?? inferPurchaseSign(rows);
+  const purchaseSign = options.purchaseSign ?? inferPurchaseSign(rows, options.isCardAccount);
   if (purchaseSign === "negative") return { rows };
   if (purchaseSign === "positive") return { rows: negateRows(rows), isInverted: true };
   const example =
@@ -84,7 +91,7 @@ function applyCreditSign(rows, answer) {
 export function applySigns({ rows, hasExplicitDirection }, options) {
   return hasExplicitDirection
     ? applyCreditSign(rows, options.creditSign)
-    : applyPurchaseSign(rows, options.purchaseSign);
+    : applyPurchaseSign(rows, options);
 }
 
 /**
