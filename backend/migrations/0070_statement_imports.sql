@@ -16,7 +16,6 @@ CREATE TABLE statement_import_accounts (
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
   -- The account's name or masked number in the file. It suggests the account for the next file.
   label text,
-  is_new_account boolean NOT NULL,
   first_date date,
   last_date date,
   added_count integer NOT NULL,
@@ -26,7 +25,7 @@ CREATE TABLE statement_import_accounts (
   -- The balance that came with the import, whether or not it was the newest.
   balance money_amount,
   balance_updated_at timestamptz,
-  -- The account's last balance that came from no import, for undo.
+  -- The account's last balance that came from no import, for undo. NULL when it never had one.
   base_balance money_amount,
   base_balance_updated_at timestamptz,
   PRIMARY KEY (import_id, account_id)

@@ -77,6 +77,14 @@ test("an older statement leaves the balance", async () => {
   assert.deepEqual(await member.listBalances(), ["70.00"]);
 });
 
+test("an older statement adds its closing balance to the daily balances", async () => {
+  const member = await importFiles(MID_JUNE_CSV, EARLY_JUNE_CSV);
+  assert.deepEqual(await member.listDailyBalances(), [
+    ["2026-06-08", "90.00"],
+    ["2026-06-15", "70.00"],
+  ]);
+});
+
 test("of two statements that end on one day, the longer one sets the balance", async () => {
   const eveningCsv = `${MID_JUNE_CSV}\n2026-06-15,Dinner,-30.00,40.00`;
   const member = await importFiles(MID_JUNE_CSV, eveningCsv, MID_JUNE_CSV);

@@ -73,6 +73,41 @@ test("undo keeps a created account that a later import uses", async () => {
   assert.deepEqual(await member.listBalances(), ["70.00"]);
 });
 
+test("undoing every import, oldest first, deletes the account that the first created", async () => {
+  const member = await createImporter(server);
+  const firstImport = await member.importFile(EARLY_JUNE_CSV);
+  const secondImport = await member.importFile(MID_JUNE_CSV, { accountId: firstImport.accountId });
+  await member.undoImport(firstImport);
+  await member.undoImport(secondImport);
+  assert.deepEqual(await member.listBalances(), []);
+});
+
+test("undoing every import keeps a created account whose balance was typed between them", async () => {
+  const member = await createImporter(server);
+  const firstImport = await member.importFile(EARLY_JUNE_CSV);
+  const { accountId } = firstImport;
+  await member.client.patch(`/accounts/${accountId}`).send({ balance: "5.00" }).expect(204);
+  const secondImport = await member.importFile(MID_JUNE_CSV, { accountId });
+  await member.undoImport(firstImport);
+  await member.undoImport(secondImport);
+  assert.deepEqual(await member.listBalances(), ["5.00"]);
+});
+
+test("undoing an older statement removes its daily balance", async () => {
+  const member = await createImporter(server);
+  const { accountId } = await member.importFile(MID_JUNE_CSV);
+  await member.undoImport(await member.importFile(EARLY_JUNE_CSV, { accountId }));
+  assert.deepEqual(await member.listDailyBalances(), [["2026-06-15", "70.00"]]);
+});
+
+test("undoing a repeated import keeps the daily balance of the first", async () => {
+  const member = await createImporter(server);
+  const { accountId } = await member.importFile(EARLY_JUNE_CSV);
+  await member.importFile(MID_JUNE_CSV, { accountId });
+  await member.undoImport(await member.importFile(EARLY_JUNE_CSV, { accountId }));
+  assert.deepEqual((await member.listDailyBalances())[0], ["2026-06-08", "90.00"]);
+});
+
 test("a member cannot undo another member's import", async () => {
   const { firstImport } = await importOverlappingFiles();
   await (await createImporter(server)).undoImport(firstImport).expect(404);

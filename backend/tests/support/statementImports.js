@@ -29,6 +29,15 @@ export async function createImporter(server, options) {
     async listBalances() {
       return (await client.get("/accounts")).body.accounts.map(({ balance }) => balance);
     },
+    /** Returns `[date, balance]` for each daily balance, oldest first. */
+    async listDailyBalances() {
+      const { rows } = await server.database.query(
+        `SELECT date, daily_balances.balance FROM daily_balances
+         JOIN accounts ON accounts.id = account_id WHERE user_id = $1 ORDER BY date`,
+        [userId],
+      );
+      return rows.map(({ date, balance }) => [date, balance]);
+    },
     async listTransactions() {
       const { rows } = await server.database.query(
         `SELECT date, status, flag_reason FROM transactions JOIN accounts ON accounts.id = account_id

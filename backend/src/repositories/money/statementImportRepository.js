@@ -16,14 +16,13 @@ export async function insertImport(
 export async function insertImportAccount(database, entry) {
   await database.query(
     `INSERT INTO statement_import_accounts (
-       import_id, account_id, label, is_new_account, first_date, last_date, added_count, known_count,
+       import_id, account_id, label, first_date, last_date, added_count, known_count,
        known_transaction_ids, balance, balance_updated_at, base_balance, base_balance_updated_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,
     [
       entry.importId,
       entry.accountId,
       entry.label,
-      entry.isNewAccount,
       entry.firstDate,
       entry.lastDate,
       entry.addedCount,
@@ -42,7 +41,7 @@ export async function listImportEntries(database, userId) {
   return queryRows(
     database,
     `SELECT import_id, account_id, accounts.name AS account_name, file_name, layout_key, answers,
-            imports.created_at, label, is_new_account, first_date, last_date, added_count, known_count,
+            imports.created_at, label, first_date, last_date, added_count, known_count,
             entries.balance, entries.balance_updated_at, base_balance, base_balance_updated_at
      FROM statement_imports AS imports
      JOIN statement_import_accounts AS entries ON import_id = imports.id
@@ -74,6 +73,15 @@ export async function transferSharedTransactions(database, importId) {
 
 export async function deleteImport(database, importId) {
   await database.query("DELETE FROM statement_imports WHERE id = $1", [importId]);
+}
+
+/** Leaves a daily balance that the account already has on that date. */
+export async function insertImportedDailyBalance(database, { accountId, date, balance }) {
+  await database.query(
+    `INSERT INTO daily_balances (account_id, date, balance) VALUES ($1, $2, $3)
+     ON CONFLICT (account_id, date) DO NOTHING`,
+    [accountId, date, balance],
+  );
 }
 
 /** Deletes the daily balance of that date, unless something else has changed it since. */

@@ -1,7 +1,10 @@
 // A dated balance is `{ balance, balanceUpdatedAt }`. Accounts and import entries have those fields.
 import { getUtcDate } from "@bideworth/domain/calendar";
 import { updateAccount, upsertDailyBalance } from "../../repositories/money/accountRepository.js";
-import { deleteImportedDailyBalance } from "../../repositories/money/statementImportRepository.js";
+import {
+  deleteImportedDailyBalance,
+  insertImportedDailyBalance,
+} from "../../repositories/money/statementImportRepository.js";
 
 /** Returns the dated balance that a file states, or null. Noon UTC is that date in most time zones. */
 export function getStatementBalance({ closingBalance, closingDate }) {
@@ -28,7 +31,7 @@ export function isNewerBalance({ source, account, entries, addedCount }) {
   return addedCount > 0 && entries.some((entry) => hasEntryBalance(account, entry));
 }
 
-/** Returns the account's last balance that came from no import. */
+/** Returns the account's last balance that came from no import. Its fields are null if it had none. */
 export function getBaseBalance(account, entries) {
   const entry = entries.findLast((candidate) => hasEntryBalance(account, candidate));
   return entry
@@ -41,21 +44,28 @@ export async function writeBalance(database, accountId, { balance, balanceUpdate
   await upsertDailyBalance(database, { accountId, date: getUtcDate(balanceUpdatedAt), balance });
 }
 
-/** Takes back entry's balance. If the account still shows it, the newest remaining one replaces it. */
+/** Adds a balance that is not the account's newest to the net worth history. */
+export async function writePastBalance(database, accountId, { balance, balanceUpdatedAt }) {
+  const date = getUtcDate(balanceUpdatedAt);
+  await insertImportedDailyBalance(database, { accountId, date, balance });
+}
+
+/** Removes entry's balance. If the account still shows it, the newest remaining one replaces it. */
 export async function revertBalance(database, { account, entry, otherEntries }) {
   if (!entry.balance) return;
-  const date = getUtcDate(entry.balanceUpdatedAt);
-  await deleteImportedDailyBalance(database, {
-    accountId: account.id,
-    date,
-    balance: entry.balance,
-  });
-
+  const { accountId } = entry;
   const base = { balance: entry.baseBalance, balanceUpdatedAt: entry.baseBalanceUpdatedAt };
-  const remainingBalances = hasEntryBalance(account, entry) ? [base, ...otherEntries] : [];
-  const newestBalance = remainingBalances
+  const remainingBalances = [base, ...otherEntries]
     .filter(({ balance }) => balance)
-    .sort((first, second) => first.balanceUpdatedAt - second.balanceUpdatedAt)
-    .at(-1);
-  await writeBalance(database, account.id, newestBalance ?? account);
+    .sort((first, second) => first.balanceUpdatedAt - second.balanceUpdatedAt);
+
+  const date = getUtcDate(entry.balanceUpdatedAt);
+  await deleteImportedDailyBalance(database, { accountId, date, balance: entry.balance });
+  const sameDateBalance = remainingBalances.findLast(
+    ({ balanceUpdatedAt }) => getUtcDate(balanceUpdatedAt) === date,
+  );
+  if (sameDateBalance) await writePastBalance(database, accountId, sameDateBalance);
+
+  const replacement = hasEntryBalance(account, entry) ? remainingBalances.at(-1) : undefined;
+  await writeBalance(database, accountId, replacement ?? account);
 }

@@ -20,6 +20,7 @@ import {
   isNewerBalance,
   revertBalance,
   writeBalance,
+  writePastBalance,
 } from "./statementBalanceService.js";
 import { planImport } from "./statementPlanService.js";
 import {
@@ -95,7 +96,7 @@ async function importIntoNewAccount(dependencies, { source, account }, ingestOpt
   const accountId = await upsertAccount(database, { ...account, ...datedBalance, userId });
   await writeBalance(database, accountId, datedBalance);
   const result = await ingestTransactions(dependencies, { ...ingestOptions, accountId });
-  return { ...result, ...datedBalance, accountId, isNewAccount: true };
+  return { ...result, ...datedBalance, accountId };
 }
 
 async function importIntoExistingAccount(dependencies, { source, account: { id } }, ingestOptions) {
@@ -108,9 +109,11 @@ async function importIntoExistingAccount(dependencies, { source, account: { id }
   const datedBalance = getStatementBalance(source);
   if (isNewerBalance({ source, account, entries, addedCount: result.addedCount })) {
     await writeBalance(database, id, datedBalance);
+  } else if (datedBalance) {
+    await writePastBalance(database, id, datedBalance);
   }
   const baseBalance = getBaseBalance(account, entries);
-  return { ...result, ...datedBalance, ...baseBalance, accountId: id, isNewAccount: false };
+  return { ...result, ...datedBalance, ...baseBalance, accountId: id };
 }
 
 /** Imports the whole file in one transaction. Repeating an importId returns the first result. */
@@ -142,12 +145,15 @@ export async function importStatement(dependencies, { userId, importId, upload, 
   return result;
 }
 
-/** An account that the import created goes with it, unless the user has built on it since. */
+/** Returns true when entry is the last import of an account that only imports have written to. */
 function isAccountUnused({ account, accounts, entry, otherEntries }) {
   const isMerged =
     account.mergedIntoId || accounts.some((other) => other.mergedIntoId === account.id);
   return (
-    entry.isNewAccount && otherEntries.length === 0 && hasEntryBalance(account, entry) && !isMerged
+    entry.baseBalance === null &&
+    otherEntries.length === 0 &&
+    hasEntryBalance(account, entry) &&
+    !isMerged
   );
 }
 
