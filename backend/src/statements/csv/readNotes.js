@@ -28,13 +28,16 @@ export function findNoteIban(noteRows) {
   return IBAN_PATTERN.exec(text)?.[0].replaceAll(" ", "");
 }
 
-/** Returns "opening", "closing", "current" or "other" for the label of a balance, or null. */
-function getBalanceKind(cell) {
-  const words = normalizeWords(splitCurrency(cell).label);
-  if (OPENING_LABEL_PATTERN.test(words)) return "opening";
-  if (CLOSING_LABEL_PATTERN.test(words)) return "closing";
-  if (!BALANCE_PATTERN.test(words)) return null;
-  return OTHER_BALANCE_PATTERN.test(words) ? "other" : "current";
+/** Returns "opening", "closing", "current" or "other", or null when no cell labels a balance. */
+function getBalanceKind(cells) {
+  const labels = cells.map((cell) => normalizeWords(splitCurrency(cell).label));
+  const hasLabel = (pattern) => labels.some((label) => pattern.test(label));
+  if (hasLabel(OPENING_LABEL_PATTERN)) return "opening";
+  if (hasLabel(CLOSING_LABEL_PATTERN)) return "closing";
+  if (!hasLabel(BALANCE_PATTERN)) return null;
+  const isCurrentLabel = (label) =>
+    BALANCE_PATTERN.test(label) && !OTHER_BALANCE_PATTERN.test(label);
+  return labels.some(isCurrentLabel) ? "current" : "other";
 }
 
 function isNumberCell(cell) {
@@ -46,7 +49,7 @@ function isNumberCell(cell) {
  * because a row can state several values, as in "Balance,500.00,Overdraft limit,2000.00".
  */
 function splitBalanceCells(cells) {
-  const labelIndex = cells.findIndex(getBalanceKind);
+  const labelIndex = cells.findIndex((cell) => getBalanceKind([cell]));
   if (labelIndex < 0) return [];
   const numberIndex = cells.findIndex((cell, index) => index > labelIndex && isNumberCell(cell));
   const endIndex = cells.findIndex((cell, index) => index > numberIndex && WORD_PATTERN.test(cell));
@@ -60,7 +63,7 @@ function readBalance(cells, balanceCell, { dateOrder, decimalSeparator }) {
   const isNegative = number?.isNegative || DEBIT_MARKS.includes(cells.findLast(Boolean));
   const dateText = cells.find(isDateCell) ?? NUMERIC_DATE_PATTERN.exec(cells.join(" "))?.[0];
   return {
-    kind: cells.map(getBalanceKind).findLast(Boolean),
+    kind: getBalanceKind(cells),
     amount: number && convertToAmount({ ...number, isNegative }, decimalSeparator),
     date: parseDateCell(dateText ?? "", dateOrder),
   };
