@@ -109,3 +109,8 @@ test("unsigned amounts that move the balance both ways are refused", () => {
 2026-03-03,Cafe,5.00,185.00`;
   assert.equal(getParseError(text, { purchaseSign: "positive" }).details.field, "direction");
 });
+
+test("an unnamed column of cheque numbers is not the amount", () => {
+  const text = "12/14/2026,-1450.00,*,1042,CHECK\n12/15/2026,-3.80,*,,Cafe";
+  assert.deepEqual(parseField(text, "amount"), ["-1450.00", "-3.80"]);
+});

@@ -31,6 +31,16 @@ function findComplement(column, columns) {
   );
 }
 
+/** Cheque numbers are integers that most rows lack. So are some credits, but they complement debits. */
+function isChequeNumberColumn(column, columns) {
+  const { values, cells } = column;
+  return (
+    values.length * 2 <= cells.length &&
+    values.every((cell) => /^\d+$/.test(cell)) &&
+    !findComplement(column, columns)
+  );
+}
+
 function createAmountLayout(column, columns) {
   const credit = findComplement(column, columns);
   return credit ? { debit: column, credit } : { amount: column };
@@ -52,8 +62,11 @@ function isRunningBalance(balance, { amount, debit, credit }) {
  * when the running balance decided.
  */
 function chooseAmountLayout(candidates, { balance, answer }) {
-  const moneyColumns = candidates.filter((column) => !isReferenceColumn(column));
-  const columns = (moneyColumns.length > 0 ? moneyColumns : candidates).map(addNumbers);
+  const numberColumns = candidates.map(addNumbers);
+  const moneyColumns = numberColumns.filter(
+    (column) => !isReferenceColumn(column) && !isChequeNumberColumn(column, numberColumns),
+  );
+  const columns = moneyColumns.length > 0 ? moneyColumns : numberColumns;
   if (columns.length === 1) return { amount: columns[0] };
 
   const balanceCandidates = balance ? [addNumbers(balance)] : columns;
