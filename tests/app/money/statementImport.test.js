@@ -78,6 +78,14 @@ test("a file with no currency or balance asks for both", async () => {
   expect(await listAccounts()).toMatchObject([{ currency: "AED", balance: "1250.50" }]);
 });
 
+test("going back to the account question keeps the typed name", async () => {
+  await chooseFile(STATEMENT_CSV);
+  await nameAccount();
+  await screen.findByText("Which date is 01/09/2026?");
+  await pressButton("Back");
+  expect(await screen.findByDisplayValue("Everyday")).toBeOnTheScreen();
+});
+
 test("the import also opens from Accounts", async () => {
   await importStatement();
   await pressButton("Done");

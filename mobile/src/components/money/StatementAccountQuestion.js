@@ -33,9 +33,13 @@ function NewAccountFields({ fields, onChange }) {
 export default function StatementAccountQuestion({ flow, question }) {
   const { t } = useTranslation();
   const { source, accounts, suggestedAccountId } = question;
-  const [mode, setMode] = useState(accounts.length > 0 ? "existing" : "new");
-  const [accountId, setAccountId] = useState(suggestedAccountId);
-  const [fields, setFields] = useState({ name: "", type: source?.accountType ?? "current" });
+  const { answer } = flow.step;
+  const [mode, setMode] = useState(answer?.name || accounts.length === 0 ? "new" : "existing");
+  const [accountId, setAccountId] = useState(answer?.accountId ?? suggestedAccountId);
+  const [fields, setFields] = useState({
+    name: answer?.name ?? "",
+    type: answer?.type ?? source?.accountType ?? "current",
+  });
   const isNew = mode === "new";
   const sourceDetails = source && [
     source.label,

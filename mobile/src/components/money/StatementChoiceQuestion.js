@@ -49,7 +49,7 @@ export default function StatementChoiceQuestion({ flow, question }) {
   const { t } = useTranslation();
   const { hideBalances } = useHideBalances();
   const maskText = useAmountMask();
-  const [value, setValue] = useState(null);
+  const [value, setValue] = useState(flow.step.answer ?? null);
   const { type, example, options, transaction } = question;
   const maskAmount = (text) => (hideBalances ? t("common.hiddenAmount") : text);
   const textValues = {

@@ -5,7 +5,7 @@ import StatementQuestion from "./StatementQuestion";
 
 export default function StatementCurrencyQuestion({ flow }) {
   const { t } = useTranslation();
-  const [currency, setCurrency] = useState(null);
+  const [currency, setCurrency] = useState(flow.step.answer ?? null);
   return (
     <StatementQuestion
       flow={flow}

@@ -12,7 +12,8 @@ import useBackGuard from "../useBackGuard";
 
 /**
  * Takes one file from the picker to the import. Each step is the server's response, a question or
- * the preview, with the `choices` that led to it. accountId preselects the receiving account.
+ * the preview, with the `choices` that led to it. A step keeps its `answer` for when the user goes
+ * back to it. accountId preselects the receiving account.
  */
 export default function useStatementImport(accountId) {
   const [file, setFile] = useState(null);
@@ -27,9 +28,9 @@ export default function useStatementImport(accountId) {
     return () => void deleteStatementFile(file);
   }, [file]);
 
-  async function addStep(statementFile, choices) {
+  async function addStep(statementFile, choices, previousSteps = steps) {
     Keyboard.dismiss();
-    setSteps([...steps, { choices, ...(await previewStatement(statementFile, choices)) }]);
+    setSteps([...previousSteps, { choices, ...(await previewStatement(statementFile, choices)) }]);
   }
 
   async function pickFile() {
@@ -37,6 +38,11 @@ export default function useStatementImport(accountId) {
     if (!pickedFile) return;
     setFile(pickedFile);
     await addStep(pickedFile, { defaultTarget: accountId && { accountId } });
+  }
+
+  function submitAnswer(answer) {
+    const choices = answerQuestion(step.choices, step.question, answer);
+    return addStep(file, choices, [...steps.slice(0, -1), { ...step, answer }]);
   }
 
   async function confirmImport() {
@@ -60,8 +66,7 @@ export default function useStatementImport(accountId) {
     errorText: action.errorText,
     backGuard: useBackGuard({ onStepBack: step ? showPreviousStep : undefined }),
     pickFile: () => action.runAction(pickFile),
-    submitAnswer: (value) =>
-      action.runAction(() => addStep(file, answerQuestion(step.choices, step.question, value))),
+    submitAnswer: (answer) => action.runAction(() => submitAnswer(answer)),
     repeatQuestions: () =>
       action.runAction(() => addStep(file, { ...step.choices, usesSavedAnswers: false })),
     confirmImport: () => action.runAction(confirmImport),
