@@ -84,7 +84,7 @@ function describeConvertedTotal(portfolio, { totals, today }) {
   if (totals.every(({ currency }) => currency === baseCurrency)) return null;
   const accounts = totals.map(({ currency, amount }) => ({ currency, balance: amount }));
   const { total, missingRates, areRatesStale, ratesAsOf } = summarizeNetWorth(portfolio, {
-    accounts,
+    view: { accounts },
     today,
   });
   if (missingRates.length > 0) {
