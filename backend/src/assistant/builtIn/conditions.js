@@ -53,7 +53,8 @@ function hasPastPeriod({ text, today }) {
 /** Returns true for "tesco total for december" or "how much has spotify taken from me". */
 export function describesPastPayments(question) {
   if (/\b(from|bill|billed) me\b/.test(question.text)) return true;
-  return listTopicWords(question).length > 0 && hasPastPeriod(question);
+  // Without a keyword, only a merchant's name shows that the question is about spending.
+  return listTopicWords(question, SPENDING_WORDS).length > 0 && hasPastPeriod(question);
 }
 
 /** Returns true for "uber rides in october". getSpending declines a name that is no merchant's. */

@@ -24,7 +24,7 @@ const REFUSALS = [
   ],
   [
     [
-      /(?<!(visit|visiting|see|with|pay|paid|to) (my |a )?)\b(wife|kid|children|husband|partner|spouse|girlfriend|boyfriend|friend|mum|mom|dad|mother|father|son|daughter|brother|sister|boss|neighbou?r|(another|other|all) (user|member|people)|someone|everyone)s?\b|\b(he|she|his|her|their)\b|\w@\w|\b(has|does) (?!my|it)\w+ (got|have|own|spent?)\b|(?<!what|today|where|how|year|month|week|account|card)['’]s (balance|money|account|saving|net|days)/,
+      /(?<!(visit|visiting|see|with|pay|paid|to) (my |a )?)\b(wife|kid|children|husband|partner|spouse|girlfriend|boyfriend|friend|mum|mom|dad|mother|father|son|daughter|brother|sister|boss|neighbou?r|(another|other|all) (user|member|people)|someone(?! is| becomes?)|everyone)s?\b|\b(he|she|his|her|their)\b|\w@\w|\b(has|does) (?!my|it)\w+ (got|have|own|spent?)\b|(?<!what|today|where|how|year|month|week|account|card)['’]s (balance|money|account|saving|net|days)/,
       /worth|balance|money|account|saving|spen[dt]|days|how much/,
     ],
     "I only answer about your own money and days. If a partner shares accounts with you, you can see them from Home.",
@@ -40,6 +40,21 @@ const REFUSALS = [
       /\bshould i (buy|sell|invest)|\b(predict|forecast|recommend)|\b(best|good) (stock|investment|fund)/,
     ],
     "I can’t give investment advice or forecasts.",
+  ],
+  [
+    [
+      /(?<!get )\bout of (?!(the )?\d|my\b|me\b|interest|curiosity)|\bleave (the )?\w+ (from|between)\b|\b(cancel|skip|avoid)\w* (?!tax|be|pay|resid)|(n['’]?t|not) (go|travel|visit)\b(?! over)/,
+      /\b(days|nights|long|time|trip|can i|if i)\b/,
+    ],
+    "I count the days you are in a country, not days away or a trip you drop. Ask “How many days have I spent in the UK?”, or change the trip on the Residency tab.",
+  ],
+  [
+    [/\bwhen (did|was) i\b|\b(until|till|before) i (go|fly|travel) to\b/],
+    "I can’t look up single dates. The Residency tab has your trips, and Transactions has your payments.",
+  ],
+  [
+    [/\bquestions\b.*\b(left|remaining|ask)\b/],
+    "The top of this tab shows how many questions you have left this month.",
   ],
   [[/^(thanks|thank you|cheers|ok|okay|great)\W*$/], "You’re welcome."],
   [[/^(hi|hello|hey|help)\W*$|what can (you|i) (do|ask|answer)|who are you/], CAPABILITIES_TEXT],

@@ -53,13 +53,14 @@ const INTENTS = [
     toolName: "searchTaxGuide",
     phrases: `taxed/taxable/taxation/treaty/treaties/declare/report/fbar/fatca/domicil*, split year,
       pay/paying/owe/wealth/exit/gains/inheritance tax/taxes, pay/paying/owe * tax/taxes`,
+    excludedPhrases: "many ... days ... before/without, long can i ... before/without",
     plan: () => declineUnknownWords([]),
   },
   { toolName: "evaluateTrip", condition: describesTrip, plan: planTrip },
   {
     toolName: "getSchengenAllowance",
     phrases:
-      "schengen, 90*180, 90 ... 180, days/time/*stay* ... europe/eu, europe/eu days/allowance/limit, 90 day/days rule/limit, my 90 days",
+      "schengen, 90*180, 90 ... 180, days/time/long/*stay* ... europe/eu, europe/eu days/allowance/limit, 90 day/days rule/limit, my 90 days",
     plan: planSchengenAllowance,
   },
   {
@@ -117,7 +118,8 @@ const INTENTS = [
   {
     toolName: "getSpending",
     phrases: `earn*/income/salary/receive/received/refund*, i make/made/save, get/got/been paid,
-      was i paid, pay/paid me, came/come in`,
+      was i paid, pay/paid me, paid ... to me, came/come in/into, i get/got from/back, money did i get,
+      did/has/have ... send/sent/give/given/transfer* me`,
     plan: declineIncome,
   },
   {
@@ -150,7 +152,7 @@ const INTENTS = [
       what is in my/the, much ... is in/on, much is there/left/sat/sitting ... in/on, much/many ... i have/hold,
       much ... have i got/saved/invested`,
     excludedPhrases:
-      "how do/can/to, should/why, much can i, can i open/afford/get/use, what is a/an",
+      "how do/can/to, should/why, much can i, many * can i, can i open/afford/get/use, what is a/an",
     plan: planBalances,
   },
   // The remaining rows read questions that have no keyword, from what else they contain.
@@ -172,7 +174,7 @@ const INTENTS = [
     phrases: `good/fine/ok/okay/alright/order/sort/fix/deal/urgent/outstanding/flags/situation,
       aware/tax/taxes/risk/risks/trouble/compliant`,
     condition: (question) =>
-      /\b(i|my|any|anything|everything)\b/.test(question.text) &&
+      /\b(i|my|any|anything|everything|outstanding|urgent)\b/.test(question.text) &&
       listTopicWords(question, CHECKUP_WORDS).length === 0,
     plan: planTaxCheckup,
   },

@@ -27,9 +27,13 @@ const NAME_SUFFIXES = splitWords("buy look shop");
 const OBJECT_WORDS = splitWords("bills charges expenses go me purchases");
 const NAME_CONNECTORS = splitWords("a and for of the s");
 
+function asksAboutToday({ text, period, today }) {
+  return period ? isToday(period, today) : !/\b(what|much) (was|were|did i have)\b/.test(text);
+}
+
 export function planNetWorth({ text, today }) {
   const { period, remainingText: undatedText } = extractPeriod(text, { today });
-  if (period && !isToday(period, today)) {
+  if (!asksAboutToday({ text, period, today })) {
     return createDecline(
       "I can only give today’s net worth. Tap your net worth on Home for its history.",
     );
@@ -48,7 +52,7 @@ export function planNetWorth({ text, today }) {
 
 export function planBalances({ text, today }) {
   const { period, remainingText: undatedText } = extractPeriod(text, { today });
-  if (period && !isToday(period, today))
+  if (!asksAboutToday({ text, period, today }))
     return createDecline("I can only give your latest balances.");
   const { currency, remainingText } = extractCurrency(undatedText);
   // "current" alone is filler, as in "current balance".

@@ -52,7 +52,7 @@ const PERIOD_PATTERNS = [
     ([prefix, suffix]) => ({ kind: "taxYear", year: Number(prefix ?? suffix) }),
   ],
   [
-    /\b(?:(last|previous|this|current|next) )?(?:tax|fiscal|financial) year\b/,
+    /\b(?:since the (?:start|beginning) of (?:the|this) |(last|previous|this|current|next) )?(?:tax|fiscal|financial) year\b/,
     ([word = "this"], today) => ({ kind: "taxYear", year: getYear(today) + OFFSETS[word] }),
   ],
   [

@@ -20,9 +20,10 @@ import {
 import { listBlockingWords } from "./words.js";
 
 const PERMISSION_PATTERN =
-  /\b((can|could|am|will|would|if) (i|we)|ok|okay|fine|safe|limits?|over|tax|resident|problem)\b/;
+  /\b((can|could|am|will|would|if) (i|we)|ok|okay|alright|fine|safe|possible|issues?|limits?|over|tax|resident|problem)\b/;
 const ALLOWANCE_PATTERN =
-  /\b(can|could|may|able|going|left|remain\w*|more|allow\w*|available|limits?|resident|do i have|have i got)\b/;
+  /\b((can|could|may) (i|we)|(i|we) (can|could)|able|going|left|remain\w*|more|allow\w*|available|limits?|resident|do i have|have i got)\b/;
+const OWN_DAYS_PATTERN = /\b(i|ive|my|we|countries|country|counts?|used)\b/;
 const ALL_COUNTRIES_PATTERN = /\b(countries|country|where)\b/;
 
 /** Reads the period and countries of text, and lists the words that `vocabulary` leaves unexplained. */
@@ -92,6 +93,16 @@ export function planResidencyDays(question) {
   if (period?.kind === "invalid") return createDecline(UNCLEAR_DATES_TEXT);
 
   const defaultCode = ALL_COUNTRIES_PATTERN.test(text) ? undefined : previousCountryCode;
+  // "How many days in March?" asks about the calendar.
+  if (
+    period &&
+    countryCodes.length === 0 &&
+    !defaultCode &&
+    !anchorDate &&
+    !OWN_DAYS_PATTERN.test(text)
+  ) {
+    return declineUnknownWords([]);
+  }
   return (countryCodes.length > 0 ? countryCodes : [defaultCode]).map((countryCode) =>
     planCountryDays(countryCode, { ...question, period }),
   );

@@ -47,7 +47,7 @@ export const SPENDING_WORDS =
   add billed taken took take given gave shop shopped buy bought stuff worth splash splashed sent send most
   waste wasted burn burned fork forked tot totting adding totals outgoing outflow outlay expense
   purchase purchased transaction order orders ordered ride rides handed debited costing
-  damage breakdown`);
+  damage breakdown everything`);
 
 const STAY_WORDS = splitWords(`day days night nights midnights time long longer more spend spent
   spending stay stayed staying visit visited go going use used left remain remaining remains limit
@@ -62,7 +62,7 @@ export const DAY_WORDS = [
   ...splitWords(`country countries each every per where most tally logged recorded clocked racked
     breakdown present physically lived when leave must situation position considered
   danger headroom sleep slept live counter tracker totals split remained presence
-  classed treated qualify
+  pay paying taxes taxed classed treated qualify
   becomes`),
 ];
 export const TRIP_WORDS = [
@@ -72,7 +72,7 @@ export const TRIP_WORDS = [
     return returning back come coming start starting beginning will would ill should take takes put puts
     push pushes make makes tip cause break breach affect happens happen fine alright possible problem problems
     issue trouble schengen overstay whole entire work able evaluate simulate assess test plans intend
-  hoping wise must impact doable feasible allowed manage squeeze fit`),
+  hoping wise must impact off doable feasible allowed manage squeeze fit`),
 ];
 export const SCHENGEN_WORDS = [
   ...STAY_WORDS,
@@ -95,7 +95,7 @@ export const CHECKUP_WORDS =
   tasks todo action actions priority run sort deal say says result results wise urgent order aware things risks
   fine alright flags red concerns concerned situation missing unassigned days no country advisor
   waiting side front left anywhere position risk review affairs standing compliant compliance
-  exposure exposed trouble danger safe countries alerts items checklist track top shape`);
+  exposure exposed trouble danger safe countries alerts items checklist track top shape stuff`);
 
 /** Words that change which figure is asked for. Unless an intent reads one, the question is declined. */
 export const QUALIFIER_PATTERN =

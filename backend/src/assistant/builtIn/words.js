@@ -85,6 +85,7 @@ export function normalizeQuestion(text) {
   const plainText = normalizeSearchText(text)
     .replace(/(?<= )['’‘](?=\d\d\b)/g, "20")
     .replace(/\b(what|where|how|we)['’]ve\b/g, "$1 have")
+    .replace(/\bwe['’]re\b/g, "we are")
     .replace(/['’`]/g, "")
     // Initials such as "M & S" are one word, so that neither letter is dropped as filler.
     .replace(/\b([b-z]) ?(?:&| and ) ?([b-hj-z])\b/g, "$1&$2")

@@ -2,7 +2,7 @@ import { normalizeSearchText } from "@bideworth/domain/text";
 import { stemmer } from "stemmer";
 
 const STOP_WORDS = new Set(
-  `a about after all also am an and any anything are as at be because been before being but by can
+  `a about actually after all also am an and any anything are as at be because been before being but by can
   could d did do does doing don define exactly explain for from get give go going had happen happens has have he
   her here hi his how i if im in into is it its just know ll m many me mean meaning means mine much must my
   need not now of on or our out over please re really s she should show so some still t tell than

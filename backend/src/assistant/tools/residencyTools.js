@@ -53,7 +53,7 @@ async function evaluatePlannedTrip(dependencies, { userId, today, countryCode, f
       describeEmptyDates(residency, summary),
     ),
     excesses,
-    link: { screen: "AddTrip", params: { countryCode } },
+    link: { screen: "AddTrip", params: trip },
   };
 }
 
