@@ -57,7 +57,7 @@ export async function captureFirstUse({
   await captureScreen("attachment");
   await fillField("Ask a question", "How much did I spend on groceries?");
   await pressButton("Send");
-  await waitForText(/No question used/);
+  await waitForText(/didn’t count as a question/);
   await captureScreen("declined");
 }
 
@@ -66,4 +66,25 @@ export async function captureLocked({ captureScreen, logIn, openTab, waitForText
   await openTab("Assistant");
   await waitForText("The assistant comes with Advanced");
   await captureScreen("locked");
+}
+
+export async function captureLongAnswers({
+  captureScreen,
+  logIn,
+  openTab,
+  fillField,
+  pressButton,
+  waitForText,
+}) {
+  await logIn(TEST_LOGINS.member);
+  await openTab("Assistant");
+  await fillField("Ask a question", "How much did I spend last month?");
+  await pressButton("Send");
+  await waitForText(/at today’s rates/);
+  await captureScreen("spending");
+  await fillField("Ask a question", "x".repeat(200));
+  await pressButton("Send");
+  await waitForText(/You can ask me about/);
+  await fillField("Ask a question", "long ".repeat(420));
+  await captureScreen("extremes");
 }

@@ -1,15 +1,15 @@
 import { getCountryPhrase } from "@bideworth/domain/residency";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/layout";
 import useAnswerLink from "../../hooks/assistant/useAnswerLink";
 import useThemeColors from "../../hooks/useThemeColors";
-import ChatBubble from "../chat/ChatBubble";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import AnswerText from "./AnswerText";
+import AssistantMessage from "./AssistantMessage";
 
 function AnswerLink({ link }) {
   const { t } = useTranslation();
@@ -36,25 +36,18 @@ function AnswerLink({ link }) {
 function AnswerBubble({ answer: { text, links, note, isDeclined } }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.answer}>
-      <ChatBubble style={styles.bubble}>
-        <AnswerText text={text} hasHeadline={!isDeclined && text.includes("\n")} />
-        {links.map((link) => (
-          <AnswerLink key={JSON.stringify(link)} link={link} />
-        ))}
-      </ChatBubble>
-      <Text variant="detail" style={styles.note}>
-        {isDeclined ? `${t("assistant.notCounted")} ${note}` : note}
-      </Text>
-    </View>
+    <AssistantMessage note={isDeclined ? `${t("assistant.notCounted")} ${note}` : note}>
+      <AnswerText text={text} hasHeadline={!isDeclined && text.includes("\n")} />
+      {links.map((link) => (
+        <AnswerLink key={JSON.stringify(link)} link={link} />
+      ))}
+    </AssistantMessage>
   );
 }
 
 export default memo(AnswerBubble);
 
 const styles = StyleSheet.create({
-  answer: { gap: 3 },
-  bubble: { maxWidth: "90%" },
   link: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: "row",
@@ -65,5 +58,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   linkLabel: { flexShrink: 1 },
-  note: { paddingLeft: 6 },
 });

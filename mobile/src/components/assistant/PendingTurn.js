@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
-import ChatBubble from "../chat/ChatBubble";
 import Text from "../ui/Text";
+import AssistantMessage from "./AssistantMessage";
 import QuestionBubble from "./QuestionBubble";
 
 export default function PendingTurn({ question: { text, media } }) {
@@ -13,10 +13,10 @@ export default function PendingTurn({ question: { text, media } }) {
   return (
     <>
       <QuestionBubble question={{ text, isSpoken: kind === "voice", attachment }} />
-      <ChatBubble aria-live="polite" style={styles.progress}>
+      <AssistantMessage aria-live="polite" style={styles.progress}>
         <ActivityIndicator color={colors.secondary} />
         <Text color="textSecondary">{t(`assistant.pending.${kind}`)}</Text>
-      </ChatBubble>
+      </AssistantMessage>
     </>
   );
 }

@@ -1,14 +1,18 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MIN_TARGET_SIZE } from "../../constants/layout";
 import useThemeColors from "../../hooks/useThemeColors";
-import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 export default function SuggestedQuestions({ questions, onSelect }) {
+  const { t } = useTranslation();
   const colors = useThemeColors();
   return (
     <View style={styles.list}>
+      <Text variant="caption" color="textSecondary" style={styles.heading}>
+        {t("assistant.suggestionsHeading")}
+      </Text>
       {questions.map((question) => (
         <Touchable
           key={question}
@@ -16,8 +20,7 @@ export default function SuggestedQuestions({ questions, onSelect }) {
           onPress={() => onSelect(question)}
           style={[styles.chip, { backgroundColor: colors.card, borderColor: colors.cardBorder }]}
         >
-          <Icon name="sparkles" size={14} color="secondary" />
-          <Text variant="label" style={styles.label}>
+          <Text variant="label" color="link" style={styles.label}>
             {question}
           </Text>
         </Touchable>
@@ -27,13 +30,13 @@ export default function SuggestedQuestions({ questions, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  list: { alignItems: "center", gap: 8 },
+  list: { alignItems: "flex-start", gap: 8 },
+  heading: { paddingLeft: 4, textTransform: "uppercase", letterSpacing: 1 },
   chip: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
-    gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: 22,
