@@ -110,13 +110,24 @@ test("an invite shares the ticked account", async () => {
   ]);
 });
 
-test("an invite on Home can be accepted", async () => {
+async function acceptInvite(displayName) {
   const owner = await app.backend.createMember({ displayName: "Sam" });
   const invitee = await app.backend.createMember();
   await owner.client.post("/partner-shares", { email: invitee.email, accountIds: [] });
   await app.launchAs(invitee);
   await pressButton(/View invite/);
-  await fillField("Your name", "Alex");
+  await fillField("Your name", displayName);
   await pressButton("Accept");
+}
+
+test("an invite on Home can be accepted", async () => {
+  await acceptInvite("Alex");
   expect(await screen.findByText("Shared with you")).toBeOnTheScreen();
+});
+
+test("a display name is trimmed before Home shows it", async () => {
+  await acceptInvite(" Alex");
+  await screen.findByText("Shared with you");
+  await pressButton("Back");
+  expect(await screen.findByText("Alex’s money")).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ export default function useDisplayNameField() {
   const [text, setText] = useState("");
 
   async function saveIfNeeded() {
-    if (isNeeded) await changeProfile({ displayName: text });
+    if (isNeeded) await changeProfile({ displayName: text.trim() });
   }
 
   return { isNeeded, isComplete: !isNeeded || text.trim() !== "", text, setText, saveIfNeeded };
