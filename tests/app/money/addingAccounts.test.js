@@ -45,6 +45,12 @@ test("a typed balance shows how it was read", async () => {
   expect(screen.getByText("Read as €12,345.00")).toBeOnTheScreen();
 });
 
+test("an ambiguous balance shows what to type for each reading", async () => {
+  await startManualAccount("KWD", "250.750");
+  await pressButton("Save");
+  expect(await screen.findByText(/250750 for thousands, or 250\.7500 for/)).toBeOnTheScreen();
+});
+
 test("marking an owed card as in credit needs no retyped balance", async () => {
   await addAccount(member, { name: "Visa", type: "card", balance: "-40" });
   await pullToRefresh();
@@ -76,12 +82,7 @@ test("typing a missing rate brings the account into net worth", async () => {
 });
 
 test("pull to refresh shows an account added elsewhere", async () => {
-  await member.client.post("/accounts", {
-    name: "Pension",
-    type: "investment",
-    currency: "GBP",
-    balance: "5",
-  });
+  await addAccount(member, { name: "Pension", balance: "5" });
   await pullToRefresh();
   expect(await screen.findByText("Pension")).toBeOnTheScreen();
 });

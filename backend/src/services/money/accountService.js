@@ -42,9 +42,8 @@ function assertManualAccount(account) {
   }
 }
 
-/** Returns the user's visible accounts, optionally only those tagged with `owner`. */
-export async function listAccountsInView(dependencies, { userId, owner }) {
-  return (await getMoneyView(dependencies, { userId, owner })).accounts;
+export async function listAccountsInView(dependencies, { userId }) {
+  return (await getMoneyView(dependencies, { userId })).accounts;
 }
 
 export async function addManualAccount(dependencies, { userId, account, today }) {

@@ -11,7 +11,7 @@ export default function AmountField({ reading: { amount, error }, currency, ...f
     fieldProps.value.trim() === "" ? "money.manual.currentBalance" : "money.manual.readAs";
   return (
     <TextField
-      inputMode="decimal"
+      keyboardType="decimal-pad"
       hint={amount && t(hintKey, { amount: formatMoney(amount, currency) })}
       errorText={error && getErrorText(error)}
       {...fieldProps}

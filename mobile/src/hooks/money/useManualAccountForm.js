@@ -54,12 +54,17 @@ export default function useManualAccountForm(account) {
     setChanges({ ...changes, ...nextChanges });
   }
 
+  const hasBalanceText = fields.balanceText.trim() !== "";
+  const isAmountError = saveAction.error?.code?.startsWith("amount_");
   return {
     fields,
-    typedBalance: reading.amount,
-    keptBalance,
+    balanceReading: {
+      amount: hasBalanceText ? reading.amount : keptBalance,
+      error: isAmountError ? saveAction.error : null,
+    },
+    formErrorText: isAmountError ? null : saveAction.errorText,
     updateFields,
-    canSave: fields.name.trim() !== "" && (Boolean(account) || fields.balanceText.trim() !== ""),
+    canSave: fields.name.trim() !== "" && (Boolean(account) || hasBalanceText),
     saveAction,
     backGuard: useBackGuard({ isDirty: changes !== null }),
   };

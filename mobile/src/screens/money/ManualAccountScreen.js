@@ -1,6 +1,7 @@
 import { isDebtType, MANUAL_ACCOUNT_TYPES, MAX_ACCOUNT_NAME_LENGTH } from "@bideworth/domain/money";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+import AmountField from "../../components/money/AmountField";
 import CurrencyPicker from "../../components/money/CurrencyPicker";
 import OwnerPicker from "../../components/money/OwnerPicker";
 import Button from "../../components/ui/Button";
@@ -11,7 +12,6 @@ import SegmentedControl from "../../components/ui/SegmentedControl";
 import Text from "../../components/ui/Text";
 import TextField from "../../components/ui/TextField";
 import useManualAccountForm from "../../hooks/money/useManualAccountForm";
-import useMoneyFormatter from "../../hooks/useMoneyFormatter";
 
 // The decimal keypad has no minus sign, which an overdraft needs.
 const SIGNED_KEYBOARD_TYPE = Platform.select({
@@ -22,19 +22,10 @@ const SIGNED_KEYBOARD_TYPE = Platform.select({
 export default function ManualAccountScreen({ route }) {
   const { t } = useTranslation();
   const account = route.params?.account;
-  const formatMoney = useMoneyFormatter();
   const form = useManualAccountForm(account);
   const { fields, updateFields, saveAction } = form;
-  const isAmountError = saveAction.error?.code?.startsWith("amount_");
   const createOptions = (values, textKey) =>
     values.map((value) => ({ value, label: t(`${textKey}.${value}`) }));
-
-  function getBalanceHint() {
-    const isEmpty = fields.balanceText.trim() === "";
-    const balance = isEmpty ? form.keptBalance : form.typedBalance;
-    const textKey = isEmpty ? "money.manual.currentBalance" : "money.manual.readAs";
-    return balance && t(textKey, { amount: formatMoney(balance, fields.currency) });
-  }
 
   return (
     <Screen
@@ -42,7 +33,7 @@ export default function ManualAccountScreen({ route }) {
       backGuard={form.backGuard}
       footer={
         <>
-          {!isAmountError && <ErrorText text={saveAction.errorText} isCentered />}
+          <ErrorText text={form.formErrorText} isCentered />
           <Button
             label={t("common.save")}
             disabled={!form.canSave}
@@ -75,11 +66,11 @@ export default function ManualAccountScreen({ route }) {
         </>
       )}
       {!account?.connectionId && (
-        <TextField
+        <AmountField
           label={t("money.manual.balance", { currency: fields.currency })}
           keyboardType={isDebtType(fields.type) ? "decimal-pad" : SIGNED_KEYBOARD_TYPE}
-          hint={getBalanceHint()}
-          errorText={isAmountError ? saveAction.errorText : null}
+          currency={fields.currency}
+          reading={form.balanceReading}
           value={fields.balanceText}
           onChangeText={(balanceText) => updateFields({ balanceText })}
         />
