@@ -97,7 +97,8 @@ export function renderDayReportPdf(report) {
 
   drawText(document, "Bideworth day report", "brand");
   drawText(document, title, "title");
-  drawText(document, [member.displayName, member.email].filter(Boolean).join(" · "));
+  if (member.displayName) drawText(document, member.displayName);
+  drawText(document, member.email);
   drawText(document, `${formatDateRange(period)} · Prepared on ${formatDate(today)}`, "detail");
   drawFigures(document, listFigures(report));
   if (report.results.length > 0) drawTestSection(document, report, explanation);

@@ -1,11 +1,5 @@
-import { createRequire } from "node:module";
 import PDFDocument from "pdfkit";
-
-const require = createRequire(import.meta.url);
-
-// The built-in PDF fonts cover Western European letters only.
-const REGULAR_FONT = require.resolve("dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf");
-const BOLD_FONT = require.resolve("dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf");
+import { BOLD_FONT, REGULAR_FONT, resolvePrintableText } from "./pdfFonts.js";
 
 const COLORS = {
   text: "#1A0F14",
@@ -42,9 +36,12 @@ export function createDocument(title) {
   });
 }
 
-function applyStyle(document, styleName) {
-  const { font, size, color } = TEXT_STYLES[styleName];
-  return document.font(font).fontSize(size).fillColor(color);
+/** Sets the document's font, size and colour for `value`, and returns the text to draw. */
+function prepareText(document, value, styleName) {
+  const style = TEXT_STYLES[styleName];
+  const { font, text } = resolvePrintableText(String(value), style.font);
+  document.font(font).fontSize(style.size).fillColor(style.color);
+  return text;
 }
 
 function hasSpace(document, height) {
@@ -52,7 +49,7 @@ function hasSpace(document, height) {
 }
 
 export function drawText(document, text, styleName = "body", options = {}) {
-  applyStyle(document, styleName).text(text, MARGIN, document.y, {
+  document.text(prepareText(document, text, styleName), MARGIN, document.y, {
     width: CONTENT_WIDTH,
     lineGap: 2,
     paragraphGap: 4,
@@ -75,16 +72,17 @@ export function drawFigures(document, figures) {
     document
       .roundedRect(left, top, width, FIGURE_HEIGHT, 8)
       .fillAndStroke(COLORS.tint, COLORS.border);
-    applyStyle(document, "title").text(String(value), left + 12, top + 9);
-    applyStyle(document, "detail").text(label, left + 12, top + 39);
+    document.text(prepareText(document, value, "title"), left + 12, top + 9);
+    document.text(prepareText(document, label, "detail"), left + 12, top + 39);
   }
   document.y = top + FIGURE_HEIGHT + 6;
 }
 
 function measureRow(document, { widths, cells, styleName }) {
-  applyStyle(document, styleName);
   const heights = cells.map((cell, index) =>
-    document.heightOfString(String(cell), { width: widths[index] - 2 * CELL_PADDING }),
+    document.heightOfString(prepareText(document, cell, styleName), {
+      width: widths[index] - 2 * CELL_PADDING,
+    }),
   );
   return Math.max(...heights) + 2 * CELL_PADDING;
 }
@@ -96,14 +94,10 @@ function drawRow(document, row) {
     document.rect(MARGIN, top, CONTENT_WIDTH, height).fill(COLORS.tint);
   let left = MARGIN;
   for (const [index, cell] of row.cells.entries()) {
-    applyStyle(document, row.styleName).text(
-      String(cell),
-      left + CELL_PADDING,
-      top + CELL_PADDING,
-      {
-        width: row.widths[index] - 2 * CELL_PADDING,
-      },
-    );
+    const text = prepareText(document, cell, row.styleName);
+    document.text(text, left + CELL_PADDING, top + CELL_PADDING, {
+      width: row.widths[index] - 2 * CELL_PADDING,
+    });
     left += row.widths[index];
   }
   document.rect(MARGIN, top + height, CONTENT_WIDTH, 0.5).fill(COLORS.border);
@@ -129,6 +123,8 @@ export function drawFooters(document, text) {
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const page = document.switchToPage(pageIndex);
     const footer = `${text} · Page ${pageIndex + 1} of ${pageCount}`;
-    applyStyle(document, "detail").text(footer, MARGIN, page.maxY() + 16, { lineBreak: false });
+    document.text(prepareText(document, footer, "detail"), MARGIN, page.maxY() + 16, {
+      lineBreak: false,
+    });
   }
 }

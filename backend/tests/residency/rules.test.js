@@ -189,6 +189,18 @@ test("the PDF prints Polish and Greek letters", async () => {
   assert.match(await getPdfText(await createTraveller(), "ES/2026"), /Łucja Παππά/);
 });
 
+for (const [description, note, expectedText] of [
+  ["Chinese", "在上海开会", "在上海开会"],
+  ["Korean", "서울 출장", "서울 출장"],
+  ["a character with no glyph as its code point", "Flight 🛫", "Flight [U+1F6EB]"],
+]) {
+  test(`the PDF prints ${description}`, async () => {
+    const member = await createTraveller(["ES", "2026-01-01", "2026-01-01"]);
+    await saveNote(member, "2026-01-01", note);
+    assert.ok((await getPdfText(member, "ES/2026")).includes(expectedText));
+  });
+}
+
 for (const [path, expectedCode] of [
   ["XX/2026", "country_unknown"],
   ["ES/2005", "date_too_early"],
