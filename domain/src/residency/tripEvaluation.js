@@ -1,5 +1,5 @@
 import { addDays } from "../calendar/index.js";
-import { applyDayWrites, isUpcomingPlan } from "./dayRecords.js";
+import { applyDayWrites } from "./dayRecords.js";
 import { getLimit, getStartYear, getYearPeriod } from "./limits.js";
 import { summarizeCountry } from "./residencySummary.js";
 import { COUNTRY_RULES, getTaxCountryCode, listLimitCodes } from "./rules/countryRules.js";
@@ -13,7 +13,7 @@ import {
 } from "./rules/schengen.js";
 import { evaluateFixedYear } from "./rules/taxYearTests.js";
 import { evaluateMemberRule } from "./ruleSummary.js";
-import { planTrip } from "./trips.js";
+import { planTrip, planTripRemoval } from "./trips.js";
 
 const STRICTEST_UK_STATUS = { wasResidentInPriorThreeYears: true, tieCount: 4 };
 
@@ -98,24 +98,60 @@ function findExcess({ kind, countryCode }, { trip, withTrip, withoutTrip }) {
     .filter(Boolean)
     .find((date) => date <= trip.lastDate || !existingDates.includes(date));
   if (!excessDate) return null;
-  const { date, timing } = locateExcess(excessDate, { trip, existingDates });
-  const canLeaveEarlier = timing === "during" && date > trip.firstDate && date > withTrip.today;
+  return { kind, countryCode, ...locateExcess(excessDate, { trip, existingDates }) };
+}
+
+function isSchengenTrip(trip, { isSchengenShown }) {
+  return Boolean(isSchengenShown) && isInSchengen(trip.countryCode, trip.lastDate);
+}
+
+/** Returns the contexts `withTrip` and `withoutTrip`. Neither has the stay that trip replaces. */
+function projectTrip(trip, residency) {
+  const createContext = (dayWrites) => {
+    const { dayRecords } = applyDayWrites({ ...residency, dayWrites });
+    const presence = indexPresence({ ...residency, dayRecords }).projected;
+    return { ...residency, presence, sinceDate: trip.firstDate };
+  };
+  const { replacedStay } = trip;
   return {
-    kind,
-    countryCode,
-    date,
-    timing,
-    leaveByDate: canLeaveEarlier ? addDays(date, -1) : null,
+    withTrip: createContext(planTrip({ ...residency, trip }).dayWrites),
+    withoutTrip: createContext(
+      replacedStay ? planTripRemoval({ ...residency, trip: replacedStay }) : [],
+    ),
   };
 }
 
+function listExcesses(trip, residency) {
+  const contexts = projectTrip(trip, residency);
+  const findTripExcess = (check) => findExcess(check, { trip, ...contexts });
+  const taxExcesses = listTaxChecks(trip.countryCode, residency.limits)
+    .map(findTripExcess)
+    .filter(Boolean)
+    // A test that is passed on the same date as the limit adds nothing.
+    .filter((excess, index, excesses) => excess.date !== excesses[index - 1]?.date);
+  const schengenExcess =
+    isSchengenTrip(trip, residency) &&
+    findTripExcess({ kind: "schengen", countryCode: trip.countryCode });
+  return [...taxExcesses, schengenExcess]
+    .filter(Boolean)
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
+}
+
+/** Returns the latest lastDate that avoids an excess, or null when leaving earlier cannot. */
+function getLeaveByDate({ date, timing }, { trip, residency }) {
+  if (timing !== "during" || date <= trip.firstDate || date <= residency.today) return null;
+  // Where only midnights count, leaving on the date of the excess avoids it.
+  const isOverOnDeparture = listExcesses({ ...trip, lastDate: date }, residency).some(
+    (excess) => excess.kind !== "unknownTies" && excess.date <= date,
+  );
+  return isOverOnDeparture ? addDays(date, -1) : date;
+}
+
 /** Returns the country's summary as it would be on the trip's last day if every plan were kept. */
-function summarizeLastDay(trip, residency) {
+function summarizeLastDay(trip, { presence, ...residency }) {
   const today = trip.lastDate > residency.today ? trip.lastDate : residency.today;
-  const dayRecords = residency.dayRecords.map((record) =>
-    isUpcomingPlan(record, residency.today) && record.date <= today
-      ? { ...record, source: "manual" }
-      : record,
+  const dayRecords = presence.records.map((record) =>
+    record.source === "planned" && record.date <= today ? { ...record, source: "manual" } : record,
   );
   return summarizeCountry({
     ...residency,
@@ -132,34 +168,14 @@ function summarizeLastDay(trip, residency) {
  * summary and schengenDayCount (null where it does not apply) are as of the trip's last day.
  */
 export function evaluateTrip({ trip, ...residency }) {
-  const { dayWrites } = planTrip({ ...residency, trip });
-  const { dayRecords } = applyDayWrites({
-    dayRecords: residency.dayRecords,
-    dayWrites,
-    today: residency.today,
-  });
-  const [withoutTrip, withTrip] = [residency, { ...residency, dayRecords }].map((inputs) => ({
-    ...inputs,
-    presence: indexPresence(inputs).projected,
-    sinceDate: trip.firstDate,
-  }));
-  const findTripExcess = (check) => findExcess(check, { trip, withTrip, withoutTrip });
-
-  const taxExcesses = listTaxChecks(trip.countryCode, residency.limits)
-    .map(findTripExcess)
-    .filter(Boolean)
-    // A test that is passed on the same date as the limit adds nothing.
-    .filter((excess, index, excesses) => excess.date !== excesses[index - 1]?.date);
-  const isSchengenTrip = residency.isSchengenShown && isInSchengen(trip.countryCode, trip.lastDate);
-  const schengenExcess =
-    isSchengenTrip && findTripExcess({ kind: "schengen", countryCode: trip.countryCode });
-
+  const { withTrip } = projectTrip(trip, residency);
   return {
-    excesses: [...taxExcesses, schengenExcess]
-      .filter(Boolean)
-      .sort((first, second) => (first.date < second.date ? -1 : 1)),
-    summary: summarizeLastDay(trip, { ...residency, dayRecords }),
-    schengenDayCount: isSchengenTrip
+    excesses: listExcesses(trip, residency).map((excess) => ({
+      ...excess,
+      leaveByDate: getLeaveByDate(excess, { trip, residency }),
+    })),
+    summary: summarizeLastDay(trip, withTrip),
+    schengenDayCount: isSchengenTrip(trip, residency)
       ? countSchengenDays(
           listSchengenDates(withTrip.presence.records, trip.lastDate),
           trip.lastDate,

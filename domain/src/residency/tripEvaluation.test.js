@@ -111,6 +111,75 @@ test("a UK trip past 15 nights asks for the ties", () => {
   assert.equal(listExcesses(["GB", "2026-11-01", "2026-11-20"])[0][0], "unknownTies");
 });
 
+// A leaver may spend 90 midnights with two ties, and 45 with three.
+const TWO_UK_TIES = {
+  startYear: 2026,
+  wasResidentInPriorThreeYears: true,
+  hasFamilyTie: true,
+  hasAccommodationTie: true,
+  hasWorkTie: false,
+  hasNinetyDayTie: false,
+  hasCountryTie: false,
+};
+const UK_RESIDENCY = {
+  ukTies: [TWO_UK_TIES],
+  dayRecords: createDayRecords("GB", "2026-05-01", 87),
+};
+
+test("a UK trip can end on the date of its first midnight over the limit", () => {
+  assert.deepEqual(listExcesses(["GB", "2026-11-01", "2026-11-10"], UK_RESIDENCY), [
+    ["rule", "during", "2026-11-04", "2026-11-04"],
+  ]);
+});
+
+test("a UK trip that ends on its leaveByDate has no excess", () => {
+  assert.deepEqual(listExcesses(["GB", "2026-11-01", "2026-11-04"], UK_RESIDENCY), []);
+});
+
+test("a UK trip's summary does not count the midnight after departure", () => {
+  const { summary } = evaluateDates(["GB", "2026-11-01", "2026-11-03"], UK_RESIDENCY);
+  assert.equal(summary.remainingDayCount, 1);
+});
+
+test("a UK trip's last midnight counts when another UK plan starts the next day", () => {
+  const dayRecords = [
+    ...UK_RESIDENCY.dayRecords,
+    ...createDayRecords("GB", "2026-11-05", 1, { source: "planned" }),
+  ];
+  const { excesses } = evaluateDates(["GB", "2026-11-01", "2026-11-04"], {
+    ...UK_RESIDENCY,
+    dayRecords,
+  });
+  assert.equal(excesses[0].date, "2026-11-04");
+});
+
+test("a UK trip must end a day earlier when its departure day is deemed", () => {
+  const dayRecords = [
+    ...createDayRecords("GB", "2026-05-01", 30, { countryCodes: ["GB", "FR"] }),
+    ...createDayRecords("GB", "2026-07-01", 42),
+  ];
+  const ukTies = [{ ...TWO_UK_TIES, hasWorkTie: true }];
+  assert.deepEqual(listExcesses(["GB", "2026-11-01", "2026-11-10"], { dayRecords, ukTies }), [
+    ["rule", "during", "2026-11-04", "2026-11-03"],
+  ]);
+});
+
+test("a Portuguese trip can end on the date of its 184th midnight", () => {
+  assert.deepEqual(listExcesses(["PT", "2026-11-01", "2027-05-31"]), [
+    ["rule", "during", "2027-05-03", "2027-05-03"],
+  ]);
+});
+
+test("a corrected plan is evaluated without its old dates", () => {
+  const replacedStay = { countryCode: "ES", firstDate: "2026-11-01", lastDate: "2026-11-03" };
+  const dayRecords = [
+    ...SPANISH_DAYS,
+    ...createDayRecords("ES", "2026-11-01", 3, { source: "planned" }),
+  ];
+  const trip = { countryCode: "ES", firstDate: "2026-12-01", lastDate: "2026-12-03", replacedStay };
+  assert.deepEqual(evaluateTrip({ ...RESIDENCY, dayRecords, trip }).excesses, []);
+});
+
 test("a target country has no excess", () => {
   const limits = [{ ...DEFAULT_LIMIT, countryCode: "ES", isTarget: true }];
   assert.deepEqual(

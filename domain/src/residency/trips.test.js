@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { applyDayWrites } from "./dayRecords.js";
 import { createStayRecords } from "./testRecords.js";
 import { planTrip, planTripRemoval } from "./trips.js";
 
@@ -9,6 +10,15 @@ const UK_RECORDS = createStayRecords("GB", "2026-05-01", "2026-05-10");
 
 function getWrittenCodes(trip, dayRecords) {
   return planTrip({ trip, dayRecords, today }).dayWrites.map((dayWrite) => dayWrite.countryCodes);
+}
+
+function saveTrip(trip, dayRecords) {
+  const { dayWrites } = planTrip({ trip, dayRecords, today });
+  return applyDayWrites({ dayRecords, dayWrites, today }).dayRecords;
+}
+
+function listRoutes(dayRecords) {
+  return dayRecords.map(({ date, countryCodes }) => `${date.slice(5)} ${countryCodes}`);
 }
 
 test("planTrip makes travel days of the first and last date", () => {
@@ -43,6 +53,64 @@ test("planTrip marks dates after today as planned", () => {
     dayWrites.map((dayWrite) => dayWrite.source),
     ["manual", "planned"],
   );
+});
+
+test("planTrip keeps the source of a tracked day that it does not change", () => {
+  const trackedRecords = createStayRecords("ES", "2026-05-03", "2026-05-03", "location");
+  assert.deepEqual(
+    saveTrip(TRIP, trackedRecords).map((record) => record.source),
+    ["manual", "location", "manual"],
+  );
+});
+
+const NEXT_TRIP = { countryCode: "AE", firstDate: "2026-05-04", lastDate: "2026-05-06" };
+
+test("planTrip keeps the country between back-to-back trips as a stopover", () => {
+  assert.deepEqual(getWrittenCodes(NEXT_TRIP, saveTrip(TRIP, UK_RECORDS))[0], ["ES", "GB", "AE"]);
+});
+
+test("planTrip drops the first date's stopover when isDirect", () => {
+  const trip = { ...NEXT_TRIP, isDirect: true };
+  assert.deepEqual(getWrittenCodes(trip, saveTrip(TRIP, UK_RECORDS))[0], ["ES", "AE"]);
+});
+
+test("planTrip drops the last date's stopover when isDirect", () => {
+  const trip = { ...TRIP, isDirect: true };
+  assert.deepEqual(getWrittenCodes(trip, saveTrip(NEXT_TRIP, UK_RECORDS)).at(-1), ["ES", "AE"]);
+});
+
+test("planTrip moves replacedStay to the new dates", () => {
+  const trip = { ...TRIP, firstDate: "2026-05-04", lastDate: "2026-05-05", replacedStay: TRIP };
+  assert.deepEqual(listRoutes(saveTrip(trip, saveTrip(TRIP, []))), ["05-04 ES", "05-05 ES"]);
+});
+
+test("planTrip moves the travel day of an extended replacedStay", () => {
+  const trip = { ...TRIP, lastDate: "2026-05-05", replacedStay: TRIP };
+  const { dayWrites } = planTrip({ trip, dayRecords: saveTrip(TRIP, UK_RECORDS), today });
+  assert.deepEqual(listRoutes(dayWrites), ["05-04 ES", "05-05 ES,GB"]);
+});
+
+test("planTrip removes the country of replacedStay from its travel days", () => {
+  const trip = { ...TRIP, countryCode: "PT", replacedStay: TRIP };
+  assert.deepEqual(getWrittenCodes(trip, saveTrip(TRIP, UK_RECORDS)), [
+    ["GB", "PT"],
+    ["PT"],
+    ["PT", "GB"],
+  ]);
+});
+
+test("planTrip counts the dates that a shortened replacedStay leaves empty", () => {
+  const trip = { ...TRIP, lastDate: "2026-05-03", replacedStay: TRIP };
+  assert.equal(planTrip({ trip, dayRecords: saveTrip(TRIP, []), today }).clearedDayCount, 1);
+});
+
+test("planTrip writes nothing for an unchanged replacedStay", () => {
+  assert.deepEqual(getWrittenCodes({ ...TRIP, replacedStay: TRIP }, saveTrip(TRIP, [])), []);
+});
+
+test("planTrip reports the last midnight of a UK trip that no country follows", () => {
+  const trip = { ...TRIP, countryCode: "GB" };
+  assert.equal(planTrip({ trip, dayRecords: [], today }).isLastMidnightCounted, true);
 });
 
 const INVALID_TRIPS = {

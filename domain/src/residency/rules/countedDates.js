@@ -1,10 +1,10 @@
 import { addDays } from "../../calendar/index.js";
 import { getAreaExemption } from "./exemptions.js";
-import { listRecordDates } from "./presence.js";
+import { getMidnightCountryCode, listRecordDates } from "./presence.js";
 import { listUkDates } from "./unitedKingdom.js";
 
 function isPresentAtMidnight(countryCode, record) {
-  return record.countryCodes.at(-1) === countryCode;
+  return getMidnightCountryCode(record) === countryCode;
 }
 
 /** Returns true when the day began in the country and left it, even if it then returned. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { getStartYear, getYearPeriod } from "../limits.js";
 import { COUNTRY_RULES } from "./countryRules.js";
 import { evaluateRule } from "./evaluateRule.js";
-import { selectRecords } from "./presence.js";
+import { getMidnightCountryCode, selectRecords } from "./presence.js";
 
 export const UK_TIE_NAMES = [
   "hasFamilyTie",
@@ -36,7 +36,7 @@ function hasMostMidnights(records, asOfDate) {
   const { firstDate } = getUkTaxYear(getUkStartYear(asOfDate));
   const midnightCounts = {};
   for (const record of records.filter(({ date }) => date >= firstDate && date <= asOfDate)) {
-    const countryCode = record.countryCodes.at(-1);
+    const countryCode = getMidnightCountryCode(record);
     if (countryCode) midnightCounts[countryCode] = (midnightCounts[countryCode] ?? 0) + 1;
   }
   return midnightCounts.GB === Math.max(...Object.values(midnightCounts));

@@ -3,6 +3,7 @@
 import { getStartYear } from "../limits.js";
 import { COUNTRY_RULES } from "./countryRules.js";
 import { getAreaExemption } from "./exemptions.js";
+import { getMidnightCountryCode } from "./presence.js";
 import { countPriorYears, evaluateFixedYear } from "./taxYearTests.js";
 
 // Indexed by tie count. A leaver was resident in any of the three prior tax years.
@@ -28,9 +29,10 @@ export function listUkDates(records, { taxYear, ukStatus }) {
   const dates = [];
   const exceptionalCountsByYear = {};
   let qualifyingDayCount = 0;
-  for (const [index, { date, countryCodes }] of records.entries()) {
+  for (const [index, record] of records.entries()) {
+    const { date } = record;
     const exemption = getAreaExemption(records, index);
-    if (countryCodes.at(-1) !== "GB") {
+    if (getMidnightCountryCode(record) !== "GB") {
       if (date >= taxYear.firstDate) qualifyingDayCount += 1;
       if (qualifyingDayCount > UNDEEMED_DAY_COUNT && isDeemingApplied(ukStatus)) dates.push(date);
     } else if (exemption === "exceptional") {
