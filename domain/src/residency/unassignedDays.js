@@ -9,12 +9,16 @@ export function countEmptyDates({ dayRecords, firstDate, lastDate }) {
   return Math.max(0, getDayDifference(firstDate, lastDate) + 1) - observedRecords.length;
 }
 
+/** Returns the dates from firstDate to lastDate that have no observed record. */
+export function listEmptyDates({ dayRecords, firstDate, lastDate }) {
+  const recordsByDate = indexByDate(dayRecords);
+  return listDates(firstDate, lastDate).filter((date) => !isObserved(recordsByDate.get(date)));
+}
+
 /** Returns the empty dates from trackingStartDate (null before onboarding) to yesterday. */
 export function listUnassignedDates({ dayRecords, trackingStartDate, today }) {
-  const recordsByDate = indexByDate(dayRecords);
-  return listDates(trackingStartDate ?? today, addDays(today, -1)).filter(
-    (date) => !isObserved(recordsByDate.get(date)),
-  );
+  const firstDate = trackingStartDate ?? today;
+  return listEmptyDates({ dayRecords, firstDate, lastDate: addDays(today, -1) });
 }
 
 /** Returns likely countries for an unassigned date: its plan, then the observed days around it. */

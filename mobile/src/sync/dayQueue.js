@@ -64,6 +64,7 @@ function createUpload(dayWrites) {
 
 /** Resolves once dayWrites are stored on the phone. The upload continues in the background. */
 export async function enqueueDayWrites(dayWrites) {
+  if (dayWrites.length === 0) return;
   await queue.updateItems((uploads) => [...uploads, createUpload(dayWrites)]);
   flushDayQueue();
 }

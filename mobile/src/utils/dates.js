@@ -14,6 +14,10 @@ export function getToday() {
   return getLocalDate(getNowMs());
 }
 
+export function isInCurrentYear(date) {
+  return date.startsWith(getToday().slice(0, 4));
+}
+
 /** Formats a calendar date with a moment pattern, without any time zone conversion. */
 export function formatDate(date, pattern = "D MMM YYYY") {
   return moment.utc(date).format(pattern);
@@ -21,7 +25,7 @@ export function formatDate(date, pattern = "D MMM YYYY") {
 
 /** Formats a calendar date as "7 Oct", with the year when it is not the current one. */
 export function formatShortDate(date) {
-  return formatDate(date, date.startsWith(getToday().slice(0, 4)) ? "D MMM" : "D MMM YYYY");
+  return formatDate(date, isInCurrentYear(date) ? "D MMM" : "D MMM YYYY");
 }
 
 export function formatDateRange(firstDate, lastDate) {

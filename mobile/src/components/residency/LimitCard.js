@@ -1,5 +1,5 @@
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
-import { DEFAULT_LIMIT, getTestName } from "@bideworth/domain/residency";
+import { DEFAULT_LIMIT, formatYearPeriod, getTestName } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/dates";
 import Card from "../ui/Card";
@@ -11,15 +11,40 @@ import LimitBar from "./LimitBar";
 import LimitStatusPill from "./LimitStatusPill";
 import { describeRemainingDays, describeRuleCount } from "./limitText";
 
+function CountComparison({ summary }) {
+  const { t } = useTranslation();
+  const { countryCode, dayCount, maxDays, rule } = summary;
+  return (
+    <>
+      <Inline isSpread>
+        <Pill label={t(summary.isTarget ? "residency.yourTarget" : "residency.yourLimit")} />
+        <Text variant="detail">
+          {t("residency.limitCount", {
+            dayCount,
+            maxDays: t("residency.days", { count: maxDays }),
+            year: formatYearPeriod(summary),
+          })}
+        </Text>
+      </Inline>
+      <Inline isSpread>
+        <Pill label={getTestName(countryCode)} />
+        <Text variant="detail">{describeRuleCount(t, rule)}</Text>
+      </Inline>
+    </>
+  );
+}
+
 export default function LimitCard({ summary, onPress }) {
   const { t } = useTranslation();
-  const { countryCode, plannedDayCount, status, rule } = summary;
-  // The limit's bar can be nearly empty while the test warns.
-  const hasRuleBar = status !== summary.limitStatus && !rule.isLimitUnknown;
+  const { countryCode, status, rule } = summary;
+  const hasOwnTest = Boolean(rule) && !rule.isSameAsLimit;
+  // The heading and the bar show the count from which the days left are derived.
+  const counts = summary.isRuleBinding && !rule.isLimitUnknown ? rule : summary;
   const notes = [
-    summary.yearStart !== DEFAULT_LIMIT.yearStart &&
+    !hasOwnTest &&
+      summary.yearStart !== DEFAULT_LIMIT.yearStart &&
       t("residency.countedFrom", { date: formatDate(summary.firstDate) }),
-    plannedDayCount > 0 && t("residency.daysPlanned", { count: plannedDayCount }),
+    counts.plannedDayCount > 0 && t("residency.daysPlanned", { count: counts.plannedDayCount }),
   ].filter(Boolean);
 
   return (
@@ -28,22 +53,16 @@ export default function LimitCard({ summary, onPress }) {
         emoji={getCountryFlag(countryCode)}
         title={getCountryName(countryCode)}
         detail={describeRemainingDays(t, summary)}
-        counts={summary}
+        counts={counts}
       />
-      <LimitBar {...summary} status={summary.limitStatus} />
+      <LimitBar {...counts} status={status} />
       {(status !== "within" || notes.length > 0) && (
         <Inline isSpread>
           {status !== "within" && <LimitStatusPill status={status} />}
           <Text variant="detail">{notes.join(" · ")}</Text>
         </Inline>
       )}
-      {rule && !rule.isSameAsLimit && (
-        <Inline isSpread>
-          <Pill label={getTestName(countryCode)} />
-          <Text variant="detail">{describeRuleCount(t, rule)}</Text>
-        </Inline>
-      )}
-      {hasRuleBar && <LimitBar {...rule} />}
+      {hasOwnTest && <CountComparison summary={summary} />}
     </Card>
   );
 }

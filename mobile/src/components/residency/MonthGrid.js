@@ -2,7 +2,7 @@ import { getCountryPhrase } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
-import { formatDate, getWeekdayIndex } from "../../utils/dates";
+import { formatDate, getWeekdayIndex, isInCurrentYear } from "../../utils/dates";
 import Card from "../ui/Card";
 import Inline from "../ui/Inline";
 import PeriodSelector from "../ui/PeriodSelector";
@@ -29,7 +29,7 @@ export default function MonthGrid({
     <Card>
       <PeriodSelector
         title={t("residency.country.monthTitle", {
-          month: formatDate(firstDate, "MMMM"),
+          month: formatDate(firstDate, isInCurrentYear(firstDate) ? "MMMM" : "MMMM YYYY"),
           count: dayCount,
         })}
         previous={{

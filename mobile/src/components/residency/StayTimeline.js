@@ -3,12 +3,45 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
 import { formatDateRange } from "../../utils/dates";
+import Button from "../ui/Button";
 import Card from "../ui/Card";
-import ConfirmSheet from "../ui/ConfirmSheet";
 import Row from "../ui/Row";
+import Sheet from "../ui/Sheet";
 import Text from "../ui/Text";
 
-export default function StayTimeline({ stays, onRemoveStay }) {
+function describeStay(t, { sources, dayCount, periodDayCount }) {
+  const details = sources.map((source) => t(`residency.sources.${source}`));
+  if (periodDayCount < dayCount)
+    details.push(t("residency.stays.inPeriod", { count: periodDayCount }));
+  return details.join(" · ");
+}
+
+function StaySheet({ stay, onClose, onEdit, onRemove }) {
+  const { t } = useTranslation();
+
+  function closeAndRun(action) {
+    onClose();
+    action(stay);
+  }
+
+  return (
+    <Sheet
+      disclosure={{ isOpen: true, onClose }}
+      title={formatDateRange(stay.firstDate, stay.lastDate)}
+    >
+      <Text color="textSecondary">{t("residency.stays.removeText", { count: stay.dayCount })}</Text>
+      <Button label={t("residency.stays.edit")} onPress={() => closeAndRun(onEdit)} />
+      <Button
+        label={t("residency.stays.remove")}
+        variant="danger"
+        onPress={() => closeAndRun(onRemove)}
+      />
+      <Button label={t("common.cancel")} variant="outlined" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+export default function StayTimeline({ stays, onEditStay, onRemoveStay }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const [selectedStay, setSelectedStay] = useState(null);
@@ -32,7 +65,7 @@ export default function StayTimeline({ stays, onRemoveStay }) {
           </View>
           <Row
             title={formatDateRange(stay.firstDate, stay.lastDate)}
-            detail={stay.sources.map((source) => t(`residency.sources.${source}`)).join(" · ")}
+            detail={describeStay(t, stay)}
             trailing={<Text variant="amount">{t("residency.days", { count: stay.dayCount })}</Text>}
             style={styles.row}
             onPress={() => setSelectedStay(stay)}
@@ -40,13 +73,11 @@ export default function StayTimeline({ stays, onRemoveStay }) {
         </View>
       ))}
       {selectedStay && (
-        <ConfirmSheet
-          disclosure={{ isOpen: true, onClose: () => setSelectedStay(null) }}
-          title={formatDateRange(selectedStay.firstDate, selectedStay.lastDate)}
-          text={t("residency.stays.removeText", { count: selectedStay.dayCount })}
-          confirmLabel={t("residency.stays.remove")}
-          isDestructive
-          onConfirm={() => onRemoveStay(selectedStay)}
+        <StaySheet
+          stay={selectedStay}
+          onClose={() => setSelectedStay(null)}
+          onEdit={onEditStay}
+          onRemove={onRemoveStay}
         />
       )}
     </Card>

@@ -1,4 +1,3 @@
-import { getYear } from "@bideworth/domain/calendar";
 import { getCountryName } from "@bideworth/domain/countries";
 import {
   getCountryPossessive,
@@ -8,12 +7,12 @@ import {
 } from "@bideworth/domain/residency";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { formatDate, getToday } from "../../utils/dates";
+import { formatDate, isInCurrentYear } from "../../utils/dates";
 import Notice from "../ui/Notice";
 import { describeRemainingDays } from "./limitText";
 
 function formatLongDate(date) {
-  return formatDate(date, getYear(date) === getYear(getToday()) ? "D MMMM" : "D MMMM YYYY");
+  return formatDate(date, isInCurrentYear(date) ? "D MMMM" : "D MMMM YYYY");
 }
 
 function UnknownTiesNotice({ date }) {
@@ -24,7 +23,7 @@ function UnknownTiesNotice({ date }) {
     <Notice
       tone="warning"
       icon="warning"
-      title={t("residency.trip.unknownTies", { date: formatLongDate(date) })}
+      title={t("trips.unknownTies", { date: formatLongDate(date) })}
       links={[{ label: t("residency.ukTies.start"), onPress }]}
     />
   );
@@ -38,11 +37,11 @@ function ExcessNotice({
   const { t } = useTranslation();
   if (kind === "unknownTies") return <UnknownTiesNotice date={date} />;
 
-  const limit = t(`residency.trip.limitNames.${kind}`, {
+  const limit = t(`trips.limitNames.${kind}`, {
     country: getCountryPossessive(countryCode),
     test: getTestName(countryCode),
   });
-  const excessText = t(`residency.trip.excesses.${timing}`, { limit, date: formatLongDate(date) });
+  const excessText = t(`trips.excesses.${timing}`, { limit, date: formatLongDate(date) });
   if (!leaveByDate || !isEarliest)
     return <Notice tone="danger" icon="alert-circle" title={excessText} />;
 
@@ -51,10 +50,8 @@ function ExcessNotice({
     <Notice
       tone="danger"
       icon="alert-circle"
-      title={`${excessText} ${t("residency.trip.leaveBy", leaveBy)}`}
-      links={[
-        { label: t("residency.trip.shorten", leaveBy), onPress: () => onShorten(leaveByDate) },
-      ]}
+      title={`${excessText} ${t("trips.leaveBy", leaveBy)}`}
+      links={[{ label: t("trips.shorten", leaveBy), onPress: () => onShorten(leaveByDate) }]}
     />
   );
 }
@@ -83,14 +80,11 @@ export default function TripOutcome({
     <Notice
       tone={isWarning ? "warning" : "success"}
       icon={isWarning ? "warning" : "checkmark-circle"}
-      title={t("residency.trip.after", {
+      title={t("trips.after", {
         country: getCountryName(summary.countryCode),
         remaining: describeRemainingDays(t, summary),
       })}
-      text={
-        schengenDayCount !== null &&
-        t("residency.trip.schengenAfter", { dayCount: schengenDayCount })
-      }
+      text={schengenDayCount !== null && t("trips.schengenAfter", { dayCount: schengenDayCount })}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { getTestName, UK_LOWEST_MAX_DAYS } from "@bideworth/domain/residency";
+import { formatYearPeriod, getTestName, UK_LOWEST_MAX_DAYS } from "@bideworth/domain/residency";
 import { formatShortDate, getToday } from "../../utils/dates";
 
 /** Returns "18 days left", "3 days over" or the like for a country's summary. */
@@ -21,8 +21,10 @@ export function describeRemainingDays(t, summary) {
       : t("residency.daysOver", { count: summary.excessDayCount });
   }
   if (count === null) return t("residency.rule.lowestLimit", { maxDays: UK_LOWEST_MAX_DAYS });
-  if (!isRuleBinding) return t("residency.daysLeft", { count });
-  return t("residency.rule.left", { days: formatRuleDays(count), test });
+  const { lastDate } = isRuleBinding ? rule.taxYear : summary;
+  const context = lastDate < getToday() ? "ended" : undefined;
+  if (!isRuleBinding) return t("residency.daysLeft", { count, context });
+  return t("residency.rule.left", { days: formatRuleDays(count), test, context });
 }
 
 function getCountTextKey(rule) {
@@ -40,6 +42,8 @@ export function describeRuleCount(t, rule) {
   const countsMidnights = rule.dayType === "midnight" && !rule.isDeemingApplied;
   const unitKey = countsMidnights ? "residency.midnights" : "residency.days";
   const countText = t(`residency.rule.counts.${getCountTextKey(rule)}`, {
+    context: rule.taxYear.lastDate < getToday() ? "ended" : undefined,
+    taxYear: formatYearPeriod(rule.taxYear),
     dayCount: rule.dayCount,
     days: t(unitKey, { count: rule.dayCount }),
     maxDays: t(unitKey, { count: rule.maxDays }),

@@ -2,11 +2,20 @@ import { evaluateTrip, planTrip } from "@bideworth/domain/residency";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { enqueueDayWrites } from "../../sync/dayQueue";
+import { formatDateRange } from "../../utils/dates";
 import { getErrorText } from "../../utils/errorText";
 import { listRecentCountryCodes } from "../../utils/recentCountries";
 import { showSuccessToast } from "../../utils/toasts";
+import useAction from "../useAction";
 import useStepFlow from "../useStepFlow";
 import useResidencyData from "./useResidencyData";
+
+const STEPS = [
+  { id: "countryCode", isAnswered: (trip) => trip.countryCode },
+  { id: "firstDate", isAnswered: (trip) => trip.firstDate },
+  { id: "lastDate", isAnswered: (trip) => trip.lastDate && trip.lastDate >= trip.firstDate },
+  { id: "review" },
+];
 
 /** `evaluation` is null for a trip that has ended. */
 function previewTrip(residency, trip) {
@@ -19,25 +28,31 @@ function previewTrip(residency, trip) {
   }
 }
 
-export default function useAddTrip({ countryCode = null } = {}) {
+/** Adds a trip, starting from countryCode and firstDate if given, or corrects replacedStay. */
+export default function useAddTrip({ countryCode, firstDate, replacedStay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const resource = useResidencyData();
   const residency = resource.data;
 
+  async function saveTrip(trip) {
+    await enqueueDayWrites(planTrip({ ...residency, trip }).dayWrites);
+    const dates = formatDateRange(trip.firstDate, trip.lastDate);
+    showSuccessToast(t("trips.saved", { dates }));
+  }
+
   const flow = useStepFlow({
-    steps: [
-      { id: "countryCode", isAnswered: (trip) => trip.countryCode },
-      { id: "firstDate", isAnswered: (trip) => trip.firstDate },
-      { id: "lastDate", isAnswered: (trip) => trip.lastDate && trip.lastDate >= trip.firstDate },
-      { id: "review" },
-    ],
-    initialAnswers: { countryCode, firstDate: null, lastDate: null },
+    steps: STEPS,
+    initialAnswers: { countryCode, firstDate, ...replacedStay, replacedStay, isDirect: false },
     async onFinish(trip) {
-      await enqueueDayWrites(planTrip({ ...residency, trip }).dayWrites);
-      showSuccessToast(t("residency.trip.saved"));
+      await saveTrip(trip);
       navigation.goBack();
     },
+  });
+
+  const saveAndAddNextAction = useAction(async () => {
+    await saveTrip(flow.answers);
+    navigation.replace("AddTrip", { firstDate: flow.answers.lastDate });
   });
 
   const preview = residency && flow.isLastStep ? previewTrip(residency, flow.answers) : undefined;
@@ -45,6 +60,7 @@ export default function useAddTrip({ countryCode = null } = {}) {
   return {
     flow: flow.isLastStep ? { ...flow, canContinue: Boolean(preview?.dayWrites) } : flow,
     previewResource: { ...resource, data: preview },
-    recentCountryCodes: listRecentCountryCodes(residency?.dayRecords),
+    suggestedCodes: [...listRecentCountryCodes(residency?.dayRecords), residency?.taxResidence],
+    saveAndAddNextAction,
   };
 }

@@ -1,4 +1,4 @@
-import { addDays, listDates } from "@bideworth/domain/calendar";
+import { addDays, clampDate, getDayDifference, listDates } from "@bideworth/domain/calendar";
 import {
   classifyDay,
   indexByDate,
@@ -12,13 +12,17 @@ import { getMonthStart } from "../../utils/dates";
 import useAction from "../useAction";
 import useResidencyData from "./useResidencyData";
 
+function countDaysInPeriod({ firstDate, lastDate }, period) {
+  return getDayDifference(clampDate(firstDate, period), clampDate(lastDate, period)) + 1;
+}
+
 function buildDetail(residency, { countryCode, year }) {
   const summary = summarizeCountry({ ...residency, countryCode, year });
   const stays = listStays({ ...residency, countryCode })
     .filter((stay) => stay.lastDate >= summary.firstDate && stay.firstDate <= summary.lastDate)
+    .map((stay) => ({ ...stay, periodDayCount: countDaysInPeriod(stay, summary) }))
     .reverse();
-  // The middle of the three dates is today, clamped to the period.
-  const [, initialDate] = [summary.firstDate, residency.today, summary.lastDate].sort();
+  const initialDate = clampDate(residency.today, summary);
   return { summary, stays, initialDate, recordsByDate: indexByDate(residency.dayRecords) };
 }
 

@@ -80,8 +80,7 @@ export default function useDayEditor({ date }) {
     if ("note" in changes || "documentId" in changes) {
       await saveDayDetails(date, { note: note?.trim() || null, documentId });
     }
-    const dayWrites = listDayWrites();
-    if (dayWrites.length > 0) await enqueueDayWrites(dayWrites);
+    await enqueueDayWrites(listDayWrites());
     navigation.goBack();
   });
 

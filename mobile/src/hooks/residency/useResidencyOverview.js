@@ -1,7 +1,8 @@
-import { addDays, getYear } from "@bideworth/domain/calendar";
+import { getYear } from "@bideworth/domain/calendar";
 import {
-  countEmptyDates,
+  getYearPeriod,
   isWarningStatus,
+  listEmptyDates,
   listUnassignedDates,
   MAX_YEARS_AHEAD,
   MAX_YEARS_BACK,
@@ -24,19 +25,22 @@ function moveWarningsFirst(summaries) {
   ];
 }
 
+/** Returns the empty dates of `year` from before the member joined. */
+function listEarlierEmptyDates({ dayRecords, trackingStartDate }, year) {
+  return listEmptyDates({ dayRecords, ...getYearPeriod("01-01", year) }).filter(
+    (date) => date < trackingStartDate,
+  );
+}
+
 function buildOverview(residency, year) {
-  const { dayRecords, trackingStartDate, today } = residency;
   const summaries = moveWarningsFirst(summarizeCountries({ ...residency, year }));
   return {
     summaries,
     unansweredUkRule: summaries.find(needsUkTies)?.rule,
     schengenSummary: residency.isSchengenShown ? summarizeSchengen({ ...residency, year }) : null,
     unassignedDayCount: listUnassignedDates(residency).length,
-    earlierEmptyDayCount: countEmptyDates({
-      dayRecords,
-      firstDate: `${getYear(today)}-01-01`,
-      lastDate: addDays(trackingStartDate, -1),
-    }),
+    earlierEmptyDates: listEarlierEmptyDates(residency, year),
+    isNewYear: residency.today.startsWith(`${year}-01`),
   };
 }
 
@@ -52,10 +56,12 @@ export default function useResidencyOverview() {
   return {
     resource: { ...resource, data: overview },
     year,
+    visibleDate: year === currentYear ? getToday() : `${year}-01-01`,
     shiftYear: (yearCount) => setYear(year + yearCount),
     hasPreviousYear: year > currentYear - MAX_YEARS_BACK,
     hasNextYear: year < currentYear + MAX_YEARS_AHEAD,
-    earlierDaysNotice: useDismissibleNotice("earlierDays"),
+    earlierDaysNotice: useDismissibleNotice(`earlierDays:${year}`),
+    newYearNotice: useDismissibleNotice(`newYear:${year}`),
     ukTiesNotice: useDismissibleNotice(`ukTies:${overview?.unansweredUkRule?.firstDate}`),
   };
 }

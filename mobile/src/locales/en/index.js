@@ -15,6 +15,7 @@ import security from "./security.json";
 import settings from "./settings.json";
 import sharing from "./sharing.json";
 import statements from "./statements.json";
+import trips from "./trips.json";
 import vault from "./vault.json";
 
 const AREAS = {
@@ -35,6 +36,7 @@ const AREAS = {
   settings,
   sharing,
   statements,
+  trips,
   vault,
 };
 

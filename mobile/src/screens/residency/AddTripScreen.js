@@ -5,8 +5,8 @@ import ResourceView from "../../components/ui/ResourceView";
 import StepFlow from "../../components/ui/StepFlow";
 import useAddTrip from "../../hooks/residency/useAddTrip";
 
-export default function AddTripScreen({ route }) {
-  const { flow, previewResource, recentCountryCodes } = useAddTrip(route.params);
+export default function AddTripScreen({ route: { params = {} } }) {
+  const { flow, previewResource, suggestedCodes, saveAndAddNextAction } = useAddTrip(params);
   const { answers: trip, updateAnswers } = flow;
 
   const views = {
@@ -15,7 +15,7 @@ export default function AddTripScreen({ route }) {
       content: (
         <CountryList
           selectedValues={[trip.countryCode]}
-          suggestedValues={recentCountryCodes}
+          suggestedValues={suggestedCodes}
           onSelect={(countryCode) => updateAnswers({ countryCode })}
         />
       ),
@@ -25,6 +25,7 @@ export default function AddTripScreen({ route }) {
       content: (
         <DateCalendar
           date={trip.firstDate}
+          initialDate={params.visibleDate}
           onChange={(firstDate) => updateAnswers({ firstDate })}
         />
       ),
@@ -48,7 +49,8 @@ export default function AddTripScreen({ route }) {
               trip={trip}
               preview={preview}
               onEdit={flow.editStep}
-              onShorten={(lastDate) => updateAnswers({ lastDate })}
+              onChange={updateAnswers}
+              saveAndAddNextAction={saveAndAddNextAction}
             />
           )}
         </ResourceView>
@@ -56,5 +58,6 @@ export default function AddTripScreen({ route }) {
     },
   };
 
-  return <StepFlow flow={flow} views={views} textKey="residency.trip" />;
+  const textValues = { context: params.replacedStay && "edit" };
+  return <StepFlow flow={flow} views={views} textKey="trips" textValues={textValues} />;
 }

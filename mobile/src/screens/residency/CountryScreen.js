@@ -15,6 +15,8 @@ export default function CountryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { countryCode } = route.params;
   const { resource, shiftMonth, removeStay } = useCountryDetail(route.params);
+  const editStay = ({ firstDate, lastDate }) =>
+    navigation.navigate("AddTrip", { replacedStay: { countryCode, firstDate, lastDate } });
 
   return (
     <Screen
@@ -43,11 +45,12 @@ export default function CountryScreen({ navigation, route }) {
             <SectionTitle
               title={t("residency.stays.title")}
               link={{
-                label: t("residency.trip.title"),
-                onPress: () => navigation.navigate("AddTrip", { countryCode }),
+                label: t("trips.title"),
+                onPress: () =>
+                  navigation.navigate("AddTrip", { countryCode, visibleDate: month.days[0].date }),
               }}
             />
-            <StayTimeline stays={stays} onRemoveStay={removeStay} />
+            <StayTimeline stays={stays} onEditStay={editStay} onRemoveStay={removeStay} />
           </>
         )}
       </ResourceView>

@@ -13,21 +13,24 @@ import SectionTitle from "../../components/ui/SectionTitle";
 import StateMessage from "../../components/ui/StateMessage";
 import Text from "../../components/ui/Text";
 import useResidencyOverview from "../../hooks/residency/useResidencyOverview";
+import { formatShortDate } from "../../utils/dates";
 
 export default function ResidencyScreen({ navigation }) {
   const { t } = useTranslation();
   const {
     resource,
     year,
+    visibleDate,
     shiftYear,
     hasPreviousYear,
     hasNextYear,
     earlierDaysNotice,
+    newYearNotice,
     ukTiesNotice,
   } = useResidencyOverview();
   const addTripLink = {
-    label: t("residency.trip.title"),
-    onPress: () => navigation.navigate("AddTrip"),
+    label: t("trips.title"),
+    onPress: () => navigation.navigate("AddTrip", { visibleDate }),
   };
 
   return (
@@ -58,7 +61,8 @@ export default function ResidencyScreen({ navigation }) {
           unansweredUkRule,
           schengenSummary,
           unassignedDayCount,
-          earlierEmptyDayCount,
+          earlierEmptyDates,
+          isNewYear,
         }) => (
           <>
             <TrackingNotices />
@@ -98,12 +102,32 @@ export default function ResidencyScreen({ navigation }) {
             {summaries.some((summary) => summary.hasTravelDays) && (
               <Text variant="detail">{t("residency.travelDayNote")}</Text>
             )}
-            {earlierEmptyDayCount > 0 && earlierDaysNotice.isVisible && (
+            {isNewYear && newYearNotice.isVisible && (
               <Notice
-                title={t("residency.earlierDays.title", { count: earlierEmptyDayCount })}
-                text={t("residency.earlierDays.text")}
+                icon="time"
+                title={t("residency.newYear.title", { year: year - 1 })}
+                text={t("residency.newYear.text")}
                 links={[
-                  addTripLink,
+                  {
+                    label: t("residency.newYear.link", { year: year - 1 }),
+                    onPress: () => shiftYear(-1),
+                  },
+                ]}
+                onDismiss={newYearNotice.dismissNotice}
+              />
+            )}
+            {earlierEmptyDates.length > 0 && earlierDaysNotice.isVisible && (
+              <Notice
+                title={t("residency.earlierDays.title", { count: earlierEmptyDates.length, year })}
+                text={t("residency.earlierDays.text", {
+                  date: formatShortDate(earlierEmptyDates[0]),
+                })}
+                links={[
+                  {
+                    ...addTripLink,
+                    onPress: () =>
+                      navigation.navigate("AddTrip", { visibleDate: earlierEmptyDates[0] }),
+                  },
                   {
                     label: t("residency.earlierDays.importPhotos"),
                     onPress: () => navigation.navigate("PhotoImport"),
