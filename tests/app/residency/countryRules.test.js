@@ -26,7 +26,7 @@ function reviewSpanishTrip() {
 test("14 UK nights warn, with no days left, until the ties are given", async () => {
   await openResidency(UK_STAY);
   expect(await screen.findByRole("button", { name: /United Kingdom/ })).toHaveTextContent(
-    /Limit can be as low as 15 nights.*Near limit/,
+    /Limit can be as low as 15 nights14 nights.*Near limit/,
   );
 });
 

@@ -20,7 +20,7 @@ async function addTripToMalta() {
   await pickCountry("Malta");
   for (const buttonName of ["Continue", "2", "Continue", "5", "Continue", "Save trip"])
     await pressButton(buttonName);
-  await screen.findByText("Trip saved.");
+  await screen.findByText("Trip saved: 2 – 5 Oct.");
 }
 
 test("Home opens from cache after an offline relaunch", async () => {

@@ -79,3 +79,28 @@ export async function captureUkTies({
   await pressButton(/^United Kingdom/);
   await captureScreen("country-uk");
 }
+
+export async function captureTrips({
+  server,
+  captureScreen,
+  logIn,
+  openTab,
+  pickCountry,
+  pressButton,
+}) {
+  const member = await server.createMember();
+  await uploadStay(member, "VC", listDates("2025-12-20", "2026-10-10"));
+  await logIn(member);
+  await openTab("Residency");
+  await pressButton("Add a trip");
+  await pickCountry("Bosnia and Herzegovina");
+  for (const buttonName of ["Continue", /^2 /, "Continue", /^5 /, "Continue", /^Save and add/])
+    await pressButton(buttonName);
+  await pickCountry("United Kingdom");
+  await pressButton("Continue");
+  await captureScreen("trip-first-day");
+  for (const buttonName of ["Continue", /^8 /, "Continue"]) await pressButton(buttonName);
+  await captureScreen("trip-stopover");
+  for (const buttonName of ["Save trip", /Vincent/, /^20 Dec 2025/]) await pressButton(buttonName);
+  await captureScreen("stay");
+}

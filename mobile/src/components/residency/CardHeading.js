@@ -8,7 +8,6 @@ export default function CardHeading({ counts, ...rowProps }) {
   const { t } = useTranslation();
   return (
     <Row
-      {...rowProps}
       style={styles.heading}
       trailing={
         counts && (
@@ -18,6 +17,7 @@ export default function CardHeading({ counts, ...rowProps }) {
           </Text>
         )
       }
+      {...rowProps}
     />
   );
 }

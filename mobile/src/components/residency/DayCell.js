@@ -8,7 +8,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { getDayAppearance } from "./dayAppearance";
 
-export default function DayCell({ day: { date, dayRecord, kind, isToday }, style, onPress }) {
+export default function DayCell({ day: { date, dayRecord, kind, isToday }, onPress }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const appearance = getDayAppearance(kind, colors);
@@ -20,7 +20,7 @@ export default function DayCell({ day: { date, dayRecord, kind, isToday }, style
   return (
     <Touchable
       aria-label={[formatDate(date, "D MMMM"), ...descriptions].join(", ")}
-      style={[styles.target, style]}
+      style={styles.target}
       onPress={onPress}
     >
       <View

@@ -40,6 +40,12 @@ export default function LimitCard({ summary, onPress }) {
   const hasOwnTest = Boolean(rule) && !rule.isSameAsLimit;
   // The heading and the bar show the count from which the days left are derived.
   const counts = summary.isRuleBinding && !rule.isLimitUnknown ? rule : summary;
+  const isTiesWarning = Boolean(rule?.isLimitUnknown) && status !== summary.limitStatus;
+  const headingProps = {
+    emoji: getCountryFlag(countryCode),
+    title: getCountryName(countryCode),
+    detail: describeRemainingDays(t, summary),
+  };
   const notes = [
     !hasOwnTest &&
       summary.yearStart !== DEFAULT_LIMIT.yearStart &&
@@ -49,13 +55,17 @@ export default function LimitCard({ summary, onPress }) {
 
   return (
     <Card onPress={onPress}>
-      <CardHeading
-        emoji={getCountryFlag(countryCode)}
-        title={getCountryName(countryCode)}
-        detail={describeRemainingDays(t, summary)}
-        counts={counts}
-      />
-      <LimitBar {...counts} status={status} />
+      {isTiesWarning ? (
+        <CardHeading
+          {...headingProps}
+          trailing={<Text variant="amount">{t("residency.nights", { count: rule.dayCount })}</Text>}
+        />
+      ) : (
+        <>
+          <CardHeading {...headingProps} counts={counts} />
+          <LimitBar {...counts} status={status} />
+        </>
+      )}
       {(status !== "within" || notes.length > 0) && (
         <Inline isSpread>
           {status !== "within" && <LimitStatusPill status={status} />}

@@ -2,7 +2,8 @@ import { getCountryPhrase } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
-import { formatDate, getWeekdayIndex, isInCurrentYear } from "../../utils/dates";
+import { formatDate, isInCurrentYear } from "../../utils/dates";
+import CalendarGrid from "../ui/CalendarGrid";
 import Card from "../ui/Card";
 import Inline from "../ui/Inline";
 import PeriodSelector from "../ui/PeriodSelector";
@@ -10,8 +11,6 @@ import Text from "../ui/Text";
 import { getDayAppearance } from "./dayAppearance";
 import DayCell from "./DayCell";
 
-// Slightly under a seventh, so that rounding never wraps the last column.
-const COLUMN_WIDTH_PERCENT = 14.28;
 const LEGEND_KINDS = ["present", "travel", "planned", "unassigned"];
 
 export default function MonthGrid({
@@ -33,32 +32,20 @@ export default function MonthGrid({
           count: dayCount,
         })}
         previous={{
-          label: t("residency.country.previousMonth"),
+          label: t("common.calendar.previous.month"),
           disabled: !hasPrevious,
           onPress: () => onShiftMonth(-1),
         }}
         next={{
-          label: t("residency.country.nextMonth"),
+          label: t("common.calendar.next.month"),
           disabled: !hasNext,
           onPress: () => onShiftMonth(1),
         }}
       />
-      <View style={styles.grid}>
-        {[...t("residency.country.weekdayInitials")].map((initial, index) => (
-          <Text key={index} aria-hidden variant="detail" isCentered style={styles.column}>
-            {initial}
-          </Text>
-        ))}
-        <View style={{ width: `${getWeekdayIndex(firstDate) * COLUMN_WIDTH_PERCENT}%` }} />
-        {days.map((day) => (
-          <DayCell
-            key={day.date}
-            day={day}
-            style={styles.column}
-            onPress={() => onSelectDate(day.date)}
-          />
-        ))}
-      </View>
+      <CalendarGrid
+        days={days}
+        renderDay={(day) => <DayCell day={day} onPress={() => onSelectDate(day.date)} />}
+      />
       <Inline>
         {LEGEND_KINDS.map((kind) => (
           <View key={kind} style={styles.legendItem}>
@@ -74,8 +61,6 @@ export default function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -4 },
-  column: { width: `${COLUMN_WIDTH_PERCENT}%` },
   legendItem: { flexDirection: "row", alignItems: "center", gap: 4, marginRight: 4 },
   swatch: { width: 12, height: 12, borderRadius: 4 },
 });

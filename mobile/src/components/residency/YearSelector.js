@@ -9,12 +9,12 @@ export default function YearSelector({ title, hasPreviousYear, hasNextYear, onSh
       <PeriodSelector
         title={title}
         previous={{
-          label: t("residency.previousYear"),
+          label: t("common.calendar.previous.year"),
           disabled: !hasPreviousYear,
           onPress: () => onShiftYear(-1),
         }}
         next={{
-          label: t("residency.nextYear"),
+          label: t("common.calendar.next.year"),
           disabled: !hasNextYear,
           onPress: () => onShiftYear(1),
         }}

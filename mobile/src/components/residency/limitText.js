@@ -20,6 +20,9 @@ export function describeRemainingDays(t, summary) {
       ? t("residency.rule.isMet", { test })
       : t("residency.daysOver", { count: summary.excessDayCount });
   }
+  if (rule?.firstMetDate && rule.taxYear.lastDate < getToday()) {
+    return t("residency.rule.wasMet", { test });
+  }
   if (count === null) return t("residency.rule.lowestLimit", { maxDays: UK_LOWEST_MAX_DAYS });
   const { lastDate } = isRuleBinding ? rule.taxYear : summary;
   const context = lastDate < getToday() ? "ended" : undefined;

@@ -28,8 +28,8 @@ function previewTrip(residency, trip) {
   }
 }
 
-/** Adds a trip, starting from countryCode and firstDate if given, or corrects replacedStay. */
-export default function useAddTrip({ countryCode, firstDate, replacedStay }) {
+/** Adds a trip, starting from the fields that are given, or corrects replacedStay. */
+export default function useAddTrip({ countryCode, firstDate, lastDate, replacedStay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const resource = useResidencyData();
@@ -43,7 +43,14 @@ export default function useAddTrip({ countryCode, firstDate, replacedStay }) {
 
   const flow = useStepFlow({
     steps: STEPS,
-    initialAnswers: { countryCode, firstDate, ...replacedStay, replacedStay, isDirect: false },
+    initialAnswers: {
+      countryCode,
+      firstDate,
+      lastDate,
+      ...replacedStay,
+      replacedStay,
+      isDirect: false,
+    },
     async onFinish(trip) {
       await saveTrip(trip);
       navigation.goBack();

@@ -12,7 +12,7 @@ import { getMonthStart } from "../../utils/dates";
 import useAction from "../useAction";
 import useResidencyData from "./useResidencyData";
 
-function countDaysInPeriod({ firstDate, lastDate }, period) {
+function countStayDays({ firstDate, lastDate }, period) {
   return getDayDifference(clampDate(firstDate, period), clampDate(lastDate, period)) + 1;
 }
 
@@ -20,7 +20,7 @@ function buildDetail(residency, { countryCode, year }) {
   const summary = summarizeCountry({ ...residency, countryCode, year });
   const stays = listStays({ ...residency, countryCode })
     .filter((stay) => stay.lastDate >= summary.firstDate && stay.firstDate <= summary.lastDate)
-    .map((stay) => ({ ...stay, periodDayCount: countDaysInPeriod(stay, summary) }))
+    .map((stay) => ({ ...stay, periodDayCount: countStayDays(stay, summary) }))
     .reverse();
   const initialDate = clampDate(residency.today, summary);
   return { summary, stays, initialDate, recordsByDate: indexByDate(residency.dayRecords) };
