@@ -57,7 +57,7 @@ export async function captureFirstUse({
   await captureScreen("attachment");
   await fillField("Ask a question", "How much did I spend on groceries?");
   await pressButton("Send");
-  await waitForText(/didn’t count as a question/);
+  await waitForText(/No question used/);
   await captureScreen("declined");
 }
 

@@ -22,9 +22,9 @@ const PAYMENT_NOUN_PATTERN =
 const PURCHASE_NOUN_PATTERN = /(?<=\S) (subscriptions?|membership|flights|tickets|supermarket)$/;
 const ACCOUNT_PATTERN = /\b(cards?|account|business)\b/;
 // Ordinary words in names such as "Just Eat" and "New Look", or after "on", as in "on bills".
-const NAME_PREFIXES = splitWords("just go");
+const NAME_PREFIXES = splitWords("go just little pull yo");
 const NAME_SUFFIXES = splitWords("buy look shop");
-const OBJECT_WORDS = splitWords("bills charges expenses go me purchases");
+const OBJECT_WORDS = splitWords("bills charges expenses go me purchases total");
 const NAME_CONNECTORS = splitWords("a and for of the s");
 
 function asksAboutToday({ text, period, today }) {

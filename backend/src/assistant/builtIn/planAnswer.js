@@ -1,6 +1,6 @@
 // step: { typedText, name, arguments, refineResult? } runs a tool.
 // step: { typedText, declineText, searchesGuide? } declines, unless the tax guide has a match.
-import { listTopicWords } from "./conditions.js";
+import { hasCountry, listTopicWords } from "./conditions.js";
 import { createDecline, declineUnknownWords, findRefusal } from "./declines.js";
 import { findIntent, findToolIntent } from "./intents.js";
 import { QUALIFIER_PATTERN } from "./vocabulary.js";
@@ -26,6 +26,12 @@ function isFragment(question, hasFollowUpMarker) {
   );
 }
 
+/** Returns true for "what if I stay until May?", but not once the question names its own country. */
+function refersToPreviousCall(question) {
+  if (/\buntil\b/.test(question.text)) return !hasCountry(question);
+  return /\b(there|them|what if)\b/.test(question.text);
+}
+
 function planClause(typedText, { previousCall, ...context }) {
   const refusal = findRefusal(typedText);
   if (refusal) return [refusal];
@@ -42,7 +48,7 @@ function planClause(typedText, { previousCall, ...context }) {
 
   const isFollowUp =
     intent.toolName === previousCall?.name &&
-    (repeatsIntent || hasFollowUpMarker || /\b(there|them|what if|until)\b/.test(text));
+    (repeatsIntent || hasFollowUpMarker || refersToPreviousCall(question));
   const steps = intent.plan({
     ...question,
     previousArguments: isFollowUp ? previousCall.arguments : {},

@@ -24,7 +24,7 @@ const PERMISSION_PATTERN =
 const ALLOWANCE_PATTERN =
   /\b((can|could|may) (i|we)|(i|we) (can|could)|able|going|left|remain\w*|more|allow\w*|available|limits?|resident|do i have|have i got)\b/;
 const OWN_DAYS_PATTERN = /\b(i|ive|my|we|countries|country|counts?|used)\b/;
-const ALL_COUNTRIES_PATTERN = /\b(countries|country|where)\b/;
+const ALL_COUNTRIES_PATTERN = /\b(countries|country|where|anywhere|counts|limits)\b/;
 
 /** Reads the period and countries of text, and lists the words that `vocabulary` leaves unexplained. */
 function readSlots(text, vocabulary, periodOptions) {
@@ -175,15 +175,15 @@ export function planSchengenAllowance({ text, today }) {
 
 export function planResidencyRule({ text, today, previousCountryCode }) {
   const { countryCodes, unknownWords } = readSlots(text, RULE_WORDS, { today });
+  const hasGuideNote = searchTaxGuide(text).length > 0;
   // The rule has none of the member's figures, so only a closer guide note could answer better.
-  const asksForRule =
-    /\btax residen/.test(text) && countryCodes.length > 0 && searchTaxGuide(text).length === 0;
+  const asksForRule = /\btax residen/.test(text) && countryCodes.length > 0 && !hasGuideNote;
   if (unknownWords.length > 0 && !asksForRule) return declineUnknownWords(unknownWords);
   if (countryCodes.length > 0)
     return countryCodes.map((countryCode) => ({ arguments: { countryCode } }));
   if (/\b(statutory|srt)\b/.test(text)) return { arguments: { countryCode: "GB" } };
   if (/\bsubstantial presence\b/.test(text)) return { arguments: { countryCode: "US" } };
-  if (previousCountryCode && !/\b183\b/.test(text))
+  if (previousCountryCode && !hasGuideNote)
     return { arguments: { countryCode: previousCountryCode } };
   return createDecline("Name the country, such as “How does Spain count days?”", {
     searchesGuide: true,

@@ -4,98 +4,107 @@ export function splitWords(text) {
 
 /** Words that never change which figure a question asks for. */
 export const FILLER_WORDS = new Set(
-  splitWords(`a about actually again all already also altogether am amount an and any anything
-    approximately are as assistant at be been bideworth but by calculate can check could current
-    currently display do does did doing done exactly far figure find for from get give got had has
-    have hello hey hi how i id if im in info is it its ive just kindly know latest let like list look
-    looking looks many me mine moment much my need now number of oh ok okay on or out overall overview
-    please quick quickly question really remind right roughly s see show so stand status still sum summary
-    summarise summarize tell thank thanks that the then there these this those to total u up us want was we were our
-    what whether which with wonder wondering yet you being having does able available
-    around basically curious currently entire got gotta help honestly maybe precisely recorded say
-    some something sure think understand update well would your
-    accountant advise appreciate complete exact needs snapshot thoughts wants ask asking bit bother confirm dear erm er excuse fetch greetings guess
-    heya hiya hmm idea indicate inform information interested kind little madam mind nervous
-    possible provide pull reckon rough sir sorry uh um umm view wanted wish worried yeah yes yo`),
+  splitWords(`
+    a able about accountant actually advise again all already also altogether am amount an and
+    any anything appreciate approximately are around as ask asking assistant at available
+    basically be been being bideworth bit bother but by calculate can check complete confirm
+    could curious current currently dear did display do does doing done entire er erm exact
+    exactly excuse fetch figure find for from get give got gotta greetings guess had has have
+    having hello help hey heya hi hiya hmm honestly how i id idea if im in indicate info inform
+    information interested is it its ive just kind kindly know latest let like list little look
+    looking looks madam many maybe me mind mine moment much my need needs nervous now number of
+    oh ok okay on or our out overall overview please possible precisely provide pull question
+    quick quickly really reckon recorded remind right rough roughly s say see show sir snapshot
+    so some something sorry stand status still sum summarise summarize summary sure tell thank
+    thanks that the then there these think this those thoughts to total u uh um umm understand
+    up update us view want wanted wants was we well were what whether which wish with wonder
+    wondering worried would yeah yes yet yo you your`),
 );
 
 // Each list holds the further words that one intent can safely ignore.
-export const NET_WORTH_WORDS =
-  splitWords(`net worth wealth wealthy rich assets debts liabilities minus money
-  everything own add adds added together combined across accounts value financial position finances grand come comes
-  whole entire picture bottom line together counting including big headline fortune capital
-  situation state financially millionaire stack possess tot totals`);
-export const BALANCE_WORDS =
-  splitWords(`balance balances account accounts money funds left available hold held
-  holding sitting worth value valued each every across outstanding remaining breakdown where big keep
-  pay off size them most biggest largest highest lowest saldo banks contain contains
-  stashed sat inside linked connected different various individual separately standing`);
-export const CHARGE_WORDS =
-  splitWords(`unexpected unusual suspicious strange weird odd dodgy surprise
-  surprising unknown unfamiliar unrecognised unrecognized flagged fraud fraudulent charge charged
-  charges overcharged payment payments transaction transactions activity spending subscription
-  subscriptions bills price prices gone go went increase increased increases rise rises new recent
-  recently lately card cards account accounts should review worry aware dont recognise recognize
-  something unexpectedly spot spotted noticed seen free trial trials ended expect didnt more expensive
-  fishy sketchy shady funny wrong off going anyone they shouldnt scam scammed billed hike hikes ordinary
-  being sneaky hidden fees bank statement twice double duplicate duplicated fee taken detect detected found popped
-  happening happened alerts anomalies irregular errors mistakes notice unauthorised unauthorized coming money`);
-export const SPENDING_WORDS =
-  splitWords(`spend spends spent spending pay paid paying payment payments cost
-  costs charge charged charges expenses expenditure outgoings purchases transactions bill bills money
-  go goes gone went where during over across accounts ever time times often blow blown loads lot feel blew drop dropped
-  add billed taken took take given gave shop shopped buy bought stuff worth splash splashed sent send most
-  waste wasted burn burned fork forked tot totting adding totals outgoing outflow outlay expense
-  purchase purchased transaction order orders ordered ride rides handed debited costing
-  damage breakdown everything`);
+export const NET_WORTH_WORDS = splitWords(`
+    accounts across add added adds assets big bottom capital combined come comes counting debts
+    everything finances financial financially fortune grand headline including liabilities line
+    millionaire minus money net own picture position possess rich situation stack state together
+    tot totals value wealth wealthy whole worth`);
+export const BALANCE_WORDS = splitWords(`
+    account accounts across balance balances banks big biggest breakdown connected contain
+    contains different each every funds held highest hold holding individual inside keep largest
+    left linked lowest money most off outstanding pay remaining saldo sat separately sitting
+    size standing stashed them value valued various where worth`);
+export const CHARGE_WORDS = splitWords(`
+    account accounts activity alerts anomalies anyone aware bank billed bills card cards charge
+    charged charges coming detect detected didnt dodgy dont double duplicate duplicated ended
+    errors expect expensive fee fees fishy flagged found fraud fraudulent free funny go going
+    gone happened happening hidden hike hikes increase increased increases irregular lately
+    mistakes money more new notice noticed odd off ordinary overcharged payment payments popped
+    price prices recent recently recognise recognize review rise rises scam scammed seen shady
+    should shouldnt sketchy sneaky spending spot spotted statement strange subscription
+    subscriptions surprise surprising suspicious taken they transaction transactions trial
+    trials twice unauthorised unauthorized unexpected unexpectedly unfamiliar unknown
+    unrecognised unrecognized unusual weird went worry wrong`);
+export const SPENDING_WORDS = splitWords(`
+    accounts across add adding bill billed bills blew blow blown bought breakdown burn burned
+    buy charge charged charges cost costing costs damage debited drop dropped during ever
+    everything expenditure expense expenses feel fork forked gave given go goes gone handed
+    loads lot money most often order ordered orders outflow outgoing outgoings outlay over paid
+    pay paying payment payments purchase purchased purchases ride rides send sent shop shopped
+    spend spending spends spent splash splashed stuff take taken time times took tot totals
+    totting transaction transactions waste wasted went where worth`);
 
-const STAY_WORDS = splitWords(`day days night nights midnights time long longer more spend spent
-  spending stay stayed staying visit visited go going use used left remain remaining remains limit
-  limits threshold allowance allowed over under within near nearing close approaching exceed exceeded
-  exceeding hit hitting reach reached before until without become becoming trigger triggering tax
-  resident residency residence safe safely risk count counts counted may rule 183 too closest nearest nearly almost gone
-  cap quota maximum max room spare good fine able get getting run running using passed cross crossed
-  crossing above below permitted legally fiscal accumulated enough clock consider cutoff
-  duration length play`);
+const STAY_WORDS = splitWords(`
+    183 above accumulated allowance allowed almost approaching become becoming before below cap
+    clock close closest consider count counted counts cross crossed crossing cutoff day days
+    duration enough exceed exceeded exceeding far fine fiscal getting go going gone good hit
+    hitting left legally length limit limits long longer max maximum may midnights more near
+    nearest nearing nearly night nights over passed permitted play quota reach reached remain
+    remaining remains residence residency resident risk room rule run running safe safely spare
+    spend spending spent stay stayed staying tax threshold time too trigger triggering under
+    until use used using visit visited within without`);
 export const DAY_WORDS = [
   ...STAY_WORDS,
-  ...splitWords(`country countries each every per where most tally logged recorded clocked racked
-    breakdown present physically lived when leave must situation position considered
-  danger headroom sleep slept live counter tracker totals split remained presence
-  pay paying taxes taxed classed treated qualify
-  becomes`),
+  ...splitWords(`
+    becomes breakdown classed clocked considered counter countries country danger each every
+    headroom leave live lived logged most must pay paying per physically position presence
+    present qualify racked remained situation sleep slept split tally taxed taxes totals tracker
+    treated when where`),
 ];
 export const TRIP_WORDS = [
   ...STAY_WORDS,
-  ...splitWords(`trip travel travelling traveling fly flying holiday vacation visiting went head heading
-    plan planning planned thinking considering book booked booking arrive arriving land leave leaving
-    return returning back come coming start starting beginning will would ill should take takes put puts
-    push pushes make makes tip cause break breach affect happens happen fine alright possible problem problems
-    issue trouble schengen overstay whole entire work able evaluate simulate assess test plans intend
-  hoping wise must impact off doable feasible allowed manage squeeze fit`),
+  ...splitWords(`
+    affect allowed alright arrive arriving assess back beginning book booked booking breach
+    break cause come coming considering doable evaluate feasible fine fit fly flying happen
+    happens head heading holiday hoping ill impact intend issue land leave leaving make makes
+    manage must off overstay plan planned planning plans problem problems push pushes put puts
+    return returning schengen should simulate squeeze start starting take takes test thinking
+    tip travel traveling travelling trip trouble vacation visiting went whole will wise work`),
 ];
 export const SCHENGEN_WORDS = [
   ...STAY_WORDS,
-  ...splitWords(`schengen europe eu area zone 90 180 90/180 90-180 visa free window rolling last past
-    overstay overstayed overstaying when leave must run available calculator balance situation where european
-  reset resets renew back counter compliant legal enter entry tourist countries`),
+  ...splitWords(`
+    180 90 90-180 90/180 area back balance calculator compliant counter countries enter entry eu
+    europe european free last leave legal must overstay overstayed overstaying past renew reset
+    resets rolling run schengen situation tourist visa when where window zone`),
 ];
 export const RULE_WORDS = [
   ...STAY_WORDS,
-  ...splitWords(`rules test tests law laws criteria requirements conditions work works explain describe
-    decide decides determine determines determined define defines definition counting statutory srt
-    substantial presence make makes someone person one considered consider treat treated qualify when
-    would will take takes needed required after fiscal purposes arrival departure travel apply land arrive leave
-  fly flying transit layover partial part half full becomes figured calculated system year start starts who people individual foreigner expat
-  begin begins end ends dates period minimum regulations regulation qualifies classed deemed`),
+  ...splitWords(`
+    after apply arrival arrive becomes begin begins calculated classed conditions consider
+    considered counting criteria dates decide decides deemed define defines definition departure
+    describe determine determined determines end ends expat explain figured fiscal fly flying
+    foreigner full half individual land law laws layover leave make makes minimum needed one
+    part partial people period person presence purposes qualifies qualify regulation regulations
+    required requirements rules someone srt start starts statutory substantial system take takes
+    test tests transit travel treat treated when who will work works year`),
 ];
-export const CHECKUP_WORDS =
-  splitWords(`tax taxes checkup health issue issues problem problems warning warnings
-  attention needs fix fixing worry worried should wrong clear good everything open outstanding pending task
-  tasks todo action actions priority run sort deal say says result results wise urgent order aware things risks
-  fine alright flags red concerns concerned situation missing unassigned days no country advisor
-  waiting side front left anywhere position risk review affairs standing compliant compliance
-  exposure exposed trouble danger safe countries alerts items checklist track top shape stuff`);
+export const CHECKUP_WORDS = splitWords(`
+    action actions advisor affairs alerts alright anywhere attention aware checklist checkup
+    clear compliance compliant concerned concerns countries country danger days deal everything
+    exposed exposure fine fix fixing flags front good health issue issues items left missing no
+    open order outstanding pending position priority problem problems red result results review
+    risk risks run safe says shape should side situation sort standing stuff task tasks tax
+    taxes things todo top track trouble unassigned urgent waiting warning warnings wise worry
+    wrong`);
 
 /** Words that change which figure is asked for. Unless an intent reads one, the question is declined. */
 export const QUALIFIER_PATTERN =

@@ -25,8 +25,14 @@ const NUMBER_PATTERN = new RegExp(
   "g",
 );
 
-const IDIOM_PATTERN =
-  /\b(good (morning|afternoon|evening)|these days|by the way|out of (interest|curiosity)|as of now|to date(?<!(year|month) to date)|at present|in advance|be so kind as|when you (get|have) a (sec|second|minute|moment|chance)|quick one|(best|kind) regards|to my name|(run|walk|talk|take) me through|cheers|mate|atm|btw|lol)\b/g;
+// Phrases that add nothing to a question, although their words alone might.
+const IDIOMS = [
+  "good (morning|afternoon|evening)|(best|kind) regards|in advance|cheers|mate|lol",
+  "be so kind as|when you (get|have) a (sec|second|minute|moment|chance)|quick one",
+  "(run|walk|talk|take) me through|by the way|btw|out of (interest|curiosity)|to my name",
+  "these days|as of now|at present|(so|thus) far|(?<!(year|month) )to date|(?<!(at|an|the) )atm",
+];
+const IDIOM_PATTERN = new RegExp(`\\b(${IDIOMS.join("|")})\\b`, "g");
 // After one of these, an unknown word is a place, a subject or a condition.
 const QUALIFYING_POSITION_PATTERN =
   /\b(in|at|on|of|for|from|with|has|is|was|are|does|did|can|if|if i)( (the|my|a|an|our))?$/;
@@ -80,30 +86,42 @@ function correctWord(word, previousWord) {
   return KEYWORDS.find((keyword) => isSpellingOf(word, keyword)) ?? findLongWord(word) ?? word;
 }
 
-/** Returns text in lower case, without accents or punctuation, and with keywords corrected. */
-export function normalizeQuestion(text) {
-  const plainText = normalizeSearchText(text)
+/** Makes one word of "what's", "U.K." and "M & S", so that no lone letter is read as filler. */
+function joinAbbreviations(text) {
+  return text
     .replace(/(?<= )['’‘](?=\d\d\b)/g, "20")
     .replace(/\b(what|where|how|we)['’]ve\b/g, "$1 have")
     .replace(/\bwe['’]re\b/g, "we are")
     .replace(/['’`]/g, "")
-    // Initials such as "M & S" are one word, so that neither letter is dropped as filler.
     .replace(/\b([b-z]) ?(?:&| and ) ?([b-hj-z])\b/g, "$1&$2")
     .replace(/(?<!\b[a-z]{1,2})&|&(?![a-z]\b)/g, " ")
-    .replace(/\b(?:[a-z]\.){2,}[a-z]?/g, (initials) => initials.replaceAll(".", ""))
+    .replace(/\b(?:[a-z]\.){2,}[a-z]?/g, (initials) => initials.replaceAll(".", ""));
+}
+
+function replacePhrases(text) {
+  return text
     .replace(/(?<!(tell|show|give|let|cost) )\bus\b/g, "usa")
-    .replace(/(?<=\d)(st|nd|rd|th)\b/g, "")
-    .replace(/(?<=\d) ?[–—] ?(?=\d)/g, "-")
-    .replace(/[–—]| - |(?<=[a-z])-(?=\d)/g, " to ")
     .replace(NUMBER_PATTERN, (_, word) => `${NUMBER_WORDS.indexOf(word) + 1} `)
     .replace(IDIOM_PATTERN, "")
     .replace(/\bsince (the )?new year\b/g, "this year")
     .replace(/\bto.do list\b/g, "tasks")
     .replace(/\ball together\b/g, "altogether")
-    .replace(/\ba fortnight\b/g, "2 weeks")
+    .replace(/\ba fortnight\b/g, "2 weeks");
+}
+
+/** Separators survive only between digits, where they are part of a date. */
+function removePunctuation(text) {
+  return text
+    .replace(/(?<=\d)(st|nd|rd|th)\b/g, "")
+    .replace(/(?<=\d) ?[–—] ?(?=\d)/g, "-")
+    .replace(/[–—]| - |(?<=[a-z])-(?=\d)/g, " to ")
     .replace(/\p{Sc}/gu, " $& ")
-    // Separators survive only between digits, where they are part of a date.
     .replace(/[^\p{L}\p{N}\p{Sc}&./-]|(?<!\d)[./-]|[./-](?!\d)/gu, " ");
+}
+
+/** Returns text in lower case, without accents or punctuation, and with keywords corrected. */
+export function normalizeQuestion(text) {
+  const plainText = removePunctuation(replacePhrases(joinAbbreviations(normalizeSearchText(text))));
   return splitWords(plainText)
     .map((word, index, words) => correctWord(word, words[index - 1]))
     .join(" ");

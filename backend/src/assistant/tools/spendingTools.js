@@ -134,8 +134,8 @@ async function getSpending(dependencies, { userId, today, merchant, ...dates }) 
   return {
     text: joinParagraphs(
       describeSpending(paidRows, { merchant, period: formatPeriod(fromDate, toDate) }),
+      describeConvertedTotal(portfolio, { totals, today }),
       joinSentences(
-        describeConvertedTotal(portfolio, { totals, today }),
         !merchant && paidRows.length > 0 && "Transfers between your own accounts count too.",
         merchant && credits.length > 0 && `Separately, ${formatTotals(credits)} came in from them.`,
         pendingCount > 0 && `This includes ${formatCount(pendingCount, "pending payment")}.`,

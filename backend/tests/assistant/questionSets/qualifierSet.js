@@ -14,6 +14,8 @@ export const QUALIFIER_SET = [
   ["Sam's net worth"],
   ["what is my net worth in spain"],
   ["Sorry to bother you, what's my net worth?", NET_WORTH],
+  ["how much did I spend at the ATM", expectSpending("atm")],
+  ["how much did I spend at Total", expectSpending("total")],
   ["how much was I worth"],
   ["what was my balance"],
   ["how much money did I get in December"],

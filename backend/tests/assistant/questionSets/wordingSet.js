@@ -6,6 +6,7 @@ import {
   expectPeriodDays,
   expectRule,
   expectSpending,
+  expectTrip,
   GUIDE,
   NET_WORTH,
   SCHENGEN,
@@ -39,6 +40,12 @@ export const WORDING_SET = [
   ["tell me about Greek tax residency", expectRule("GR")],
   ["is all ok with my taxes?", CHECKUP],
   ["what is tax residency", GUIDE],
+  [["days in spain", "what is tax residency"], GUIDE],
+  [["days in spain", "am I near any of my limits"], expectDays(undefined)],
+  [
+    ["can I go to Malta 3-17 July", "can I stay in Spain until 30 August"],
+    expectTrip("ES", "2027-01-08", "2027-08-30"),
+  ],
   ["what is domicile", GUIDE],
   ["what is the speed limit in France"],
 ];

@@ -30,9 +30,13 @@ export default function useAssistant() {
     }));
   });
 
+  const hasTurns = resource.data?.turns.length > 0;
   return {
     resource,
     hasAssistant,
+    hasTurns,
+    showsThread: hasTurns || composer.pendingQuestion !== null,
+    canAsk: hasAssistant && !resource.isOffline && resource.data?.quota.remainingCount !== 0,
     listRef,
     composer,
     clearDisclosure,

@@ -19,6 +19,9 @@ export default function AssistantScreen() {
   const {
     resource,
     hasAssistant,
+    hasTurns,
+    showsThread,
+    canAsk,
     listRef,
     composer,
     clearDisclosure,
@@ -26,7 +29,6 @@ export default function AssistantScreen() {
     olderPageAction,
   } = useAssistant();
   const conversation = resource.data;
-  const hasTurns = conversation?.turns.length > 0;
 
   if (!conversation || (!hasAssistant && !hasTurns)) {
     return (
@@ -41,12 +43,10 @@ export default function AssistantScreen() {
   }
 
   const { quota, suggestions, isVoiceAvailable } = conversation;
-  const showsThread = hasTurns || composer.pendingQuestion !== null;
   const quotaText =
     quota.limit === null
       ? t("assistant.unlimited")
       : t("assistant.questionsLeft", { count: quota.remainingCount });
-  const canAsk = hasAssistant && !resource.isOffline && quota.remainingCount !== 0;
   const suggestionList = canAsk && !composer.hasDraft && (
     <SuggestedQuestions
       questions={showsThread ? suggestions.slice(0, THREAD_SUGGESTION_COUNT) : suggestions}
