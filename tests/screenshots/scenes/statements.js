@@ -6,6 +6,9 @@ const CURRENT_ACCOUNT_CSV = `Fecha;Concepto;Importe;Divisa;Saldo
 05/09/2026;Alquiler septiembre Calle Mayor 14;-950,00;EUR;4.108,25
 09/09/2026;Renfe;-48,60;EUR;4.019,65`;
 const CARD_CSV = "2026-09-02,Marina Grill,184.00,46.20\n2026-09-04,Metro Card,50.00,12.55";
+const EXTREME_CSV = `Date,Description,Amount (EUR),Balance
+01.09.2026,International transfer to Palm Jumeirah Residential Developments escrow,-123456789.12,-123456789.12
+02.09.2026,,-864197532.75,-987654321.87`;
 
 async function openImport({ logIn, pressButton }, login) {
   await logIn(login);
@@ -60,4 +63,16 @@ export async function captureQuestions(driver) {
   await pressButton("Continue");
   await waitForText("Closing balance");
   await captureScreen("new-account-preview");
+}
+
+export async function captureExtremes(driver) {
+  const { captureScreen, fillField, pressButton, waitForText } = driver;
+  await openImport(driver, TEST_LOGINS.member);
+  await chooseFile(driver, "AccountStatement_1014567890123_01Sep2026_30Sep2026.csv", EXTREME_CSV);
+  await driver.page.getByText("New account").click();
+  await fillField("Account name", "Private banking overdraft for the Palm Jumeirah villa");
+  await pressButton("Continue");
+  await captureAnswer(driver, "extreme-date-order", /1 September/);
+  await waitForText("Closing balance");
+  await captureScreen("extreme-preview");
 }
