@@ -20,7 +20,7 @@ export async function fillField(label, text) {
 }
 
 export async function setSwitch(name, isOn) {
-  const element = await screen.findByRole("switch", { name });
+  const element = await screen.findByLabelText(name);
   await act(async () => fireEvent(element, "valueChange", isOn));
 }
 
