@@ -5,6 +5,8 @@ import { startJobRunner } from "./jobs/jobRunner.js";
 import { attachPostgresAdapter } from "./realtime/postgresAdapter.js";
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+// Longer than a proxy's usual 60 s, so the server never closes a connection that is being reused.
+const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
 
 /**
  * Listens and runs jobs. `stop` finishes the requests and jobs in progress, then closes the
@@ -17,7 +19,9 @@ export async function startServer(
   const { config, database, logger } = dependencies;
   const adapterPool = await attachPostgresAdapter(socketServer, dependencies);
   const jobRunner = await startJobRunner(dependencies, { hasSchedules });
-  const httpServer = http.createServer(app).listen(config.port, config.host);
+  const httpServer = http
+    .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app)
+    .listen(config.port, config.host);
   socketServer.attach(httpServer);
   await once(httpServer, "listening");
   const { port } = httpServer.address();

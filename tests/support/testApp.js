@@ -4,7 +4,7 @@ import { createFakeClock } from "@bideworth/dev-backend/fakes/fakeClock.js";
 import { createFakeAdapters } from "@bideworth/dev-mobile/fakes";
 import App from "@bideworth/mobile/src/App";
 import { registerApp } from "@bideworth/mobile/src/registerApp";
-import { setDeviceOnline } from "@bideworth/mobile/src/services/httpClient";
+import { httpClient, setDeviceOnline } from "@bideworth/mobile/src/services/httpClient";
 import { beginSession } from "@bideworth/mobile/src/sync/sessionLifecycle";
 import { act, render, screen } from "@testing-library/react-native";
 import { resetStores } from "./resettableZustand";
@@ -41,6 +41,8 @@ export function setUpTestApp() {
 
   beforeAll(async () => {
     app.backend = await startTestBackend();
+    // With a cold cache, Jest blocks for longer than the request timeout while it transforms modules.
+    httpClient.defaults.timeout = 0;
   });
 
   beforeEach(async () => {
