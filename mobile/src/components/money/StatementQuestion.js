@@ -5,6 +5,9 @@ import ErrorText from "../ui/ErrorText";
 import QuestionHeading from "../ui/QuestionHeading";
 import Screen from "../ui/Screen";
 
+// Below the options, a tip looks like another option. A tipName that has no locale text hides it.
+const NO_TIP = "None";
+
 /** The page around one question. With isList, children scroll by themselves. */
 export default function StatementQuestion({
   flow,
@@ -20,6 +23,7 @@ export default function StatementQuestion({
       title={t("statements.title")}
       backGuard={flow.backGuard}
       hasOwnScroll={isList}
+      tipName={NO_TIP}
       footer={
         <>
           <ErrorText text={flow.errorText} isCentered />
