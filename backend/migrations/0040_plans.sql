@@ -7,6 +7,8 @@ CREATE TABLE subscriptions (
   -- The end of the current period. Only an operator's grant can have none.
   renews_at timestamptz CHECK (renews_at IS NOT NULL OR source = 'operator'),
   will_renew boolean NOT NULL,
+  -- The renews_at for which the ending reminder has been queued.
+  reminded_renews_at timestamptz,
   -- When the source made this change. A report of an earlier change is ignored.
   changed_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, source)

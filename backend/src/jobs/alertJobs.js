@@ -1,4 +1,3 @@
-import { EMAIL_PLAN_CHANGE_JOB, emailPlanChange } from "../services/plans/billingEventService.js";
 import { deliverAlert } from "../services/settings/alertDeliveryService.js";
 import { DELIVER_ALERT_JOB } from "../services/settings/alertService.js";
 import {
@@ -9,7 +8,6 @@ import {
 
 export const ALERT_JOBS = [
   { name: DELIVER_ALERT_JOB, run: deliverAlert },
-  { name: EMAIL_PLAN_CHANGE_JOB, run: emailPlanChange },
   { name: "send_reconnect_reminders", schedule: "5 * * * *", run: sendReconnectReminders },
   { name: "send_limit_warnings", schedule: "35 * * * *", run: sendLimitWarnings },
   // At 12:00 UTC the previous UTC date has ended in every time zone, so it can count as unassigned.

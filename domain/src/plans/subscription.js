@@ -7,7 +7,7 @@ export const BILLING_PERIODS = ["monthly", "yearly"];
 export const SUBSCRIPTION_STATUSES = ["active", "grace", "expired"];
 export const TRIAL_DAYS = 14;
 const GRACE_DAYS = 14;
-const ENDING_NOTICE_MS = 3 * DAY_MS;
+export const ENDING_NOTICE_MS = 3 * DAY_MS;
 
 const NO_SUBSCRIPTION = {
   plan: "none",

@@ -27,6 +27,19 @@ export async function upsertSubscription(
   return rowCount === 1;
 }
 
+/** Returns the users whose subscription ends within the interval, once for each renewsAt. */
+export async function claimEndingReminders(database, { endsAfter, endsBy }) {
+  const rows = await queryRows(
+    database,
+    `UPDATE subscriptions SET reminded_renews_at = renews_at
+     WHERE status = 'active' AND NOT will_renew AND renews_at > $1 AND renews_at <= $2
+       AND reminded_renews_at IS DISTINCT FROM renews_at
+     RETURNING user_id`,
+    [endsAfter, endsBy],
+  );
+  return rows.map((row) => row.userId);
+}
+
 export async function deleteSubscription(database, { userId, source }) {
   await database.query("DELETE FROM subscriptions WHERE user_id = $1 AND source = $2", [
     userId,

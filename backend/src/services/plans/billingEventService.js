@@ -1,7 +1,5 @@
 import { AppError } from "@bideworth/domain/errors";
 import { runInTransaction } from "../../database/queries.js";
-import { createPlanChangeEmail } from "../../emails/planEmails.js";
-import { sendEmail } from "../../emails/sendEmail.js";
 import {
   findCredentialsByEmail,
   findUser,
@@ -13,9 +11,8 @@ import {
 } from "../../repositories/plans/subscriptionRepository.js";
 import { enqueueJob } from "../../repositories/system/jobRepository.js";
 import { MAX_CLOCK_SKEW_MS } from "./billingSignatures.js";
+import { EMAIL_PLAN_CHANGE_JOB } from "./planEmailService.js";
 import { getSubscription } from "./subscriptionService.js";
-
-export const EMAIL_PLAN_CHANGE_JOB = "email_plan_change";
 
 async function getEventUserId({ database }, { userId, email }) {
   const user = await (userId
@@ -58,15 +55,4 @@ export async function applyBillingEvent(dependencies, event) {
   );
   if (isApplied) dependencies.realtime.emitToUser(userId, "subscription:update", {});
   return isApplied;
-}
-
-export async function emailPlanChange(dependencies, { userId }) {
-  const user = await findUser(dependencies.database, userId);
-  if (!user) return;
-  const subscription = await getSubscription(dependencies, { userId });
-  await sendEmail(
-    dependencies,
-    user.email,
-    createPlanChangeEmail(dependencies.config, subscription),
-  );
 }
