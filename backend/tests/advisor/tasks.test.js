@@ -42,6 +42,11 @@ async function listDocumentStatuses(member) {
   return body.documents.map((document) => document.status);
 }
 
+async function countUnreadAlerts(member) {
+  const alerts = await listAlerts(server.dependencies, member);
+  return alerts.filter((alert) => !alert.isRead).length;
+}
+
 test("an open task is a Tax Checkup issue and a Priority Action", async () => {
   const { member } = await createAssignedTask("general");
   assert.deepEqual(await getHomeTasks(member), { issueCount: 1, statuses: ["open"] });
@@ -101,6 +106,25 @@ test("a request and its rejection each raise an alert that opens the vault", asy
     alerts.map((alert) => alert.target),
     ["vault", "vault"],
   );
+});
+
+test("finishing the last open task marks its alert as read", async () => {
+  const { member, setStatus } = await createAssignedTask("general");
+  await setStatus("done");
+  assert.equal(await countUnreadAlerts(member), 0);
+});
+
+test("task alerts stay unread while another task is open", async () => {
+  const { member, advisor, setStatus } = await createAssignedTask("general");
+  await postTask(advisor, "general");
+  await setStatus("done");
+  assert.equal(await countUnreadAlerts(member), 2);
+});
+
+test("ending the link marks the alerts of its tasks as read", async () => {
+  const { member } = await createAssignedTask("general");
+  await member.client.delete("/advisor").expect(204);
+  assert.equal(await countUnreadAlerts(member), 0);
 });
 
 test("the advisor downloads the file that replaced a rejected one", async () => {

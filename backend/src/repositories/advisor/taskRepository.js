@@ -45,3 +45,12 @@ export async function updateTaskCompletion(database, { taskId, completedAt }) {
 export async function deleteTasks(database, taskIds) {
   await database.query("DELETE FROM tasks WHERE id = ANY($1)", [taskIds]);
 }
+
+export async function hasOpenTask(database, userId) {
+  const { rowCount } = await database.query(
+    `SELECT FROM tasks JOIN advisor_links links ON links.id = thread_id
+     WHERE links.user_id = $1 AND completed_at IS NULL LIMIT 1`,
+    [userId],
+  );
+  return rowCount === 1;
+}

@@ -6,7 +6,7 @@ import {
 } from "../../repositories/advisor/linkRepository.js";
 import { findAdvisorOverview } from "../../repositories/advisor/overviewRepository.js";
 import { listThreadTasks } from "../../repositories/advisor/taskRepository.js";
-import { removeTasks } from "./taskService.js";
+import { markStaleTaskAlertsRead, removeTasks } from "./taskService.js";
 
 export async function getAdvisorOverview({ database }, { userId }) {
   return findAdvisorOverview(database, { userId });
@@ -17,7 +17,8 @@ export async function listThreads({ database }, { advisorId }) {
 }
 
 /** Ends the advisor's access at once, and removes the open tasks, which nobody could check. */
-export async function endAdvisorLink({ database, realtime }, { userId }) {
+export async function endAdvisorLink(dependencies, { userId }) {
+  const { database, realtime } = dependencies;
   await runInTransaction(database, async (client) => {
     const link = await lockAcceptedLink(client, userId);
     if (!link) return;
@@ -26,5 +27,6 @@ export async function endAdvisorLink({ database, realtime }, { userId }) {
     const taskIds = tasks.filter((task) => task.status === "open").map((task) => task.id);
     await removeTasks({ database: client }, { userId, taskIds });
   });
+  await markStaleTaskAlertsRead(dependencies, { userId });
   realtime.emitToUser(userId, "advisor:update", {});
 }

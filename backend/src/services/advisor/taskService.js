@@ -6,11 +6,12 @@ import {
   deleteTasks,
   findTask,
   findTaskByClientId,
+  hasOpenTask,
   insertTask,
   listThreadTasks,
   updateTaskCompletion,
 } from "../../repositories/advisor/taskRepository.js";
-import { sendAlert } from "../settings/alertService.js";
+import { markAlertTypeRead, sendAlert } from "../settings/alertService.js";
 import { requestDocument, withdrawDocumentRequests } from "../vault/documentRequestService.js";
 import { assertLinkAccepted, assertThreadAccess, getAuthorizedLink } from "./threadAccess.js";
 
@@ -22,8 +23,16 @@ export async function getAuthorizedTask(dependencies, { participant, taskId }) {
   return { ...task, userId: link.userId };
 }
 
+/** A task alert says that something is waiting, which is false once no task is open. */
+export async function markStaleTaskAlertsRead(dependencies, { userId }) {
+  if (await hasOpenTask(dependencies.database, userId)) return;
+  await markAlertTypeRead(dependencies, { userId, type: "task" });
+}
+
 /** Sends the committed task to the member's phones, and returns it. */
-export async function publishTask({ database, realtime }, { userId, taskId }) {
+export async function publishTask(dependencies, { userId, taskId }) {
+  const { database, realtime } = dependencies;
+  await markStaleTaskAlertsRead(dependencies, { userId });
   const task = (await findTask(database, taskId)) ?? { id: taskId, isDeleted: true };
   realtime.emitToUser(userId, "task:update", task);
   return task;
