@@ -1,10 +1,10 @@
 import {
   deleteExpiredInvites,
-  SEND_INVITE_EMAIL_JOB,
-  sendInviteEmail,
+  DELIVER_INVITE_JOB,
+  deliverInvite,
 } from "../services/advisor/inviteService.js";
 
 export const ADVISOR_JOBS = [
-  { name: SEND_INVITE_EMAIL_JOB, run: sendInviteEmail },
+  { name: DELIVER_INVITE_JOB, run: deliverInvite },
   { name: "delete_expired_advisor_invites", schedule: "20 * * * *", run: deleteExpiredInvites },
 ];

@@ -4,7 +4,13 @@ import { test } from "node:test";
 import { createServer } from "../../src/createServer.js";
 import { createPool } from "../../src/database/connectDatabase.js";
 import { startServer } from "../../src/startServer.js";
-import { createThread, postTask, postText } from "../support/advisorThreads.js";
+import {
+  createTestAdvisor,
+  createThread,
+  postTask,
+  postText,
+  sendInvite,
+} from "../support/advisorThreads.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 import { emitMessage, openSocket, waitForEvent } from "../support/socketClient.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -75,6 +81,19 @@ test("task:update announces a new task", async () => {
   const event = waitForEvent(socket, "task:update");
   const task = await postTask(advisor, "general");
   assert.deepEqual(await event, task);
+});
+
+test("advisor:update announces a withdrawn invite", async () => {
+  const member = await server.createMember();
+  const advisor = await createTestAdvisor(server);
+  const socket = await openSocket(server.url, member.token);
+  const [inviteId] = await Promise.all([
+    sendInvite(advisor, member),
+    waitForEvent(socket, "advisor:update"),
+  ]);
+  const event = waitForEvent(socket, "advisor:update");
+  await advisor.client.delete(`/advisor-api/invites/${inviteId}`).expect(204);
+  assert.deepEqual(await event, {});
 });
 
 test("logging out disconnects the session's socket", { timeout: 20000 }, async () => {

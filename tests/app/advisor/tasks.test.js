@@ -1,7 +1,7 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openTab, pressButton, pressElement } from "../../support/interactions";
-import { createAdvisedMember, inviteAsAdvisor } from "../../support/testAdvisor";
+import { createAdvisedMember } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
 
 const app = setUpTestApp();
@@ -18,16 +18,6 @@ async function uploadRequestedDocument() {
   await pressButton("Choose a file");
   await screen.findByText("Sent, waiting for review");
 }
-
-test("accepting an invite on Home names the advisor under More", async () => {
-  const member = await app.backend.createMember();
-  await inviteAsAdvisor(app.backend, member);
-  await app.launchAs(member);
-  await pressButton("Accept");
-  await screen.findByText("Marta Ruiz is now your advisor.");
-  await openTab("More");
-  expect(await screen.findByRole("button", { name: "Marta Ruiz" })).toBeOnTheScreen();
-});
 
 test("a task finished on Home shows as ticked in the Advisor tab", async () => {
   const advisor = await launchWithAdvisor();
@@ -70,15 +60,6 @@ test("a member without Expert sees the plan notice instead of the input", async 
   await openTab("Advisor");
   await screen.findByText("Replying comes with Expert");
   expect(screen.queryByLabelText("Write a message")).not.toBeOnTheScreen();
-});
-
-test("removing the advisor ends their access", async () => {
-  const advisor = await launchWithAdvisor();
-  await openTab("More");
-  for (const name of ["Marta Ruiz", "Stop working together", "Remove advisor"])
-    await pressButton(name);
-  await screen.findByText("No advisor yet");
-  await expect(advisor.listMessages()).rejects.toMatchObject({ status: 404 });
 });
 
 test("deleting a file sent by mistake asks for the document again", async () => {

@@ -1,7 +1,15 @@
 import helpText from "@bideworth/mobile/src/locales/en/help.json";
 import { MEMBER_ROUTES } from "@bideworth/mobile/src/navigation/routes";
 
-const TAB_TIP_NAMES = ["Home", "Residency", "Assistant", "Advisor", "AdvisorTasks", "More"];
+const TAB_TIP_NAMES = [
+  "Home",
+  "Residency",
+  "Assistant",
+  "Advisor",
+  "AdvisorTasks",
+  "NoAdvisor",
+  "More",
+];
 
 // These ask one thing at a time, and each step has its own line of guidance.
 const GUIDED_ROUTE_NAMES = [

@@ -54,13 +54,14 @@ export async function updateLinkEnded(database, linkId) {
   await database.query("UPDATE advisor_links SET status = 'ended' WHERE id = $1", [linkId]);
 }
 
-/** Returns false when the advisor has no such open invite. */
+/** Returns the deleted invite's `{ email }`, or null when the advisor has no such open invite. */
 export async function deleteInvite(database, { advisorId, inviteId }) {
-  const { rowCount } = await database.query(
-    "DELETE FROM advisor_links WHERE advisor_id = $1 AND id = $2 AND status = 'invited'",
+  return queryRow(
+    database,
+    `DELETE FROM advisor_links WHERE advisor_id = $1 AND id = $2 AND status = 'invited'
+     RETURNING email`,
     [advisorId, inviteId],
   );
-  return rowCount === 1;
 }
 
 export async function deleteInvitesBefore(database, invitedBefore) {

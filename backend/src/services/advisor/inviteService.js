@@ -14,11 +14,11 @@ import {
   updateInviteAnswer,
   upsertInvite,
 } from "../../repositories/advisor/linkRepository.js";
-import { lockUser } from "../../repositories/auth/userRepository.js";
+import { findCredentialsByEmail, lockUser } from "../../repositories/auth/userRepository.js";
 import { enqueueJob } from "../../repositories/system/jobRepository.js";
 import { consumeRateLimit } from "../auth/rateLimitService.js";
 
-export const SEND_INVITE_EMAIL_JOB = "send_advisor_invite_email";
+export const DELIVER_INVITE_JOB = "deliver_advisor_invite";
 
 const INVITE_LIFETIME_DAYS = 30;
 const INVITES_PER_ADVISOR = { name: "advisor_invites", maxAttempts: 200, windowMs: DAY_MS };
@@ -27,6 +27,12 @@ const INVITES_PER_ADDRESS = {
   maxAttempts: 3,
   windowMs: DAY_MS,
 };
+
+/** Updates the open apps of the member who has email, if there is one. */
+async function publishInviteChange({ database, realtime }, email) {
+  const user = await findCredentialsByEmail(database, email);
+  if (user) realtime.emitToUser(user.id, "advisor:update", {});
+}
 
 export async function listInvites({ database }, { advisorId }) {
   return listAdvisorInvites(database, advisorId);
@@ -43,24 +49,28 @@ export async function inviteMember(dependencies, { advisorId, email }) {
   await consumeRateLimit(dependencies, INVITES_PER_ADVISOR, advisorId);
   return runInTransaction(database, async (client) => {
     const invite = await upsertInvite(client, { advisorId, email, invitedAt: clock.getNow() });
-    await enqueueJob(client, { name: SEND_INVITE_EMAIL_JOB, payload: { inviteId: invite.id } });
+    await enqueueJob(client, { name: DELIVER_INVITE_JOB, payload: { inviteId: invite.id } });
     return invite;
   });
 }
 
-export async function sendInviteEmail(dependencies, { inviteId }) {
+/** Runs as a job, so that the response time of inviteMember does not reveal an account. */
+export async function deliverInvite(dependencies, { inviteId }) {
   const { database, config } = dependencies;
   const link = await findLink(database, inviteId);
   if (link?.status !== "invited") return;
+  await publishInviteChange(dependencies, link.email);
   const advisor = await findAdvisor(database, link.advisorId);
   const content = createAdvisorInviteEmail(config, { advisor, lifetimeDays: INVITE_LIFETIME_DAYS });
   await sendEmail(dependencies, link.email, content);
 }
 
-export async function withdrawInvite({ database }, { advisorId, inviteId }) {
-  if (!(await deleteInvite(database, { advisorId, inviteId }))) {
+export async function withdrawInvite(dependencies, { advisorId, inviteId }) {
+  const invite = await deleteInvite(dependencies.database, { advisorId, inviteId });
+  if (!invite) {
     throw new AppError("not_found", `The advisor has no open invite with inviteId ${inviteId}`);
   }
+  await publishInviteChange(dependencies, invite.email);
 }
 
 /** status is "accepted" or "declined". Works on every plan, and a repeated answer changes nothing. */

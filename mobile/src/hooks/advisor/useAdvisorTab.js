@@ -5,7 +5,10 @@ import useAdvisorOverview from "./useAdvisorOverview";
 
 /** `section` is "messages" or "tasks". Alerts and links lead here, so unread messages come first. */
 export default function useAdvisorTab() {
-  const { resource } = useAdvisorOverview();
+  const { resource, activeLink } = useAdvisorOverview();
+  const { link, invites } = resource.data ?? {};
+  // An invite's e-mail links to this tab, so an open invite replaces an ended thread.
+  const showsThread = Boolean(activeLink || (link && invites.length === 0));
   const [section, setSection] = useState("messages");
 
   useFocusEffect(
@@ -14,5 +17,5 @@ export default function useAdvisorTab() {
     }, []),
   );
 
-  return { resource, section, setSection };
+  return { resource, showsThread, section, setSection };
 }

@@ -41,7 +41,11 @@ export default function AdvisorProfileScreen() {
   }
 
   return (
-    <Screen title={t("advisor.profile.title")} refreshable={resource}>
+    <Screen
+      title={t("advisor.profile.title")}
+      tipName={activeLink ? "AdvisorProfile" : "NoAdvisor"}
+      refreshable={resource}
+    >
       <ResourceView resource={resource}>
         {({ invites }) =>
           activeLink ? renderProfile(activeLink) : <NoAdvisorSection invites={invites} />

@@ -10,11 +10,11 @@ import useAdvisorTab from "../../hooks/advisor/useAdvisorTab";
 
 export default function AdvisorScreen() {
   const { t } = useTranslation();
-  const { resource, section, setSection } = useAdvisorTab();
+  const { resource, showsThread, section, setSection } = useAdvisorTab();
 
-  if (!resource.data?.link) {
+  if (!showsThread) {
     return (
-      <Screen title={t("advisor.title")} refreshable={resource}>
+      <Screen title={t("advisor.title")} tipName="NoAdvisor" refreshable={resource}>
         <ResourceView resource={resource}>
           {({ invites }) => <NoAdvisorSection invites={invites} />}
         </ResourceView>
