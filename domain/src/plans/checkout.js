@@ -20,6 +20,11 @@ export function isBilledByWebsite({ source, status }) {
   return source === "web" && status !== "expired";
 }
 
+/** A trial or a grant has no period, so it matches both. */
+export function isCurrentPlan(subscription, { plan, period }) {
+  return subscription.activePlan === plan && (subscription.period ?? period) === period;
+}
+
 /**
  * Returns what choosing plan and period means for the current subscription: "current",
  * "subscribe", "switch" or "switchPeriod".

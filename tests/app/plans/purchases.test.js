@@ -41,6 +41,13 @@ test("a subscriber switches to a smaller plan", async () => {
   expect(await screen.findByText("Starter, yearly")).toBeOnTheScreen();
 });
 
+test("a yearly plan is not marked as current beside its monthly price", async () => {
+  await setSubscription({ plan: "expert", period: "yearly" });
+  await openPlans();
+  await openTab("Monthly");
+  expect(screen.queryByText("Current plan")).not.toBeOnTheScreen();
+});
+
 test.each([
   ["refuse", /The payment was declined/],
   ["timeout", /Don’t pay again/],

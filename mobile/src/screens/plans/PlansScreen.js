@@ -3,6 +3,7 @@ import {
   getRequiredPlan,
   includesFeature,
   isBilledByWebsite,
+  isCurrentPlan,
 } from "@bideworth/domain/plans";
 import { useTranslation } from "react-i18next";
 import HiddenPricesNotice from "../../components/plans/HiddenPricesNotice";
@@ -77,7 +78,7 @@ export default function PlansScreen({ route }) {
                 plan={plan}
                 prices={prices}
                 period={selection.period}
-                isCurrent={plan === subscription.activePlan}
+                isCurrent={isCurrentPlan(subscription, { plan, period: selection.period })}
                 isSelected={plan === selection.plan}
                 onSelect={actions.selectPlan}
               />
