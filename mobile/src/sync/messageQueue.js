@@ -1,19 +1,18 @@
 // queuedMessage: { clientId, threadId, kind, sentAt, state, error? }, with `body` for text and
 // `file` otherwise. state is "sending" or "failed". A message leaves the queue when it is acked.
 import { SECOND_MS } from "@bideworth/domain/calendar";
-import { ERROR_STATUSES } from "@bideworth/domain/errors";
 import { create } from "zustand";
 import { sendMessage } from "../services/messageService";
 import { isSocketConnected, subscribeToSocketEvent } from "../services/socket";
 import { clearThread, loadStoredThread, storeMessages } from "../stores/threadStore";
 import { getAdapters } from "../utils/adapterRegistry";
+import { isRefusal } from "../utils/retryableErrors";
 import { showErrorToast } from "../utils/toasts";
 import { createDurableQueue } from "./durableQueue";
 import { reloadAdvisor, startThreadSync } from "./threadSync";
 
 // Together these outlast the 45 seconds in which Socket.IO's heartbeat detects a dead connection.
 const RETRY_DELAYS_SECONDS = [1, 2, 4, 8, 16, 30];
-const TRANSIENT_STATUSES = [401, 429];
 
 const queue = createDurableQueue("messages");
 let isFlushing = false;
@@ -22,12 +21,6 @@ export const useMessageQueueStore = queue.useStore;
 
 /** The upload in progress. `fraction` runs from 0 to 1. */
 export const useMessageUploadStore = create(() => ({ clientId: null, fraction: 0 }));
-
-/** Returns true when sending the same message again would get the same error. */
-function isRefusal(error) {
-  const status = ERROR_STATUSES[error.code];
-  return status < 500 && !TRANSIENT_STATUSES.includes(status);
-}
 
 /** Resolves after delayMs, or as soon as the socket disconnects. */
 function waitBeforeRetry(delayMs) {
@@ -133,11 +126,6 @@ export async function enqueueMediaMessage({ file, ...content }) {
   const { files } = getAdapters();
   await enqueueMessage({ ...content, file: await files.keepFile(file) });
   await files.deleteFile(file.uri);
-}
-
-/** Of the refusals, only a missing plan can be resolved by the member. */
-export function canRetryMessage({ error }) {
-  return error.code === "plan_required" || !isRefusal(error);
 }
 
 /** Retries the message, in order with the others that failed for the same cause. */

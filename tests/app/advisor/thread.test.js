@@ -1,6 +1,6 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { fillField, openTab, pressButton } from "../../support/interactions";
+import { fillField, openTab, pressButton, pressElement } from "../../support/interactions";
 import { createAdvisedMember } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
 
@@ -152,6 +152,13 @@ test("hiding balances masks amounts in messages", async () => {
   await pressButton("Hide balances");
   await openTab("Advisor");
   expect(await screen.findByText("You owe ••• for 2025")).toBeOnTheScreen();
+});
+
+test("a URL in a message opens in the browser", async () => {
+  await advisor.sendText("Please sign at https://example.com/sign/7.");
+  await openThread();
+  await pressElement("link", "https://example.com/sign/7");
+  expect(app.fakes.browser.openedUrls).toEqual(["https://example.com/sign/7"]);
 });
 
 test("sliding left discards a held recording", async () => {

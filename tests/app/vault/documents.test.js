@@ -98,6 +98,13 @@ test("retrying an upload whose response was lost stores one document", async () 
   expect((await member.client.get("/documents")).data.fileCount).toBe(1);
 });
 
+test("a file that the server refuses offers no retry", async () => {
+  const bytes = new TextEncoder().encode("%PDF-1.4\nNot a document\n%%EOF\n");
+  await chooseFile({ name: "Scan.pdf", bytes });
+  await screen.findByRole("button", { name: "Remove this file" });
+  expect(screen.queryByText("Try again")).not.toBeOnTheScreen();
+});
+
 test("a denied camera permission links to Settings", async () => {
   app.fakes.files.isCameraAllowed = false;
   await pressButton("Upload a document");

@@ -2,13 +2,14 @@ import { memo } from "react";
 import useMessage from "../../hooks/advisor/useMessage";
 import ChatBubble from "../chat/ChatBubble";
 import ChatFile from "../chat/ChatFile";
-import ChatText from "../chat/ChatText";
 import VoiceNote from "../chat/VoiceNote";
 import MessageFailure from "./MessageFailure";
 import MessageStatus from "./MessageStatus";
+import MessageText from "./MessageText";
 
 function MessageBubble({ message }) {
-  const { uploadPercent, loadUri, canRetry, retrySending, discardMessage } = useMessage(message);
+  const { uploadPercent, loadUri, openUrl, canRetry, retrySending, discardMessage } =
+    useMessage(message);
   const { kind, state, durationSec, waveform } = message;
   const { name = message.fileName, mimeType, sizeBytes } = message.file ?? message;
   const isOwn = message.senderRole === "member";
@@ -16,7 +17,7 @@ function MessageBubble({ message }) {
   return (
     <>
       <ChatBubble isOwn={isOwn}>
-        {kind === "text" && <ChatText text={message.body} isOwn={isOwn} />}
+        {kind === "text" && <MessageText text={message.body} isOwn={isOwn} onOpenUrl={openUrl} />}
         {kind === "voice" && (
           <VoiceNote
             durationSec={durationSec}

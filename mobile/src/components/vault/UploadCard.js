@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
 import { getErrorText } from "../../utils/errorText";
+import { canUserRetry } from "../../utils/retryableErrors";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import ErrorText from "../ui/ErrorText";
@@ -37,7 +38,11 @@ export default function UploadCard({ upload, onRetry, onCancel }) {
       {error ? (
         <>
           <ErrorText text={getErrorText(error)} />
-          <Button variant="tinted" label={t("common.retry")} onPress={onRetry} />
+          {canUserRetry(error) ? (
+            <Button variant="tinted" label={t("common.retry")} onPress={onRetry} />
+          ) : (
+            <Button variant="tinted" label={t("vault.upload.discard")} onPress={onCancel} />
+          )}
         </>
       ) : (
         <View

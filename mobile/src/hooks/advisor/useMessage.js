@@ -1,10 +1,8 @@
 import { loadMessageFile } from "../../services/messageService";
-import {
-  canRetryMessage,
-  removeQueuedMessage,
-  retryMessage,
-  useMessageUploadStore,
-} from "../../sync/messageQueue";
+import { removeQueuedMessage, retryMessage, useMessageUploadStore } from "../../sync/messageQueue";
+import { getAdapters } from "../../utils/adapterRegistry";
+import { canUserRetry } from "../../utils/retryableErrors";
+import { showErrorToast } from "../../utils/toasts";
 
 /** uploadPercent is null unless the message's file is being uploaded. */
 export default function useMessage(message) {
@@ -14,7 +12,8 @@ export default function useMessage(message) {
   return {
     uploadPercent,
     loadUri: () => loadMessageFile(message),
-    canRetry: message.state === "failed" && canRetryMessage(message),
+    openUrl: (url) => getAdapters().browser.openUrl(url).catch(showErrorToast),
+    canRetry: message.state === "failed" && canUserRetry(message.error),
     retrySending: () => retryMessage(message),
     discardMessage: () => removeQueuedMessage(message),
   };
