@@ -1,7 +1,7 @@
 import { createSamplePdf } from "@bideworth/dev-backend/fakes/sampleFiles.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openTab, pressButton, pressElement } from "../../support/interactions";
-import { createAdvisedMember } from "../../support/testAdvisor";
+import { createAdvisedMember, inviteAsAdvisor } from "../../support/testAdvisor";
 import { setUpTestApp } from "../../support/testApp";
 
 const app = setUpTestApp();
@@ -88,4 +88,18 @@ test("a vault document can be sent to the advisor", async () => {
   await waitFor(async () =>
     expect(await advisor.listMessages()).toMatchObject([{ fileName: "Lease.pdf" }]),
   );
+});
+
+test("a document that an earlier advisor requested can be sent to the next one", async () => {
+  const { member, advisor } = await createAdvisedMember(app.backend);
+  await advisor.assignTask("Tax return", "document_request");
+  await app.launchAs(member);
+  await uploadRequestedDocument();
+  await member.client.delete("/advisor");
+  await inviteAsAdvisor(app.backend, member);
+  await pressButton("Accept");
+  await openTab(/More/);
+  await pressButton(/Vault/);
+  await pressButton("Uploaded");
+  expect(await screen.findByRole("button", { name: "Send to Marta Ruiz" })).toBeOnTheScreen();
 });

@@ -24,6 +24,7 @@ export default function useDocumentDetail({ documentId }) {
   const { resource, documents } = useDocuments();
   const { activeLink, resource: advisorResource } = useAdvisorOverview();
   const tasks = activeLink ? advisorResource.data.tasks : [];
+  const requestTask = tasks.find((task) => task.documentId === documentId);
   const [draftName, setDraftName] = useState(null);
   const document = documents.filter(hasStoredFile).find(({ id }) => id === documentId);
   const isNameChanged = draftName !== null && draftName.trim() !== document?.name;
@@ -47,9 +48,8 @@ export default function useDocumentDetail({ documentId }) {
     resource,
     document,
     remoteFile: document && getRemoteFile(document),
-    isPendingAnswer: tasks.some(
-      (task) => task.documentId === documentId && task.documentStatus !== "reviewed",
-    ),
+    isSharedWithAdvisor: Boolean(requestTask),
+    isPendingAnswer: Boolean(requestTask) && requestTask.documentStatus !== "reviewed",
     nameText: draftName ?? document?.name,
     setNameText: setDraftName,
     isNameChanged,

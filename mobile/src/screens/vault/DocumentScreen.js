@@ -66,7 +66,7 @@ export default function DocumentScreen({ route }) {
         isLoading={shareAction.isPending}
         onPress={shareAction.runAction}
       />
-      {!document.requestedByTaskId && <SendToAdvisorButton {...detail.remoteFile} />}
+      {!detail.isSharedWithAdvisor && <SendToAdvisorButton {...detail.remoteFile} />}
       <Button
         variant="danger"
         icon="trash-outline"
