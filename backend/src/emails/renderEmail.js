@@ -19,7 +19,7 @@ function renderHtml({ subject, paragraphs, code, action, footnote = "" }) {
 
   return `<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${escapeHtml(subject)}</title></head>
-<body style="margin:0;padding:24px 16px;background:#FFF5F7;color:#1A0F14;font:16px/1.5 system-ui,sans-serif">
+<body style="margin:0;padding:24px 16px;background:#FFF5F7;color:#1A0F14;font:16px/1.5 system-ui,sans-serif;word-break:break-word">
 <div style="max-width:480px;margin:auto">
 <p style="margin:0 0 12px;padding-left:8px;border-left:4px solid #EF5E83;color:#B83B5B;font-size:20px;font-weight:800;line-height:1.1">Bideworth</p>
 <div style="padding:24px 24px 16px;background:#FFFFFF;border:1px solid #F0E2E6;border-radius:16px">
