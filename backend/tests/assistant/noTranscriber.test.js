@@ -1,10 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createSampleVoiceClip } from "@bideworth/dev-backend/fakes/sampleFiles.js";
-import { getConversation, postQuestionFile } from "../support/assistantQuestions.js";
+import {
+  getConversation,
+  postQuestionFile,
+  removeTranscriber,
+} from "../support/assistantQuestions.js";
 import { setUpTestServer } from "../support/setUpTestServer.js";
 
-const server = await setUpTestServer({ transcriber: null });
+const server = await setUpTestServer();
+removeTranscriber(server.dependencies);
 const { client } = await server.createMember({ plan: "advanced" });
 
 test("the conversation reports that voice is unavailable", async () => {
