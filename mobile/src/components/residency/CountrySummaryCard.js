@@ -65,5 +65,5 @@ export default function CountrySummaryCard({ summary }) {
 const styles = StyleSheet.create({
   limit: { alignItems: "flex-end" },
   limitLabel: { flexDirection: "row", alignItems: "center", gap: 4 },
-  link: { marginVertical: -10 },
+  link: { flexShrink: 1, marginVertical: -10 },
 });

@@ -12,7 +12,7 @@ export function describeRemainingDays(t, summary) {
       return t("residency.rule.needed", { days: formatRuleDays(summary.neededDayCount), test });
     }
     return summary.neededDayCount > 0
-      ? t("residency.daysNeeded", { count: summary.neededDayCount })
+      ? t("residency.daysNeeded", { count: summary.neededDayCount, maxDays: summary.maxDays })
       : t("residency.targetReached");
   }
   if (status === "over") {
