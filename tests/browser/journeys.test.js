@@ -17,3 +17,16 @@ test("a member approves a bank in its consent page and sees the total after a re
 
   assert.equal(await page.getByText(/^£71,/).first().textContent(), "£71,362.75");
 });
+
+test("a tap on the backdrop closes a sheet", async () => {
+  const { page, logIn, openTab, pressButton } = await preview.openApp();
+  await logIn(TEST_LOGINS.member);
+  await openTab("More");
+  await pressButton("Sign Out");
+  const sheetTitle = page.getByText("Sign out of this phone?");
+  await sheetTitle.waitFor();
+  await pressButton("Close this panel");
+  await sheetTitle.waitFor({ state: "detached" });
+
+  assert.equal(await page.getByRole("heading", { name: "More" }).isVisible(), true);
+});

@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-import { BackHandler } from "react-native";
 import useDisclosure from "./useDisclosure";
+import useHardwareBack from "./useHardwareBack";
 
 /**
  * Handles Back on a form. It calls onStepBack when there is one, asks before discarding when
@@ -15,14 +15,7 @@ export default function useBackGuard({ isDirty, onStepBack }) {
 
   useEffect(() => navigation.setOptions({ gestureEnabled: !isGuarded }), [navigation, isGuarded]);
 
-  useFocusEffect(() => {
-    if (!isGuarded) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onGuardedBack();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useHardwareBack(onGuardedBack, () => isGuarded && navigation.isFocused());
 
   return { discardDisclosure, onBack: isGuarded ? onGuardedBack : undefined };
 }

@@ -1,10 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, GUTTER } from "../../constants/layout";
 import { PaletteContext } from "../../contexts/PaletteContext";
+import useHardwareBack from "../../hooks/useHardwareBack";
 import useThemeColors from "../../hooks/useThemeColors";
 import Text from "./Text";
 
@@ -39,13 +40,7 @@ function OpenSheet({ title, onClose, children }) {
     modalRef.current.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <BottomSheetModal
