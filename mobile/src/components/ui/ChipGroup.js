@@ -36,7 +36,7 @@ export default function ChipGroup({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -4 },
-  target: { minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
+  target: { maxWidth: "100%", minHeight: MIN_TARGET_SIZE, justifyContent: "center" },
   chip: {
     minWidth: MIN_TARGET_SIZE,
     alignItems: "center",

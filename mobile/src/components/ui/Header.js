@@ -19,13 +19,18 @@ export default function Header({ title, subtitle, isTab, actions, onBack }) {
           role="heading"
           variant={isTab ? "tabTitle" : "headerTitle"}
           isCentered={!isTab}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="detail" isCentered={!isTab} numberOfLines={1}>
+          <Text
+            variant="detail"
+            isCentered={!isTab}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

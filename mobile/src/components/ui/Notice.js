@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useIsLargeText from "../../hooks/useIsLargeText";
 import useThemeColors from "../../hooks/useThemeColors";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
@@ -20,6 +21,8 @@ export default function Notice({
 }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const isLinkStacked = useIsLargeText() && Boolean(link);
+  const stackedLinks = isLinkStacked ? [link, ...(links || [])] : links;
 
   return (
     <View
@@ -33,15 +36,15 @@ export default function Notice({
       <View style={styles.texts}>
         {Boolean(title) && <Text variant="rowTitle">{title}</Text>}
         {Boolean(text) && <Text variant="detail">{text}</Text>}
-        {links && (
+        {stackedLinks && (
           <View style={styles.links}>
-            {links.map((linkProps) => (
+            {stackedLinks.map((linkProps) => (
               <LinkButton key={linkProps.label} {...linkProps} />
             ))}
           </View>
         )}
       </View>
-      {link && <LinkButton {...link} />}
+      {link && !isLinkStacked && <LinkButton {...link} />}
       {onDismiss && (
         <IconButton
           icon="close"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { MIN_TARGET_SIZE } from "../../constants/layout";
+import { COMPACT_FONT_SCALE, MIN_TARGET_SIZE } from "../../constants/layout";
 import useThemeColors from "../../hooks/useThemeColors";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -22,7 +22,12 @@ export default function SegmentedControl({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.primary }]}
           >
-            <Text variant="link" color={isSelected ? "onPrimary" : "text"} isCentered>
+            <Text
+              variant="link"
+              color={isSelected ? "onPrimary" : "text"}
+              isCentered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

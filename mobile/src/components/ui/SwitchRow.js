@@ -14,6 +14,7 @@ export default function SwitchRow({ isOn, onChange, disabled, ...rowProps }) {
           onValueChange={onChange}
           disabled={disabled}
           thumbColor={colors.onGradient}
+          activeThumbColor={colors.onGradient}
           trackColor={{ false: colors.fieldBorder, true: colors.primary }}
         />
       }

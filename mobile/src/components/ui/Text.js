@@ -1,6 +1,9 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import useThemeColors from "../../hooks/useThemeColors";
 
+// At twice their size, the largest variants break single words across lines on a narrow phone.
+const MAX_FONT_SCALES = { stepTitle: 1.5, figure: 1.5 };
+
 /** `color` is a palette token. */
 export default function Text({ variant = "body", color, isCentered = false, style, ...textProps }) {
   const colors = useThemeColors();
@@ -8,6 +11,7 @@ export default function Text({ variant = "body", color, isCentered = false, styl
   return (
     <NativeText
       style={[styles[variant], { color: colors[colorToken] }, isCentered && styles.centered, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
     />
   );
