@@ -38,7 +38,6 @@ export default function PasswordPrompt({
       {children}
       <PasswordField
         {...form.getFieldProps("password")}
-        enterKeyHint="go"
         onSubmitEditing={() => form.canSubmit && onSubmit()}
       />
     </Screen>

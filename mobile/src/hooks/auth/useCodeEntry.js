@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { resendSignupCode, verifySignupCode } from "../../services/authService";
 import { clearPendingSignup, savePendingSignup, useSessionStore } from "../../stores/sessionStore";
 import { beginSession } from "../../sync/sessionLifecycle";
@@ -16,6 +17,7 @@ async function handleSignupError(error) {
 }
 
 export default function useCodeEntry() {
+  const navigation = useNavigation();
   const { signupToken, email, codeSentAtMs } = useSessionStore((state) => state.pendingSignup);
   const helpDisclosure = useDisclosure();
 
@@ -33,5 +35,10 @@ export default function useCodeEntry() {
     },
   });
 
-  return { email, emailCode, helpDisclosure, cancelSignup: clearPendingSignup };
+  function openEmailChange() {
+    emailCode.resetInput();
+    navigation.navigate("ChangeSignupEmail");
+  }
+
+  return { email, emailCode, openEmailChange, helpDisclosure, cancelSignup: clearPendingSignup };
 }

@@ -33,10 +33,17 @@ export default function useCodeInput(onVerify) {
     if (nextCode.length === CODE_LENGTH) requestAction.runAction(() => onVerify(nextCode));
   }
 
+  function resetInput() {
+    setCode("");
+    setLockedUntilMs(0);
+    requestAction.clearError();
+  }
+
   const wasLocked = requestAction.error?.code === "code_locked";
   return {
     code,
     changeCode,
+    resetInput,
     runRequest: requestAction.runAction,
     isLocked: lockoutSeconds > 0,
     wasLocked,

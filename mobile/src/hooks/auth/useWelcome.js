@@ -1,10 +1,9 @@
-import { newPasswordSchema } from "@bideworth/domain/auth";
 import { useState } from "react";
 import { requestLogin, requestSignup } from "../../services/authService";
 import { savePendingSignup } from "../../stores/sessionStore";
 import { getNowMs } from "../../utils/dates";
 import { parseEmail } from "../../utils/parseEmail";
-import useAction from "../useAction";
+import useCredentialForm from "./useCredentialForm";
 import useSignInStep from "./useSignInStep";
 
 async function signUp(credentials) {
@@ -14,39 +13,20 @@ async function signUp(credentials) {
 
 export default function useWelcome() {
   const [mode, setMode] = useState("login");
-  const [email, setEmail] = useState("");
-  const [password, setPassword] = useState("");
   const continueSignIn = useSignInStep();
-  const logIn = async (credentials) => continueSignIn(await requestLogin(credentials));
   const isSignup = mode === "signup";
-  const submitCredentials = isSignup ? signUp : logIn;
-  const submitAction = useAction(() => submitCredentials({ email: parseEmail(email), password }), {
-    hasInlineError: true,
-  });
 
-  const isPasswordReady = isSignup
-    ? newPasswordSchema.safeParse(password).success
-    : password !== "";
-  const canSubmit = email.trim() !== "" && isPasswordReady;
-  const isEmailError = submitAction.error?.code === "email_invalid";
+  async function submitCredentials({ email, password }) {
+    const credentials = { email: parseEmail(email), password };
+    if (isSignup) await signUp(credentials);
+    else await continueSignIn(await requestLogin(credentials));
+  }
+  const form = useCredentialForm({ email: "", password: "" }, submitCredentials, { isSignup });
 
   function changeMode(nextMode) {
-    submitAction.clearError();
+    form.clearError();
     setMode(nextMode);
   }
 
-  return {
-    mode,
-    changeMode,
-    isSignup,
-    email,
-    setEmail,
-    password,
-    setPassword,
-    canSubmit,
-    submitForm: () => canSubmit && submitAction.runAction(),
-    isSubmitting: submitAction.isPending,
-    emailErrorText: isEmailError ? submitAction.errorText : null,
-    formErrorText: isEmailError ? null : submitAction.errorText,
-  };
+  return { mode, changeMode, isSignup, form };
 }

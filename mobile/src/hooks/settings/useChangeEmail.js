@@ -44,7 +44,7 @@ export default function useChangeEmail() {
   });
 
   function showForm() {
-    emailCode.clearError();
+    emailCode.resetInput();
     setPendingChange(null);
   }
 

@@ -6,9 +6,9 @@ import Inline from "../../components/ui/Inline";
 import LinkButton from "../../components/ui/LinkButton";
 import useCodeEntry from "../../hooks/auth/useCodeEntry";
 
-export default function CodeEntryScreen({ navigation }) {
+export default function CodeEntryScreen() {
   const { t } = useTranslation();
-  const { email, emailCode, helpDisclosure, cancelSignup } = useCodeEntry();
+  const { email, emailCode, openEmailChange, helpDisclosure, cancelSignup } = useCodeEntry();
 
   return (
     <AuthLayout title={t("auth.code.title")} text={t("auth.code.text", { email })}>
@@ -16,8 +16,8 @@ export default function CodeEntryScreen({ navigation }) {
       <Inline isSpread>
         <LinkButton
           label={t("auth.changeEmail.title")}
-          disabled={emailCode.needsNewCode}
-          onPress={() => navigation.navigate("ChangeSignupEmail")}
+          disabled={emailCode.isLocked}
+          onPress={openEmailChange}
         />
         <LinkButton label={t("auth.help.open")} onPress={helpDisclosure.onOpen} />
         <LinkButton label={t("auth.modes.login")} onPress={cancelSignup} />

@@ -21,12 +21,7 @@ export default function LockScreen() {
     >
       {isPasswordShown ? (
         <>
-          <PasswordField
-            {...passwordForm.getFieldProps("password")}
-            autoFocus
-            enterKeyHint="go"
-            onSubmitEditing={passwordForm.submitForm}
-          />
+          <PasswordField {...passwordForm.getFieldProps("password")} autoFocus />
           <SubmitButton form={passwordForm} label={t("security.lock.unlock")} />
         </>
       ) : (

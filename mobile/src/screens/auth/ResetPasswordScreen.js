@@ -12,14 +12,8 @@ export default function ResetPasswordScreen({ navigation, route }) {
 
   return (
     <AuthLayout title={t("auth.reset.title")} text={t("auth.reset.text")}>
-      <EmailField {...form.getFieldProps("email")} />
-      <PasswordField
-        {...form.getFieldProps("newPassword")}
-        isNew
-        label={t("auth.newPassword")}
-        enterKeyHint="go"
-        onSubmitEditing={form.submitForm}
-      />
+      <EmailField {...form.getFieldProps("email")} textContentType="username" />
+      <PasswordField {...form.getFieldProps("newPassword")} isNew label={t("auth.newPassword")} />
       <SubmitButton form={form} label={t("auth.changeEmail.send")} />
       <LinkButton label={t("auth.backToLogin")} onPress={navigation.goBack} />
     </AuthLayout>
