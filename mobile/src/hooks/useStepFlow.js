@@ -35,20 +35,23 @@ export default function useStepFlow({ steps: allSteps, initialAnswers, onFinish 
     else showStep(steps[stepIndex + 1].id);
   }
 
-  /** Opens a step from the review. Continuing returns to the review once every step is answered. */
+  /** Opens a step from the review. Continue and Back return to the review once every step is answered. */
   function editStep(id) {
     setIsEditing(true);
     showStep(id);
   }
 
+  const returnsToReview = isEditing && !isLastStep && steps.slice(0, -1).every(isAnswered);
+  const previousStep = returnsToReview ? steps.at(-1) : steps[stepIndex - 1];
+
   function showPreviousStep() {
     setIsEditing(false);
-    showStep(steps[stepIndex - 1].id);
+    showStep(previousStep.id);
   }
 
   const backGuard = useBackGuard({
     isDirty: changedAnswers !== null,
-    onStepBack: stepIndex > 0 ? showPreviousStep : undefined,
+    onStepBack: previousStep ? showPreviousStep : undefined,
   });
 
   return {

@@ -23,7 +23,7 @@ test("an edited answer shows on Profile", async () => {
   await pressButton(/^Your account/);
   await pressButton("Edit Tax residence");
   await pickCountry("Portugal");
-  await pressButton("Finish");
+  await pressButton("Save");
   await screen.findByText("Profile");
   expect(await screen.findByText("Portugal")).toBeOnTheScreen();
 });

@@ -2,8 +2,10 @@ import { HELP_TOPICS, MOVING_OPTIONS } from "@bideworth/domain/onboarding";
 import { useTranslation } from "react-i18next";
 import { getToday } from "../../utils/dates";
 import { toggleItem } from "../../utils/lists";
+import { getLocaleCountryCode } from "../../utils/localeCountry";
 import CountryList from "../ui/CountryList";
 import DateCalendar from "../ui/DateCalendar";
+import LinkButton from "../ui/LinkButton";
 import OptionCard from "../ui/OptionCard";
 import StepFlow from "../ui/StepFlow";
 import AnswerReview from "./AnswerReview";
@@ -18,9 +20,15 @@ const TOPIC_ICONS = {
 };
 
 /** Renders the onboarding questions of a useStepFlow result. */
-export default function Questionnaire({ flow }) {
+export default function Questionnaire({ flow, textValues }) {
   const { t } = useTranslation();
   const { answers, updateAnswers } = flow;
+  const localeCountryCode = getLocaleCountryCode();
+
+  function skipMoveDate() {
+    updateAnswers({ moveDate: null });
+    flow.continueFlow();
+  }
 
   const views = {
     citizenships: {
@@ -29,6 +37,7 @@ export default function Questionnaire({ flow }) {
         <CountryList
           role="checkbox"
           selectedValues={answers.citizenships}
+          suggestedValues={[localeCountryCode]}
           onSelect={(code) =>
             updateAnswers({ citizenships: toggleItem(answers.citizenships, code) })
           }
@@ -40,7 +49,7 @@ export default function Questionnaire({ flow }) {
       content: (
         <CountryList
           selectedValues={[answers.taxResidence]}
-          suggestedValues={answers.citizenships}
+          suggestedValues={[...answers.citizenships, localeCountryCode]}
           onSelect={(taxResidence) => updateAnswers({ taxResidence })}
         />
       ),
@@ -80,11 +89,14 @@ export default function Questionnaire({ flow }) {
     moveDate: {
       icon: "calendar",
       content: (
-        <DateCalendar
-          date={answers.moveDate}
-          minDate={getToday()}
-          onChange={(moveDate) => updateAnswers({ moveDate })}
-        />
+        <>
+          <DateCalendar
+            date={answers.moveDate}
+            minDate={getToday()}
+            onChange={(moveDate) => updateAnswers({ moveDate })}
+          />
+          <LinkButton label={t("onboarding.noMoveDate")} onPress={skipMoveDate} />
+        </>
       ),
     },
     review: {
@@ -93,5 +105,5 @@ export default function Questionnaire({ flow }) {
     },
   };
 
-  return <StepFlow flow={flow} views={views} textKey="onboarding" />;
+  return <StepFlow flow={flow} views={views} textKey="onboarding" textValues={textValues} />;
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import { GUTTER } from "../../constants/layout";
 import OptionCard from "./OptionCard";
 import ScrollContainer from "./ScrollContainer";
@@ -8,8 +8,8 @@ import SearchField from "./SearchField";
 import StateMessage from "./StateMessage";
 
 /**
- * A search box over a long list of string values. Until the user types, the values that were
- * selected or suggested when it opened come first.
+ * A search box over a long list of string values. Until the user types, the selected and suggested
+ * values come first. Rows keep their order until the query changes.
  */
 export default function SearchList({
   searchLabel,
@@ -22,20 +22,34 @@ export default function SearchList({
 }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const [pinnedValues] = useState([...selectedValues, ...suggestedValues].filter(Boolean));
+  const [pinnedValues, setPinnedValues] = useState(selectedValues);
   const values =
     query.trim() === ""
-      ? [...new Set([...pinnedValues, ...searchValues("")])]
+      ? [...new Set([...pinnedValues, ...suggestedValues, ...searchValues("")])].filter(Boolean)
       : searchValues(query);
+
+  function changeQuery(nextQuery) {
+    setQuery(nextQuery);
+    setPinnedValues(selectedValues);
+  }
+
+  /** Checking a search result ends the search, so that every checked value shows. */
+  function selectValue(value) {
+    onSelect(value);
+    if (role !== "checkbox" || query === "") return;
+    setQuery("");
+    setPinnedValues([value, ...selectedValues]);
+  }
 
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={searchLabel} value={query} onChangeText={setQuery} />
+        <SearchField label={searchLabel} value={query} onChangeText={changeQuery} />
       </View>
       <ScrollContainer
         component={FlatList}
         data={values}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         keyExtractor={(value) => value}
         contentContainerStyle={styles.list}
         renderItem={({ item: value }) => (
@@ -43,7 +57,7 @@ export default function SearchList({
             {...getRowProps(value)}
             role={role}
             isSelected={selectedValues.includes(value)}
-            onPress={() => onSelect(value)}
+            onPress={() => selectValue(value)}
           />
         )}
         ListEmptyComponent={

@@ -1,7 +1,8 @@
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { GUTTER } from "../../constants/layout";
+import { COMPACT_FONT_SCALE, GUTTER } from "../../constants/layout";
+import useIsKeyboardVisible from "../../hooks/useIsKeyboardVisible";
 import Button from "./Button";
 import ErrorText from "./ErrorText";
 import ProgressDots from "./ProgressDots";
@@ -17,9 +18,11 @@ import ScrollContainer from "./ScrollContainer";
 export default function StepFlow({ flow, views, textKey, textValues }) {
   const { t } = useTranslation();
   const { icon, content, isList } = views[flow.stepId];
+  // A list's heading does not scroll, so on a small phone it would leave no room for search results.
+  const isSearching = useIsKeyboardVisible() && isList;
   const question = {
     title: t(`${textKey}.steps.${flow.stepId}.title`, textValues),
-    text: t(`${textKey}.steps.${flow.stepId}.text`, textValues),
+    text: isSearching ? null : t(`${textKey}.steps.${flow.stepId}.text`, textValues),
   };
 
   return (
@@ -30,11 +33,11 @@ export default function StepFlow({ flow, views, textKey, textValues }) {
       footer={
         <>
           <ErrorText text={flow.errorText} isCentered />
-          {flow.stepCount > 1 && (
+          {flow.stepCount > 1 && !isSearching && (
             <ProgressDots activeIndex={flow.stepIndex} dotCount={flow.stepCount} />
           )}
           <Button
-            label={t(flow.isLastStep ? `${textKey}.finish` : "common.continue")}
+            label={t(flow.isLastStep ? `${textKey}.finish` : "common.continue", textValues)}
             disabled={!flow.canContinue}
             isLoading={flow.isFinishing}
             onPress={flow.continueFlow}
@@ -44,7 +47,11 @@ export default function StepFlow({ flow, views, textKey, textValues }) {
     >
       {isList ? (
         <Fragment key={flow.stepId}>
-          <QuestionHeading {...question} style={styles.listHeading} />
+          <QuestionHeading
+            {...question}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.listHeading}
+          />
           {content}
         </Fragment>
       ) : (

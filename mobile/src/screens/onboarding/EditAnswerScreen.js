@@ -3,5 +3,5 @@ import useAnswerEditor from "../../hooks/onboarding/useAnswerEditor";
 
 export default function EditAnswerScreen({ route }) {
   const flow = useAnswerEditor(route.params);
-  return <Questionnaire flow={flow} />;
+  return <Questionnaire flow={flow} textValues={{ context: "edit" }} />;
 }
