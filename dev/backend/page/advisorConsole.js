@@ -59,6 +59,19 @@ function createMessageItem({ senderRole, body, fileName, mediaUrl }) {
   return item;
 }
 
+function createInviteItem({ id, email, status }) {
+  const item = document.createElement("li");
+  item.append(`${email} (${status})`);
+  if (status === "invited")
+    item.append(createLink("Withdraw", () => callApi("DELETE", `/invites/${id}`)));
+  return item;
+}
+
+async function promptAndReject(taskPath) {
+  const reason = prompt("Reason");
+  if (reason) await callApi("POST", `${taskPath}/reject`, { reason });
+}
+
 function createTaskItem({ id, title, status, documentStatus }) {
   const path = `/tasks/${id}`;
   const item = document.createElement("li");
@@ -67,7 +80,7 @@ function createTaskItem({ id, title, status, documentStatus }) {
     item.append(
       createLink("Open", () => openFile(`${path}/document`)),
       createLink("Review", () => callApi("POST", `${path}/review`)),
-      createLink("Reject", () => callApi("POST", `${path}/reject`, { reason: prompt("Reason") })),
+      createLink("Reject", () => promptAndReject(path)),
     );
   }
   item.append(createLink("Withdraw", () => callApi("DELETE", path)));
@@ -82,6 +95,8 @@ function renderChildren(id, values, createChild) {
 }
 
 async function refreshConsole() {
+  const { invites } = await fetchJson("/invites");
+  renderChildren("inviteList", invites, createInviteItem);
   const { threads } = await fetchJson("/threads");
   const selectedId = getElement("threadSelect").value;
   renderChildren(

@@ -13,13 +13,17 @@ export const advisorPanel = {
 
   renderHtml: () => `<h2>Advisor: ${TEST_ADVISOR.displayName}</h2>
 <article>
-  <p id="advisorStatus" role="status"></p>
+  <p id="advisorStatus" role="status">Act as the advisor here, and answer in the app.</p>
+  <h3>Invites</h3>
+  <ul id="inviteList"></ul>
   <form id="inviteForm"><p><label>Invite <input name="email" type="email" required></label> <button>Send invite</button></p></form>
+  <h3>Thread</h3>
   <p><label>Member <select id="threadSelect"></select></label></p>
   <div id="threadSection" hidden>
     <ul id="messageList"></ul>
     <form id="messageForm"><p><label>Message <input name="body" required></label> <button>Send message</button></p></form>
     <form id="fileForm"><p><label>PDF, photo or m4a <input name="file" type="file" required></label> <button>Send file</button></p></form>
+    <h3>Tasks</h3>
     <ul id="taskList"></ul>
     <form id="taskForm"><p>
       <label>Title <input name="title" required></label>

@@ -1,21 +1,15 @@
-import escapeHtml from "escape-html";
-
-function renderEmailHtml({ to, subject, text, html }) {
-  const frameHtml = escapeHtml(`<base target="_blank">${html}`);
-  return `<article><strong>${escapeHtml(subject)}</strong> to ${escapeHtml(to)}<pre>${escapeHtml(text)}</pre>
-    <details><summary>HTML version</summary>
-    <iframe title="HTML version" srcdoc="${frameHtml}" style="width:100%;height:440px;border:0"></iframe>
-    </details></article>`;
-}
-
 export const inboxPanel = {
   addRoutes(router, { inbox }) {
     router.get("/emails", (request, response) => {
       response.json(inbox.listEmails(request.query.to));
     });
+    router.get("/emails/list.js", (request, response) => {
+      response.sendFile("inboxList.js", { root: import.meta.dirname });
+    });
   },
 
-  renderHtml({ inbox }) {
-    return `<h2>Inbox</h2>${inbox.listEmails().map(renderEmailHtml).join("") || "<p>No e-mails yet. Reload to check again.</p>"}`;
-  },
+  renderHtml: () => `<h2>Inbox</h2>
+<p>Every e-mail since the server started, as it arrives.</p>
+<div id="emailList"></div>
+<script type="module" src="/dev/emails/list.js"></script>`,
 };

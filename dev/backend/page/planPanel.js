@@ -10,7 +10,7 @@ const FIELD_OPTIONS = {
   plan: [...PAID_PLANS, "none"],
   period: BILLING_PERIODS,
   status: SUBSCRIPTION_STATUSES,
-  source: ["web", "app_store"],
+  source: ["web", "app_store", "trial"],
 };
 
 const bodySchema = z.object({
@@ -41,6 +41,7 @@ export const planPanel = {
 
   renderHtml() {
     return `<h2>Plans</h2><article><form method="post" action="/dev/subscriptions">
+      <p>Replaces a member’s plan. An active <strong>trial</strong> has two days left.</p>
       <input name="email" aria-label="email" value="${TEST_LOGINS.member.email}">
       ${Object.entries(FIELD_OPTIONS).map(renderSelectHtml).join(" ")}
       <button>Set plan</button></form></article>`;

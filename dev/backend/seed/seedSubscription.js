@@ -2,10 +2,11 @@ import { upsertSubscription } from "@bideworth/backend/src/repositories/plans/su
 import { addMilliseconds, DAY_MS } from "@bideworth/domain/calendar";
 
 const PERIOD_DAYS = { monthly: 30, yearly: 365 };
+const REMAINING_TRIAL_DAYS = 2;
 
 /**
- * Replaces the user's subscriptions, the trial included, with one purchase. The plan "none" is an
- * expired Starter plan.
+ * Replaces the user's subscriptions, the trial included, with one. The plan "none" is an expired
+ * Starter plan.
  */
 export async function seedSubscription(
   { database, clock },
@@ -13,15 +14,17 @@ export async function seedSubscription(
 ) {
   const now = clock.getNow();
   const purchase = plan === "none" ? { plan: "starter", status: "expired" } : { plan, status };
-  const remainingDays = purchase.status === "active" ? PERIOD_DAYS[period] : 0;
+  const isTrial = source === "trial";
+  const activeDays = isTrial ? REMAINING_TRIAL_DAYS : PERIOD_DAYS[period];
+  const remainingDays = purchase.status === "active" ? activeDays : 0;
   await database.query("DELETE FROM subscriptions WHERE user_id = $1", [userId]);
   await upsertSubscription(database, {
     ...purchase,
     userId,
     source,
-    period,
+    period: isTrial ? null : period,
     renewsAt: addMilliseconds(now, remainingDays * DAY_MS),
-    willRenew: purchase.status !== "expired",
+    willRenew: !isTrial && purchase.status !== "expired",
     changedAt: now,
   });
 }

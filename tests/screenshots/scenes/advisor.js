@@ -1,4 +1,10 @@
 import { readFile } from "node:fs/promises";
+import { createAdvisor } from "@bideworth/backend/src/services/advisor/advisorAccountService.js";
+import {
+  answerInvite,
+  postText,
+  sendInvite,
+} from "@bideworth/backend/tests/support/advisorThreads.js";
 import { TEST_LOGINS, TEST_PASSWORD } from "@bideworth/dev-backend/seed/testLogins.js";
 
 const PHOTO_URL = new URL("../../../mobile/src/assets/icon.png", import.meta.url);
@@ -87,4 +93,28 @@ export async function captureNoAdvisor({ captureScreen, logIn, openTab, waitForT
   await openTab("Advisor");
   await waitForText("No advisor yet");
   await captureScreen("none");
+}
+
+export async function captureExtremes({ captureScreen, logIn, openTab, waitForText, server }) {
+  const member = await server.createMember({ plan: "expert" });
+  const { token } = await createAdvisor(server.dependencies, {
+    displayName: "María-José Fernández de Córdoba y O’Neill",
+    firm: "Fernández de Córdoba, Featherstonehaugh & Partners International LLP",
+  });
+  const client = server.createClient(token);
+  const threadId = await sendInvite({ client }, member);
+  const threadPath = `/advisor-api/threads/${threadId}`;
+  await answerInvite(member, threadId, "accepted");
+  await client.post(`${threadPath}/tasks`).send({
+    kind: "document_request",
+    title: "Wohnsitzbescheinigung and Einkommensteuerbescheid for 2024 and 2025, all pages",
+  });
+  await postText(
+    { client, threadPath },
+    "The loss is −£123,456,789.00. Sign at https://example.com/sign/8f14e45fceea167a5a36dedd4bea2543.",
+  );
+  await logIn(member);
+  await openTab("Advisor");
+  await waitForText("The loss is");
+  await captureScreen("extremes");
 }

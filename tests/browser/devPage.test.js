@@ -21,3 +21,15 @@ test("the /dev page exchanges messages with the app as the advisor", async () =>
   const reply = advisorConsole.page.getByText("Yes, last night.");
   assert.equal(await reply.textContent(), "member: Yes, last night.");
 });
+
+test("the /dev page shows the reminder for a trial that it made end soon", async () => {
+  const { page, fillField, pressButton } = await preview.openApp();
+  await page.goto(`${preview.server.url}/dev`);
+  await fillField("email", TEST_LOGINS.newcomer.email);
+  await page.getByLabel("source").selectOption("trial");
+  await Promise.all([page.waitForEvent("load"), pressButton("Set plan")]);
+  await pressButton("Check now");
+
+  const summary = page.locator("summary", { hasText: "trial ends" });
+  assert.match(await summary.textContent(), /to new@example\.com$/);
+});
