@@ -49,7 +49,7 @@ test("a move date can be removed", async () => {
   await pickCountry("Spain");
   await pressButton("Continue");
   await pressButton(/^20 /);
-  await pressButton("No date yet");
-  expect(screen.getByText("Does this look right?")).toBeOnTheScreen();
+  await pressButton("Clear the date");
+  await pressButton("Continue");
   expect(screen.getByText("No date yet")).toBeOnTheScreen();
 });

@@ -25,11 +25,6 @@ export default function Questionnaire({ flow, textValues }) {
   const { answers, updateAnswers } = flow;
   const localeCountryCode = getLocaleCountryCode();
 
-  function skipMoveDate() {
-    updateAnswers({ moveDate: null });
-    flow.continueFlow();
-  }
-
   const views = {
     citizenships: {
       isList: true,
@@ -95,7 +90,12 @@ export default function Questionnaire({ flow, textValues }) {
             minDate={getToday()}
             onChange={(moveDate) => updateAnswers({ moveDate })}
           />
-          <LinkButton label={t("onboarding.noMoveDate")} onPress={skipMoveDate} />
+          {answers.moveDate && (
+            <LinkButton
+              label={t("onboarding.clearMoveDate")}
+              onPress={() => updateAnswers({ moveDate: null })}
+            />
+          )}
         </>
       ),
     },
