@@ -21,7 +21,7 @@ export default function AdvisorHeader({ advisor, tasks, section, onChangeSection
   return (
     <Card style={styles.header}>
       <Touchable onPress={() => navigation.navigate("AdvisorProfile")}>
-        <AdvisorIdentity advisor={advisor} />
+        <AdvisorIdentity advisor={advisor} isCompact />
       </Touchable>
       {!isKeyboardVisible && (
         <SegmentedControl options={options} value={section} onChange={onChangeSection} />
