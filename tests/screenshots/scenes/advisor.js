@@ -19,6 +19,7 @@ export async function captureThread({
   waitForText,
 }) {
   await logIn(TEST_LOGINS.member);
+  await pressButton(/^Show all/);
   await page
     .getByText("Document requested")
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
