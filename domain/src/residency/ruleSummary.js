@@ -9,7 +9,7 @@ import {
 } from "./rules/evaluateRule.js";
 import { listRecordDates, selectRecords } from "./rules/presence.js";
 import { groupIntoRanges } from "./rules/sortedDates.js";
-import { getUkStatus } from "./rules/ukTies.js";
+import { getUkStatus, limitByCountryTie } from "./rules/ukTies.js";
 import { UK_LOWEST_MAX_DAYS } from "./rules/unitedKingdom.js";
 
 /**
@@ -61,14 +61,23 @@ function listPlannedDates(rule, { projected, taxYear, today }) {
 /** Returns the binding test's result in `year`, and a status toward which planned days count. */
 export function summarizeRule(rule, { observed, projected, year, today, ukTies, taxResidence }) {
   const taxYear = getLimitPeriod({ yearStart: rule.yearStart, year, today });
-  const evaluateOn = (presence, asOfDate) =>
-    evaluateMemberRule(rule, {
+
+  function evaluateOn(presence, asOfDate) {
+    const sinceDate = taxYear.firstDate;
+    const evaluation = evaluateMemberRule(rule, {
       presence,
       asOfDate,
-      sinceDate: taxYear.firstDate,
+      sinceDate,
       ukTies,
       taxResidence,
     });
+    const { results, ukStatus } = evaluation;
+    if (!ukStatus?.canGainCountryTie || asOfDate === taxYear.lastDate) return evaluation;
+    return {
+      ...evaluation,
+      results: [limitByCountryTie(results[0], { presence, asOfDate, ukStatus })],
+    };
+  }
 
   const asOfDate = clampDate(today, taxYear);
   const current = evaluateOn(observed, asOfDate);

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { DEFAULT_LIMIT } from "./limits.js";
 import { summarizeCountries } from "./residencySummary.js";
 import { summarizeSchengen } from "./schengenSummary.js";
-import { createDayRecords } from "./testRecords.js";
+import { createDayRecords, TWO_TIE_LEAVER_ANSWERS } from "./testRecords.js";
 import { listResidencyWarnings } from "./warnings.js";
 
 const RESIDENCY = { limits: [], ukTies: [], taxResidence: "AE", today: "2026-10-12" };
@@ -114,6 +114,36 @@ test("last tax year's UK ties give no days left in this one", () => {
     getSummary("GB", createDayRecords("GB", "2026-05-01", 5), { ukTies }).remainingDayCount,
     null,
   );
+});
+
+function getLeaverRule({ emiratesNightCount, ukNightCount, hasCountryTie = null }) {
+  const dayRecords = [
+    createDayRecords("AE", "2026-04-06", emiratesNightCount),
+    createDayRecords("GB", "2026-10-01", ukNightCount),
+  ];
+  const ukTies = [{ ...TWO_TIE_LEAVER_ANSWERS, hasCountryTie }];
+  return getSummary("GB", dayRecords, { ukTies, today: "2027-01-08" }).rule;
+}
+
+test("UK nights left end before the country tie would meet the test", () => {
+  assert.equal(getLeaverRule({ emiratesNightCount: 70, ukNightCount: 60 }).remainingDayCount, 9);
+});
+
+test("the UK warns when the country tie is about to meet the test", () => {
+  assert.equal(getLeaverRule({ emiratesNightCount: 70, ukNightCount: 65 }).status, "near");
+});
+
+test("UK nights left use the lower limit when the country tie comes first", () => {
+  assert.equal(getLeaverRule({ emiratesNightCount: 20, ukNightCount: 10 }).remainingDayCount, 35);
+});
+
+test("UK nights left ignore a country tie that comes after the limit", () => {
+  assert.equal(getLeaverRule({ emiratesNightCount: 150, ukNightCount: 60 }).remainingDayCount, 30);
+});
+
+test("UK nights left ignore a country tie that the member has denied", () => {
+  const rule = getLeaverRule({ emiratesNightCount: 70, ukNightCount: 60, hasCountryTie: false });
+  assert.equal(rule.remainingDayCount, 30);
 });
 
 test("a UK tax resident has days left without giving ties", () => {

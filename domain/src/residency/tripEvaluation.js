@@ -1,4 +1,4 @@
-import { addDays } from "../calendar/index.js";
+import { addDays, listDates } from "../calendar/index.js";
 import { applyDayWrites } from "./dayRecords.js";
 import { getLimit, getStartYear, getYearPeriod } from "./limits.js";
 import { summarizeCountry } from "./residencySummary.js";
@@ -40,9 +40,13 @@ function listLimitDates(countryCode, context) {
 
 function listRuleDates(countryCode, context) {
   const rule = COUNTRY_RULES[countryCode];
-  return listYearPeriods(rule.yearStart, context).map(({ lastDate: asOfDate }) =>
-    getFirstMetDate(evaluateMemberRule(rule, { ...context, asOfDate }).results),
-  );
+  const getMetDate = (asOfDate) =>
+    getFirstMetDate(evaluateMemberRule(rule, { ...context, asOfDate }).results);
+  return listYearPeriods(rule.yearStart, context).map(({ lastDate }) => {
+    const metDate = getMetDate(lastDate);
+    // A UK tie that arises later backdates metDate, but the excess is avoidable until it arises.
+    return metDate && listDates(metDate, lastDate).find(getMetDate);
+  });
 }
 
 function listUnknownTiesDates(countryCode, context) {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DEFAULT_LIMIT } from "./limits.js";
-import { createDayRecords } from "./testRecords.js";
+import { createDayRecords, TWO_TIE_LEAVER_ANSWERS } from "./testRecords.js";
 import { evaluateTrip } from "./tripEvaluation.js";
 
 const RESIDENCY = {
@@ -192,4 +192,18 @@ test("a trip that ends before it starts is rejected", () => {
   assert.throws(() => evaluateDates(["ES", "2026-11-10", "2026-11-01"]), {
     code: "date_range_reversed",
   });
+});
+
+test("a UK trip is over only from the night that adds the country tie", () => {
+  const dayRecords = [
+    ...createDayRecords("AE", "2026-04-06", 70),
+    ...createDayRecords("GB", "2026-07-01", 60),
+  ];
+  assert.deepEqual(
+    listExcesses(["GB", "2026-11-01", "2026-11-20"], {
+      dayRecords,
+      ukTies: [TWO_TIE_LEAVER_ANSWERS],
+    }),
+    [["rule", "during", "2026-11-10", "2026-11-10"]],
+  );
 });

@@ -3,6 +3,7 @@ import { getStartYear, getYearPeriod } from "../limits.js";
 import { COUNTRY_RULES } from "./countryRules.js";
 import { evaluateRule } from "./evaluateRule.js";
 import { getMidnightCountryCode, selectRecords } from "./presence.js";
+import { createTestResult } from "./testResult.js";
 
 export const UK_TIE_NAMES = [
   "hasFamilyTie",
@@ -31,25 +32,28 @@ export function getUkTaxYear(startYear) {
   return getYearPeriod(COUNTRY_RULES.GB.yearStart, startYear);
 }
 
-/** Returns true when no country has more midnights than the UK in the tax year up to asOfDate. */
-function hasMostMidnights(records, asOfDate) {
+/** Returns how many more midnights the UK needs to have the most in the tax year up to asOfDate. */
+function countMidnightsToCountryTie({ records }, asOfDate) {
   const { firstDate } = getUkTaxYear(getUkStartYear(asOfDate));
   const midnightCounts = {};
   for (const record of records.filter(({ date }) => date >= firstDate && date <= asOfDate)) {
     const countryCode = getMidnightCountryCode(record);
     if (countryCode) midnightCounts[countryCode] = (midnightCounts[countryCode] ?? 0) + 1;
   }
-  return midnightCounts.GB === Math.max(...Object.values(midnightCounts));
+  return Math.max(1, ...Object.values(midnightCounts)) - (midnightCounts.GB ?? 0);
 }
 
 /** Returns the two ties that the day records establish. */
 export function getRecordedUkTies(presence, asOfDate) {
   const records = selectRecords(presence, ["GB"]);
   const [{ hasNinetyDayTie }] = evaluateRule(COUNTRY_RULES.GB, { records, asOfDate });
-  return { hasNinetyDayTie, hasCountryTie: hasMostMidnights(presence.records, asOfDate) };
+  return { hasNinetyDayTie, hasCountryTie: countMidnightsToCountryTie(presence, asOfDate) === 0 };
 }
 
-/** Returns the ukStatus on asOfDate with its tieNames, or null when that tax year has no answers. */
+/**
+ * Returns the ukStatus on asOfDate with its tieNames, or null when that tax year has no answers.
+ * canGainCountryTie is true when more UK midnights would add that tie.
+ */
 export function getUkStatus({ ukTies = [], presence, asOfDate }) {
   const answers = ukTies.find(({ startYear }) => startYear === getUkStartYear(asOfDate));
   if (!answers) return null;
@@ -58,5 +62,26 @@ export function getUkStatus({ ukTies = [], presence, asOfDate }) {
   const tieNames = UK_TIE_NAMES.filter((name) => answers[name] ?? recordedTies[name]).filter(
     (name) => name !== "hasCountryTie" || wasResidentInPriorThreeYears,
   );
-  return { wasResidentInPriorThreeYears, tieCount: tieNames.length, tieNames };
+  const canGainCountryTie =
+    wasResidentInPriorThreeYears && answers.hasCountryTie === null && !recordedTies.hasCountryTie;
+  return { wasResidentInPriorThreeYears, tieCount: tieNames.length, tieNames, canGainCountryTie };
+}
+
+/** Lowers the UK result's maxDays when using its remaining days would add the country tie. */
+export function limitByCountryTie(result, { presence, asOfDate, ukStatus }) {
+  const [resultWithTie] = evaluateRule(COUNTRY_RULES.GB, {
+    records: selectRecords(presence, ["GB"]),
+    asOfDate,
+    ukStatus: { ...ukStatus, tieCount: ukStatus.tieCount + 1 },
+  });
+  const remainingDayCount = Math.max(
+    countMidnightsToCountryTie(presence, asOfDate) - 1,
+    resultWithTie.remainingDayCount,
+  );
+  if (remainingDayCount >= result.remainingDayCount) return result;
+  return {
+    ...result,
+    ...createTestResult({ ...result, maxDays: result.dayCount + remainingDayCount }),
+    isLimitedByCountryTie: true,
+  };
 }

@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import Notice from "../ui/Notice";
 
 /** Leads to the UK ties questions for the tax year of the UK summary's rule. */
-export default function UkTiesNotice({ rule: { ukStatus, taxYear, maxDays }, onDismiss }) {
+export default function UkTiesNotice({ rule, onDismiss }) {
+  const { ukStatus, taxYear, maxDays, isLimitedByCountryTie } = rule;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const year = formatYearPeriod(taxYear);
@@ -16,7 +17,10 @@ export default function UkTiesNotice({ rule: { ukStatus, taxYear, maxDays }, onD
       <Notice
         icon="link"
         title={t("residency.ukTies.tieCount", { count: ukStatus.tieCount, year })}
-        text={t("residency.ukTies.limit", { maxDays })}
+        text={t(
+          isLimitedByCountryTie ? "residency.ukTies.countryTieLimit" : "residency.ukTies.limit",
+          { maxDays },
+        )}
         link={{ label: t("residency.ukTies.change"), onPress }}
       />
     );
