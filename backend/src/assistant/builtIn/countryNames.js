@@ -59,7 +59,7 @@ const ALIASES = {
   SG: "singaporean",
   TH: "thai, bangkok, phuket, chiang mai",
   TR: "turkey, turkiye, turkish, istanbul",
-  US: "usa, the states, america, american, united states of america, new york, nyc, new jersey, new mexico, california, florida, texas, miami, los angeles, san francisco, boston, chicago, hawaii",
+  US: "usa, the states, america, american, united states of america, new york, nyc, new jersey, new mexico, georgia usa, atlanta georgia, atlanta, california, florida, texas, miami, los angeles, san francisco, boston, chicago, hawaii",
   VN: "hanoi, saigon",
   ZA: "south african, cape town, johannesburg",
 };

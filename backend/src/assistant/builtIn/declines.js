@@ -56,6 +56,7 @@ const REFUSALS = [
     [/\bquestions\b.*\b(left|remaining|ask)\b/],
     "The top of this tab shows how many questions you have left this month.",
   ],
+  [[/\bdays\b.* need(ed)? to (see|explore|tour)\b/], "I can’t give travel tips."],
   [[/^(thanks|thank you|cheers|ok|okay|great)\W*$/], "You’re welcome."],
   [[/^(hi|hello|hey|help)\W*$|what can (you|i) (do|ask|answer)|who are you/], CAPABILITIES_TEXT],
 ];

@@ -111,7 +111,7 @@ const INTENTS = [
   },
   {
     toolName: "getTaxCheckup",
-    phrases: `checkup, check up, tax check/health/status, to fix, all clear,
+    phrases: `checkup, check up, tax check/health/status, to fix, all clear, anything i need/have to do,
       issue/issues/problem/problems/warning/warnings/attention/task/tasks/worry/worried`,
     plan: planTaxCheckup,
   },

@@ -37,7 +37,7 @@ export const CHARGE_WORDS = splitWords(`
     charged charges coming detect detected didnt dodgy dont double duplicate duplicated ended
     errors expect expensive fee fees fishy flagged found fraud fraudulent free funny go going
     gone happened happening hidden hike hikes increase increased increases irregular lately
-    mistakes money more new notice noticed odd off ordinary overcharged payment payments popped
+    merchant merchants mistakes money more new notice noticed odd off ordinary overcharged payment payments popped
     price prices recent recently recognise recognize review rise rises scam scammed seen shady
     should shouldnt sketchy sneaky spending spot spotted statement strange subscription
     subscriptions surprise surprising suspicious taken they transaction transactions trial
@@ -83,7 +83,7 @@ export const SCHENGEN_WORDS = [
   ...STAY_WORDS,
   ...splitWords(`
     180 90 90-180 90/180 area back balance calculator compliant counter countries enter entry eu
-    europe european free last leave legal must overstay overstayed overstaying past renew reset
+    europe european free last leave legal must overstay overstayed overstaying past re renew reset
     resets rolling run schengen situation tourist visa when where window zone`),
 ];
 export const RULE_WORDS = [

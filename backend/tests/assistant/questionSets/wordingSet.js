@@ -47,5 +47,10 @@ export const WORDING_SET = [
     expectTrip("ES", "2027-01-08", "2027-08-30"),
   ],
   ["what is domicile", GUIDE],
+  ["how many days in Georgia USA", expectDays("US")],
+  ["any new merchants I don't recognise", CHARGES],
+  ["anything I need to do?", CHECKUP],
+  ["when can I re-enter the Schengen zone", SCHENGEN],
+  ["how many days do I need to see Rome"],
   ["what is the speed limit in France"],
 ];
