@@ -43,6 +43,8 @@ const HERMES_MESSAGE = "Hermes does not implement this API.";
 const HERMES_RESTRICTED_PROPERTIES = [
   { property: "toSorted" },
   { property: "formatToParts" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Iterator", property: "from" },
   { object: "Object", property: "groupBy" },
   { object: "Map", property: "groupBy" },
   ...["DisplayNames", "PluralRules", "RelativeTimeFormat", "ListFormat", "Locale"].map(

@@ -1,5 +1,8 @@
 const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
 
+// UTC would hide a calendar date that is converted between time zones.
+process.env.TZ = "Europe/Madrid";
+
 function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
