@@ -24,6 +24,8 @@ function createProject(platform, testMatch) {
 const ACCEPTANCE_TESTS = "<rootDir>/tests/acceptance/*.test.js";
 
 module.exports = {
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  maxWorkers: 3,
   testTimeout: 120000,
   projects: [
     createProject("ios", [
