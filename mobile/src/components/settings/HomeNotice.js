@@ -1,17 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import usePlanReminder from "../../hooks/plans/usePlanReminder";
 import useTourOffer from "../../hooks/settings/useTourOffer";
 import useDismissibleNotice from "../../hooks/useDismissibleNotice";
-import SubscriptionNotice from "../plans/SubscriptionNotice";
 import Notice from "../ui/Notice";
 import PushPermissionNotice from "./PushPermissionNotice";
 
-/** At most one inline card: the plan's state, then the tour, then the notification permission. */
+/** At most one inline card: the tour, then the notification permission. */
 export default function HomeNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const planReminder = usePlanReminder();
   const { isTourOffered, closeTourOffer } = useTourOffer();
   const pushNotice = useDismissibleNotice("pushPermission");
 
@@ -20,15 +17,6 @@ export default function HomeNotice() {
     closeTourOffer();
   }
 
-  if (planReminder) {
-    return (
-      <SubscriptionNotice
-        subscription={planReminder.subscription}
-        links={[{ label: t("plans.seePlans"), onPress: () => navigation.navigate("Plans") }]}
-        onDismiss={planReminder.dismissReminder}
-      />
-    );
-  }
   if (isTourOffered) {
     return (
       <Notice

@@ -58,7 +58,7 @@ export default function AssistantScreen() {
     <Screen
       title={t("assistant.title")}
       subtitle={hasAssistant && quotaText}
-      tipName={isVoiceAvailable ? undefined : NO_TIP}
+      tipName={isVoiceAvailable && canAsk ? undefined : NO_TIP}
       hasOwnScroll={showsThread}
       actions={
         hasTurns && (

@@ -6,6 +6,7 @@ import NetWorthCard from "../../components/home/NetWorthCard";
 import RateNotices from "../../components/home/RateNotices";
 import OwnerFilter from "../../components/money/OwnerFilter";
 import RecentTransactions from "../../components/money/RecentTransactions";
+import PlanReminder from "../../components/plans/PlanReminder";
 import HomeNotice from "../../components/settings/HomeNotice";
 import Notice from "../../components/ui/Notice";
 import ResourceView from "../../components/ui/ResourceView";
@@ -43,6 +44,7 @@ export default function HomeScreen({ navigation }) {
               accounts={home.accounts}
               isReadOnly={Boolean(partner)}
             />
+            {!partner && <PlanReminder />}
             {partner ? (
               <Notice icon="eye" title={t("home.viewOnly")} text={t("home.viewOnlyText")} />
             ) : (
