@@ -1,3 +1,4 @@
+import compression from "compression";
 import express from "express";
 import helmet from "helmet";
 import { Server as SocketServer } from "socket.io";
@@ -9,6 +10,9 @@ import { createSessionGuard } from "./middleware/sessionGuard.js";
 import { createRealtime } from "./realtime/createRealtime.js";
 import { addMessageEvents } from "./realtime/messageEvents.js";
 import { addSocketSessionGuard } from "./realtime/socketSessions.js";
+
+// A smaller response fits TCP's initial window, so compressing it would save no round trip.
+const COMPRESSION_THRESHOLD_BYTES = 14_000;
 
 function disableCaching(request, response, next) {
   response.set("Cache-Control", "no-store");
@@ -34,6 +38,7 @@ export function createServer(options) {
   app.set("trust proxy", dependencies.config.trustedProxyCount);
   app.set("etag", false);
   app.use(createRequestLogger(dependencies), helmet(), disableCaching);
+  app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
   app.use(express.json({ limit: "1mb", verify: keepRawBody }), createLocalDateReader(dependencies));
 
   for (const addRoutes of PUBLIC_CONTROLLERS) addRoutes(app, dependencies);
