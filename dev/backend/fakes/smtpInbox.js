@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 /** Starts a loopback SMTP server that keeps the e-mails it receives in memory. */
@@ -9,6 +8,8 @@ export async function startSmtpInbox() {
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     async onData(stream, session, callback) {
+      // mailparser is slow to load, and most test servers receive no e-mail.
+      const { simpleParser } = await import("mailparser");
       const { subject, text, html } = await simpleParser(stream);
       emails.unshift({ to: session.envelope.rcptTo[0].address, subject, text, html });
       callback();

@@ -1,5 +1,5 @@
 import { addDays, addMonths, getYear, isCalendarDate } from "@bideworth/domain/calendar";
-import * as chrono from "chrono-node";
+import { GB as britishDateParser } from "chrono-node/en";
 
 export const INVALID_PERIOD = { kind: "invalid" };
 
@@ -46,7 +46,7 @@ function parseDate(dateText) {
   // chrono needs a year to read a bare month. A leap year also admits 29 February.
   const yearSuffix = hasYear ? "" : `${isNumeric ? "/" : " "}2000`;
   const fullText = dateText.replaceAll(".", "/") + yearSuffix;
-  const [result] = chrono.en.GB.parse(fullText);
+  const [result] = britishDateParser.parse(fullText);
   if (result?.text !== fullText) return null;
   return {
     year: hasYear ? result.start.get("year") : undefined,

@@ -3,7 +3,6 @@ import path from "node:path";
 import { Readable } from "node:stream";
 import { HOUR_MS } from "@bideworth/domain/calendar";
 import { sanitizeFileName } from "@bideworth/domain/vault";
-import { ZipArchive } from "archiver";
 import { readUserTable } from "../../repositories/settings/userDataRepository.js";
 import { EXPORTED_TABLES } from "../../repositories/settings/userDataTables.js";
 import { listFiles } from "../../repositories/vault/fileRepository.js";
@@ -76,6 +75,8 @@ async function writeArchive(archive, entries) {
 /** Returns a ZIP stream of the user's data. It holds no database connection while it waits for its reader. */
 export async function createDataExport(dependencies, { userId }) {
   await consumeRateLimit(dependencies, EXPORTS_PER_USER, userId);
+  // archiver is slow to load and exports are rare, so it stays out of start-up.
+  const { ZipArchive } = await import("archiver");
   const archive = new ZipArchive({ zlib: ZLIB_OPTIONS });
   writeArchive(archive, generateEntries(dependencies, userId)).catch((error) =>
     archive.destroy(error),
