@@ -1,31 +1,32 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import { isOfflineError } from "../services/httpClient";
 import { useNetworkStore } from "../stores/networkStore";
-import { getCacheKey, loadResource, useResponseCacheStore } from "../stores/responseCacheStore";
+import {
+  getCacheKey,
+  loadResource,
+  revalidateResource,
+  useResponseCacheStore,
+} from "../stores/responseCacheStore";
 
 /** Returns a resource's cached response, and refetches it on focus and after a write. */
 export default function useResource(resource, params = {}) {
   const isFocused = useIsFocused();
   const isOnline = useNetworkStore((state) => state.isOnline);
-  const revision = useResponseCacheStore((state) => state.revision);
+  // A hidden screen ignores the revision, so that a write does not render it.
+  const revision = useResponseCacheStore((state) => (isFocused ? state.revision : null));
   const entry = useResponseCacheStore((state) => state.entries[getCacheKey(resource, params)]);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   // Callers pass a new params object on each render, so the dependency is its JSON.
   const paramsJson = JSON.stringify(params);
-  const loadData = useCallback(
-    () => loadResource(resource, JSON.parse(paramsJson)),
-    [resource, paramsJson],
-  );
-
   useEffect(() => {
-    if (isFocused) loadData();
-  }, [isFocused, loadData, revision]);
+    if (isFocused) revalidateResource(resource, JSON.parse(paramsJson));
+  }, [isFocused, resource, paramsJson, revision]);
 
   async function refreshData() {
     setIsRefreshing(true);
-    await loadData();
+    await loadResource(resource, params);
     setIsRefreshing(false);
   }
 

@@ -1,6 +1,7 @@
 // resource: { name, fetchData(params, cachedData), isPersisted? }. One entry is cached per name and
 // params. params.ownerId marks a partner's data, which is never persisted.
-// entry: { data, updatedAtMs, error, requestId, ownerId }. requestId is set during a request.
+// entry: { data, updatedAtMs, error, requestId, requestRevision, ownerId }. requestId is set during
+// a request, and requestRevision is the store's revision when that request started.
 import { create } from "zustand";
 import { listKeys, readJson, removeKeys, USER_KEY_PREFIX, writeJson } from "../storage/jsonStorage";
 import { getNowMs } from "../utils/dates";
@@ -21,6 +22,10 @@ function getEntry(key) {
   return useResponseCacheStore.getState().entries[key];
 }
 
+function getRevision() {
+  return useResponseCacheStore.getState().revision;
+}
+
 function updateEntry(key, changes) {
   useResponseCacheStore.setState(({ entries }) => ({
     entries: { ...entries, [key]: { ...entries[key], ...changes } },
@@ -29,7 +34,15 @@ function updateEntry(key, changes) {
 
 async function storeData(resource, params, { data, updatedAtMs }) {
   const key = getCacheKey(resource, params);
-  updateEntry(key, { data, updatedAtMs, error: null, requestId: null });
+  const cachedData = getEntry(key).data;
+  // Unchanged data keeps its identity, so memoized rows and day counts are not computed again.
+  const isUnchanged = JSON.stringify(data) === JSON.stringify(cachedData);
+  updateEntry(key, {
+    data: isUnchanged ? cachedData : data,
+    updatedAtMs,
+    error: null,
+    requestId: null,
+  });
   if (resource.isPersisted && !params?.ownerId)
     await writeJson(STORAGE_PREFIX + key, { data, updatedAtMs });
 }
@@ -39,13 +52,20 @@ export async function loadResource(resource, params) {
   const key = getCacheKey(resource, params);
   const requestId = ++lastRequestId;
   const isCurrentRequest = () => getEntry(key)?.requestId === requestId;
-  updateEntry(key, { requestId, ownerId: params?.ownerId });
+  updateEntry(key, { requestId, requestRevision: getRevision(), ownerId: params?.ownerId });
   try {
     const data = await resource.fetchData(params, getEntry(key).data);
     if (isCurrentRequest()) await storeData(resource, params, { data, updatedAtMs: getNowMs() });
   } catch (error) {
     if (isCurrentRequest()) updateEntry(key, { error, requestId: null });
   }
+}
+
+/** Like loadResource, unless a request that started after the last invalidation is in flight. */
+export async function revalidateResource(resource, params) {
+  const entry = getEntry(getCacheKey(resource, params));
+  if (entry?.requestId && entry.requestRevision === getRevision()) return;
+  await loadResource(resource, params);
 }
 
 /** Replaces the cached data, if any, with updateData(data), for a write that the server accepted. */

@@ -2,7 +2,9 @@ import { registerAdapters } from "../utils/adapterRegistry";
 import {
   clearResponseCache,
   getCacheKey,
+  invalidateResources,
   loadResource,
+  revalidateResource,
   useResponseCacheStore,
 } from "./responseCacheStore";
 
@@ -43,4 +45,26 @@ test("a failed request keeps the cached data", async () => {
   await startRequest()("cached");
   await startRequest()(Promise.reject(new Error("Request failed")));
   expect(getCachedData()).toBe("cached");
+});
+
+test("an unchanged response keeps the cached object", async () => {
+  const cachedData = { total: "10.00" };
+  await startRequest()(cachedData);
+  await startRequest()({ total: "10.00" });
+  expect(getCachedData()).toBe(cachedData);
+});
+
+test("revalidateResource sends no request while a current one is in flight", async () => {
+  const fetchData = jest.fn();
+  startRequest();
+  await revalidateResource({ name: "test", fetchData });
+  expect(fetchData).not.toHaveBeenCalled();
+});
+
+test("revalidateResource replaces a request that started before a write", async () => {
+  const completeOlderRequest = startRequest();
+  invalidateResources();
+  await revalidateResource({ name: "test", fetchData: async () => "after the write" });
+  await completeOlderRequest("before the write");
+  expect(getCachedData()).toBe("after the write");
 });

@@ -1,3 +1,4 @@
+import { httpClient } from "@bideworth/mobile/src/services/httpClient";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
 import { uploadStay } from "../../support/dayUploads";
@@ -36,6 +37,12 @@ function truncateValue(value) {
 
 test("start-up loads no border or time-zone data", () => {
   expect(mockLoadedModuleNames).toEqual([]);
+});
+
+test("Home draws from cache before any request is answered", async () => {
+  jest.spyOn(httpClient, "get").mockReturnValue(new Promise(() => {}));
+  await app.relaunchApp();
+  expect(screen.getByText("£0.00")).toBeOnTheScreen();
 });
 
 test("a truncated cache is replaced from the server", async () => {

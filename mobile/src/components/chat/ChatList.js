@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { addDays } from "@bideworth/domain/calendar";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -8,19 +9,18 @@ import Text from "../ui/Text";
 // A new entry scrolls into view only when the reader is already near the newest one.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
-function DateHeading({ timestamp, previousTimestamp }) {
+const DateHeading = memo(function DateHeading({ timestamp, previousTimestamp, today }) {
   const { t } = useTranslation();
   const date = getLocalDate(timestamp);
   if (previousTimestamp && getLocalDate(previousTimestamp) >= date) return null;
 
-  const today = getToday();
   const namesByDate = { [today]: t("chat.today"), [addDays(today, -1)]: t("chat.yesterday") };
   return (
     <Text variant="detail" role="heading" isCentered style={styles.date}>
       {namesByDate[date] ?? formatShortDate(date)}
     </Text>
   );
-}
+});
 
 /**
  * A virtualized conversation that opens at its newest entry. entries: `[{ key, timestamp }]`, oldest
@@ -29,6 +29,7 @@ function DateHeading({ timestamp, previousTimestamp }) {
  */
 export default function ChatList({ ref, entries, renderEntry, header, onLoadOlder }) {
   const { t } = useTranslation();
+  const today = getToday();
   const reversedEntries = [...entries].reverse();
   return (
     <FlatList
@@ -39,6 +40,7 @@ export default function ChatList({ ref, entries, renderEntry, header, onLoadOlde
       renderItem={({ item: entry, index }) => (
         <View style={styles.entry}>
           <DateHeading
+            today={today}
             timestamp={entry.timestamp}
             previousTimestamp={reversedEntries[index + 1]?.timestamp}
           />

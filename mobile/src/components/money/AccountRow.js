@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { getOwnedBalance, isDisconnectedAccount } from "@bideworth/domain/money";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
@@ -12,14 +13,7 @@ function findProblemKey({ account, isExcluded, needsReconnect }) {
 }
 
 /** A missing rate or a connection problem replaces `note`. */
-export default function AccountRow({
-  account,
-  scope,
-  showsOwner,
-  note,
-  isExcluded,
-  needsReconnect,
-}) {
+function AccountRow({ account, scope, showsOwner, note, isExcluded, needsReconnect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, sharePct } = account;
@@ -40,3 +34,5 @@ export default function AccountRow({
     />
   );
 }
+
+export default memo(AccountRow);

@@ -1,12 +1,12 @@
+import { memo } from "react";
 import { addDays } from "@bideworth/domain/calendar";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatDate, formatShortDate, getToday } from "../../utils/dates";
+import { formatDate, formatShortDate } from "../../utils/dates";
 import Text from "../ui/Text";
 
-export default function DayHeading({ date }) {
+function DayHeading({ date, today }) {
   const { t } = useTranslation();
-  const today = getToday();
   const relativeKey = { [today]: "today", [addDays(today, -1)]: "yesterday" }[date];
   return (
     <Text role="heading" variant="link" color="secondary" style={styles.heading}>
@@ -16,6 +16,8 @@ export default function DayHeading({ date }) {
     </Text>
   );
 }
+
+export default memo(DayHeading);
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: 4, paddingTop: 14, paddingBottom: 6 },

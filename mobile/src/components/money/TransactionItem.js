@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import useAmountMask from "../../hooks/chat/useAmountMask";
@@ -58,7 +59,7 @@ function TransactionSheet({ disclosure, transaction }) {
 }
 
 /** A stored transaction: its row, its details on a tap, and the question when it is flagged. */
-export default function TransactionItem({ transaction, detail }) {
+function TransactionItem({ transaction, detail }) {
   const disclosure = useDisclosure();
   return (
     <>
@@ -68,3 +69,5 @@ export default function TransactionItem({ transaction, detail }) {
     </>
   );
 }
+
+export default memo(TransactionItem);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { getCountryName } from "@bideworth/domain/countries";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +9,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import { getDayAppearance } from "./dayAppearance";
 
-export default function DayCell({ day: { date, dayRecord, kind, isToday }, onPress }) {
+function DayCell({ day: { date, dayRecord, kind, isToday }, onSelectDate }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
   const appearance = getDayAppearance(kind, colors);
@@ -21,7 +22,7 @@ export default function DayCell({ day: { date, dayRecord, kind, isToday }, onPre
     <Touchable
       aria-label={[formatDate(date, "D MMMM"), ...descriptions].join(", ")}
       style={styles.target}
-      onPress={onPress}
+      onPress={() => onSelectDate(date)}
     >
       <View
         style={[
@@ -41,6 +42,8 @@ export default function DayCell({ day: { date, dayRecord, kind, isToday }, onPre
     </Touchable>
   );
 }
+
+export default memo(DayCell);
 
 const styles = StyleSheet.create({
   target: { height: MIN_TARGET_SIZE, padding: 2 },

@@ -44,7 +44,7 @@ export default function MonthGrid({
       />
       <CalendarGrid
         days={days}
-        renderDay={(day) => <DayCell day={day} onPress={() => onSelectDate(day.date)} />}
+        renderDay={(day) => <DayCell day={day} onSelectDate={onSelectDate} />}
       />
       <Inline>
         {LEGEND_KINDS.map((kind) => (

@@ -7,6 +7,9 @@ import ScrollContainer from "./ScrollContainer";
 import SearchField from "./SearchField";
 import StateMessage from "./StateMessage";
 
+// In viewport heights. FlatList's default of 21 mounts about half of the countries on opening.
+const WINDOW_SIZE = 7;
+
 /**
  * A search box over a long list of string values. Until the user types, the selected and suggested
  * values come first. Rows keep their order until the query changes.
@@ -49,6 +52,7 @@ export default function SearchList({
       <ScrollContainer
         component={FlatList}
         data={values}
+        windowSize={WINDOW_SIZE}
         onScrollBeginDrag={() => Keyboard.dismiss()}
         keyExtractor={(value) => value}
         contentContainerStyle={styles.list}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import {
   clearOwnerFilter,
@@ -12,34 +12,14 @@ function getFirstName(name) {
   return name?.split(" ")[0];
 }
 
-/**
- * Returns whose money a screen shows. Money screens pass `routeParams` to one another. A screen that
- * is opened without them, as from an alert, shows the member's own money and clears the owner
- * filter. A partner's screen closes when their share ends.
- */
-export default function useMoneyScope({ ownerId, keepsOwnerFilter = false } = {}) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const user = useCurrentUser();
-  const { partner: chosenPartner, ownerFilter } = useMoneyScopeStore();
-  const partner = chosenPartner?.id === ownerId ? chosenPartner : null;
-  const ownerName = partner ? partner.name : user.displayName;
-
-  const hasShareEnded = Boolean(ownerId) && !partner;
-  useEffect(() => {
-    if (hasShareEnded) navigation.popTo("Tabs");
-  }, [hasShareEnded, navigation]);
-
-  useEffect(() => {
-    if (!keepsOwnerFilter) clearOwnerFilter();
-  }, [keepsOwnerFilter]);
-
-  const hasSameFirstName = getFirstName(partner?.name) === getFirstName(user.displayName);
+function createScope(t, { partner, displayName, ownerFilter }) {
+  const ownerName = partner ? partner.name : displayName;
+  const hasSameFirstName = getFirstName(partner?.name) === getFirstName(displayName);
   const getShortName = (name) => (hasSameFirstName ? name : getFirstName(name));
 
   /** In a partner's view, their "Mine" and "Partner" tags show as names. */
   function getOwnerLabel(owner) {
-    const name = partner && { me: partner.name, partner: user.displayName }[owner];
+    const name = partner && { me: partner.name, partner: displayName }[owner];
     return name ? getShortName(name) : t(`money.owners.${owner}`);
   }
 
@@ -54,4 +34,31 @@ export default function useMoneyScope({ ownerId, keepsOwnerFilter = false } = {}
     selectOwnerFilter,
     getOwnerLabel,
   };
+}
+
+/**
+ * Returns whose money a screen shows. Money screens pass `routeParams` to one another. A screen that
+ * is opened without them, as from an alert, shows the member's own money and clears the owner
+ * filter. A partner's screen closes when their share ends.
+ */
+export default function useMoneyScope({ ownerId, keepsOwnerFilter = false } = {}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { displayName } = useCurrentUser();
+  const { partner: chosenPartner, ownerFilter } = useMoneyScopeStore();
+  const partner = chosenPartner?.id === ownerId ? chosenPartner : null;
+
+  const hasShareEnded = Boolean(ownerId) && !partner;
+  useEffect(() => {
+    if (hasShareEnded) navigation.popTo("Tabs");
+  }, [hasShareEnded, navigation]);
+
+  useEffect(() => {
+    if (!keepsOwnerFilter) clearOwnerFilter();
+  }, [keepsOwnerFilter]);
+
+  return useMemo(
+    () => createScope(t, { partner, displayName, ownerFilter }),
+    [t, partner, displayName, ownerFilter],
+  );
 }

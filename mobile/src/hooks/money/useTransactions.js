@@ -2,6 +2,7 @@ import { groupItems } from "@bideworth/domain/money";
 import { useEffect, useState } from "react";
 import { appendTransactionPage, TRANSACTIONS_RESOURCE } from "../../services/transactionService";
 import { updateCachedData } from "../../stores/responseCacheStore";
+import { getToday } from "../../utils/dates";
 import { showErrorToast } from "../../utils/toasts";
 import useBankRefresh from "./useBankRefresh";
 import useMoneyResource from "./useMoneyResource";
@@ -58,6 +59,7 @@ export default function useTransactions({
     resource,
     refreshable: useBankRefresh(resource, scope),
     sections: [...transactionsByDate].map(([date, data]) => ({ key: date, date, data })),
+    today: getToday(),
     hasMore: Boolean(list?.nextCursor),
     isLoadingMore,
     loadNextPage,

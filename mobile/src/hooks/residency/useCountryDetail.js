@@ -48,6 +48,10 @@ export default function useCountryDetail({ countryCode, year }) {
     () => residency && buildDetail(residency, { countryCode, year }),
     [residency, countryCode, year],
   );
+  const month = useMemo(
+    () => detail && buildMonth(residency, detail, monthOffset),
+    [residency, detail, monthOffset],
+  );
   const removeAction = useAction((stay) =>
     enqueueDayWrites(
       planTripRemoval({ trip: { ...stay, countryCode }, dayRecords: residency.dayRecords }),
@@ -57,7 +61,7 @@ export default function useCountryDetail({ countryCode, year }) {
   return {
     resource: {
       ...resource,
-      data: detail && { ...detail, month: buildMonth(residency, detail, monthOffset) },
+      data: detail && { ...detail, month },
     },
     shiftMonth: (monthCount) => setMonthOffset(monthOffset + monthCount),
     removeStay: removeAction.runAction,

@@ -67,7 +67,7 @@ export default function TransactionsScreen({ route }) {
         refreshable={list.refreshable}
         sections={list.sections}
         renderItem={renderTransaction}
-        renderSectionHeader={({ section }) => <DayHeading date={section.date} />}
+        renderSectionHeader={({ section }) => <DayHeading date={section.date} today={list.today} />}
         stickySectionHeadersEnabled={false}
         initialNumToRender={24}
         keyboardDismissMode="on-drag"

@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { getCountryFlag, getCountryName } from "@bideworth/domain/countries";
 import { useTranslation } from "react-i18next";
 import CountrySummaryCard from "../../components/residency/CountrySummaryCard";
@@ -15,6 +16,7 @@ export default function CountryScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { countryCode } = route.params;
   const { resource, shiftMonth, removeStay } = useCountryDetail(route.params);
+  const openDay = useCallback((date) => navigation.navigate("Day", { date }), [navigation]);
   const editStay = ({ firstDate, lastDate }) =>
     navigation.navigate("AddTrip", { replacedStay: { countryCode, firstDate, lastDate } });
 
@@ -40,7 +42,7 @@ export default function CountryScreen({ navigation, route }) {
               countryCode={countryCode}
               month={month}
               onShiftMonth={shiftMonth}
-              onSelectDate={(date) => navigation.navigate("Day", { date })}
+              onSelectDate={openDay}
             />
             <SectionTitle
               title={t("residency.stays.title")}
