@@ -10,18 +10,19 @@ const KEEP_ALIVE_TIMEOUT_MS = 75 * SECOND_MS;
 
 /**
  * Listens and runs jobs. `stop` finishes the requests and jobs in progress, then closes the
- * database pools. With hasSchedules false, only enqueued jobs run.
+ * database pools. With hasSchedules false, only enqueued jobs run. listenHandle is an already bound
+ * socket to use instead of the configured port.
  */
 export async function startServer(
   { app, socketServer, dependencies },
-  { hasSchedules = true } = {},
+  { hasSchedules = true, listenHandle } = {},
 ) {
   const { config, database, logger } = dependencies;
   const adapterPool = await attachPostgresAdapter(socketServer, dependencies);
   const jobRunner = await startJobRunner(dependencies, { hasSchedules });
   const httpServer = http
     .createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app)
-    .listen(config.port, config.host);
+    .listen(listenHandle ?? { port: config.port, host: config.host });
   socketServer.attach(httpServer);
   await once(httpServer, "listening");
   const { port } = httpServer.address();

@@ -4,7 +4,6 @@ import { TEST_TIME } from "@bideworth/backend/tests/support/testTime.js";
 import { createDevServer } from "@bideworth/dev-backend/createDevServer.js";
 import { getDevEnvironment } from "@bideworth/dev-backend/devEnvironment.js";
 import { createFakeClock } from "@bideworth/dev-backend/fakes/fakeClock.js";
-import getPort from "get-port";
 
 const HOST = "127.0.0.1";
 
@@ -12,7 +11,7 @@ process.on("disconnect", () => process.exit());
 const environment = {
   ...getDevEnvironment(),
   HOST,
-  PORT: String(await getPort({ host: HOST })),
+  PORT: "0",
   LOG_LEVEL: "silent",
 };
 const server = await createDevServer({ environment, clock: createFakeClock(TEST_TIME) });

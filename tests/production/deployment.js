@@ -1,6 +1,6 @@
 // Runs the production commands as an operator does: documented settings only, and no fake adapter.
 import { execFile, spawn } from "node:child_process";
-import { randomBytes, randomUUID } from "node:crypto";
+import { randomBytes, randomInt, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import http from "node:http";
@@ -38,7 +38,8 @@ export async function createDeployment({
 } = {}) {
   const inbox = await startSmtpInbox();
   const rateFeed = await startRateFeed();
-  const port = await getPort({ host: HOST });
+  // Below the ephemeral range, so that nothing takes the port while the server starts.
+  const port = await getPort({ host: HOST, port: randomInt(20000, 30000) });
   const databaseName = `bideworth_test_${randomUUID().replaceAll("-", "")}`;
   const settings = {
     DATABASE_URL: replaceDatabaseName(getDevEnvironment().DATABASE_URL, databaseName),

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { rm } from "node:fs/promises";
+import net from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { createDevServer } from "@bideworth/dev-backend/createDevServer.js";
@@ -11,7 +13,6 @@ import {
 import { getDevEnvironment } from "@bideworth/dev-backend/devEnvironment.js";
 import { createFakeClock } from "@bideworth/dev-backend/fakes/fakeClock.js";
 import { seedUser } from "@bideworth/dev-backend/seed/seedUser.js";
-import getPort from "get-port";
 import supertest from "supertest";
 import { JOBS } from "../../src/jobs/index.js";
 import { createSession } from "../../src/services/auth/sessionService.js";
@@ -28,12 +29,17 @@ export async function startTestServer({
 } = {}) {
   const devEnvironment = getDevEnvironment();
   const testName = `bideworth_test_${randomUUID().replaceAll("-", "")}`;
+  const databaseUrl = replaceDatabaseName(devEnvironment.DATABASE_URL, testName);
+  await createDatabaseIfMissing(databaseUrl);
   const fileDirectory = path.join(tmpdir(), testName);
-  const port = await getPort({ host: "127.0.0.1" });
+  // PUBLIC_URL needs the port before the server exists. Binding it now keeps other tests off it.
+  const listenHandle = net.createServer().listen(0, "127.0.0.1").unref();
+  await once(listenHandle, "listening");
+  const { port } = listenHandle.address();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
     ...devEnvironment,
-    DATABASE_URL: replaceDatabaseName(devEnvironment.DATABASE_URL, testName),
+    DATABASE_URL: databaseUrl,
     HOST: "127.0.0.1",
     PORT: String(port),
     PUBLIC_URL: url,
@@ -41,7 +47,6 @@ export async function startTestServer({
     LOG_LEVEL: "error",
     ...environmentOverrides,
   };
-  await createDatabaseIfMissing(environment.DATABASE_URL);
 
   const server = await createDevServer({
     environment,
@@ -49,7 +54,7 @@ export async function startTestServer({
     ...adapterOverrides,
   });
   const { dependencies, inbox } = server;
-  const { stop } = await startServer(server, { hasSchedules: false });
+  const { stop } = await startServer(server, { hasSchedules: false, listenHandle });
   const createClient = (token) => supertest.agent(url).auth(token, { type: "bearer" });
 
   return {
