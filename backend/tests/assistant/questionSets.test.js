@@ -2,28 +2,30 @@ import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { builtInProvider } from "../../src/assistant/builtIn/builtInProvider.js";
 import { createTools } from "../../src/assistant/tools/index.js";
-import { FIRST_SET } from "./questionSets/firstSet.js";
-import { FOURTH_SET } from "./questionSets/fourthSet.js";
 import { GUIDE, QUESTION_DATE } from "./questionSets/labels.js";
-import { QUALIFIER_SET } from "./questionSets/qualifierSet.js";
-import { SECOND_SET } from "./questionSets/secondSet.js";
-import { THIRD_SET } from "./questionSets/thirdSet.js";
-import { WORDING_SET } from "./questionSets/wordingSet.js";
+import { ACCOUNT_QUESTIONS } from "./questionSets/accountQuestions.js";
+import { CONVERSATION_QUESTIONS } from "./questionSets/conversationQuestions.js";
+import { DAY_COUNT_QUESTIONS } from "./questionSets/dayCountQuestions.js";
+import { DECLINED_QUESTIONS } from "./questionSets/declinedQuestions.js";
+import { SPENDING_QUESTIONS } from "./questionSets/spendingQuestions.js";
+import { TAX_QUESTIONS } from "./questionSets/taxQuestions.js";
+import { TRIP_QUESTIONS } from "./questionSets/tripQuestions.js";
 
 const QUESTION_SETS = {
-  first: FIRST_SET,
-  second: SECOND_SET,
-  third: THIRD_SET,
-  fourth: FOURTH_SET,
-  qualifier: QUALIFIER_SET,
-  wording: WORDING_SET,
+  ACCOUNT_QUESTIONS,
+  CONVERSATION_QUESTIONS,
+  DAY_COUNT_QUESTIONS,
+  DECLINED_QUESTIONS,
+  SPENDING_QUESTIONS,
+  TAX_QUESTIONS,
+  TRIP_QUESTIONS,
 };
 
 /** Keeps the real schemas and the real guide, and stubs the tools that need a database. */
 function createStubTools() {
   const { tools } = createTools({}, { attachments: [] });
-  const run = async () => ({ text: "result", accounts: [] });
-  const stubs = Object.entries(tools).map(([name, tool]) => [name, { ...tool, run }]);
+  const runStub = async () => ({ text: "result", accounts: [] });
+  const stubs = Object.entries(tools).map(([name, tool]) => [name, { ...tool, run: runStub }]);
   return { ...Object.fromEntries(stubs), searchTaxGuide: tools.searchTaxGuide };
 }
 
@@ -43,7 +45,7 @@ async function getLastToolCalls(texts) {
 }
 
 for (const [setName, questions] of Object.entries(QUESTION_SETS)) {
-  describe(`the ${setName} question set`, () => {
+  describe(setName, () => {
     for (const [text, ...expectedCalls] of questions) {
       const texts = [text].flat();
       test(texts.join(" / "), async () => {

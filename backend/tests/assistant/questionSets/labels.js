@@ -1,6 +1,7 @@
 // A labelled question is [text, ...expectedCalls]. No call means that it must be declined. When
 // text is an array, its earlier items are asked first. All labels are model-labelled.
 export const QUESTION_DATE = "2027-01-08";
+export const DECEMBER = ["2026-12-01", "2026-12-31"];
 
 export const NET_WORTH = { name: "getNetWorth", arguments: {} };
 export const BALANCES = { name: "getAccountBalances", arguments: {} };
