@@ -105,6 +105,8 @@ const styles = StyleSheet.create({
     paddingRight: 8,
     fontSize: 15,
     lineHeight: LINE_HEIGHT,
+    outlineStyle: "solid",
+    outlineWidth: 0,
   },
   button: {
     width: MIN_TARGET_SIZE,
