@@ -1,5 +1,6 @@
 // Usage: npm run screenshots [-- area ...]. Each file in scenes/ exports async functions that walk
-// through one area and call captureScreen(name). A WCAG violation that axe finds fails the run.
+// through one area and call captureScreen(name). They share a database and run in name order.
+// A WCAG violation that axe finds fails the run.
 import { mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import { startBrowserPreview } from "../support/browserPreview.js";
