@@ -195,3 +195,27 @@ test("a Schengen warning keeps its key through one stay", () => {
   });
   assert.deepEqual(keys, Array(2).fill({ dedupeKey: "SCHENGEN:near:2026-10-10" }));
 });
+
+function listSchengenKeys(dayRecords, dates) {
+  return dates
+    .flatMap((today) =>
+      listResidencyWarnings({ ...RESIDENCY, dayRecords, isSchengenShown: true, today }),
+    )
+    .map((warning) => warning.dedupeKey)
+    .filter((dedupeKey) => dedupeKey.startsWith("SCHENGEN"));
+}
+
+test("a Schengen warning keeps its key while the stay's days leave the window", () => {
+  const dayRecords = createDayRecords("AT", "2026-01-01", 90);
+  assert.deepEqual(
+    listSchengenKeys(dayRecords, ["2026-06-29", "2026-06-30", "2026-07-08"]),
+    Array(3).fill("SCHENGEN:near:2026-01-01"),
+  );
+});
+
+test("a Schengen warning keeps its key from day to day in a stay of over a year", () => {
+  const dayRecords = createDayRecords("AT", "2025-01-01", 500);
+  const [firstKey, secondKey] = listSchengenKeys(dayRecords, ["2026-05-14", "2026-05-15"]);
+  assert.match(firstKey, /^SCHENGEN:over/);
+  assert.equal(secondKey, firstKey);
+});

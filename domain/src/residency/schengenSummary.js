@@ -7,6 +7,7 @@ import {
   findOverstayDate,
   getLongestStay,
   getNextEntryDate,
+  getWindowStart,
   listSchengenDates,
   SCHENGEN_MAX_DAYS,
 } from "./rules/schengen.js";
@@ -28,6 +29,17 @@ function findPeak(dates, asOfDate) {
     if (dayCount >= peak.dayCount) peak = { dayCount, firstDate };
   }
   return peak;
+}
+
+/**
+ * Returns the first date of the stay that includes `date`, even when it has left today's window.
+ * Returns null for a stay that also fills the window before that one.
+ */
+export function findSchengenEntryDate({ dayRecords, today }, date) {
+  const sinceDate = getWindowStart(today);
+  const stays = groupIntoRanges(listProjectedSchengenDates({ dayRecords, today }, sinceDate));
+  const { firstDate } = stays.find((stay) => stay.lastDate >= date);
+  return firstDate > getWindowStart(sinceDate) ? firstDate : null;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { isWarningStatus } from "./limits.js";
 import { summarizeCountries } from "./residencySummary.js";
-import { summarizeSchengen } from "./schengenSummary.js";
+import { findSchengenEntryDate, summarizeSchengen } from "./schengenSummary.js";
 
 /**
  * Returns `[{ dedupeKey }]` for each country and for Schengen while it warns. A key stays the same
@@ -16,7 +16,9 @@ export function listResidencyWarnings(residency) {
   );
   if (residency.isSchengenShown) {
     const { status, peakStayFirstDate } = summarizeSchengen(residency);
-    subjects.push({ id: "SCHENGEN", status, periodStart: peakStayFirstDate });
+    // peakStayFirstDate is clipped to the window, so it moves daily once the stay's days expire.
+    const periodStart = peakStayFirstDate && findSchengenEntryDate(residency, peakStayFirstDate);
+    subjects.push({ id: "SCHENGEN", status, periodStart });
   }
   return subjects
     .filter(({ status }) => isWarningStatus(status))

@@ -48,7 +48,7 @@ export function isInSchengen(countryCode, date) {
   return countryCode in START_DATES && START_DATES[countryCode] <= date;
 }
 
-function getWindowStart(date) {
+export function getWindowStart(date) {
   return addDays(date, 1 - WINDOW_DAYS);
 }
 
