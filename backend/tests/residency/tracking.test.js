@@ -82,6 +82,18 @@ test("adding the country resolves the conflict", async () => {
   assert.deepEqual((await getTracking(client)).conflicts, []);
 });
 
+test("a return after the manual day's last country is listed as a conflict", async () => {
+  const { client } = await createMemberWithConflict();
+  await client
+    .put(`/days/${TEST_DATE}`)
+    .send({ countryCodes: ["FR", "ES"] })
+    .expect(204);
+  await uploadTrackedDay(client, { countryCodes: ["FR", "ES", "FR"] }).expect(204);
+  assert.deepEqual((await getTracking(client)).conflicts, [
+    { date: TEST_DATE, countryCodes: ["FR", "ES", "FR"] },
+  ]);
+});
+
 test("a dismissed conflict stays dismissed for the same countries", async () => {
   const { client } = await createMemberWithConflict();
   await client.delete(`/tracking/conflicts/${TEST_DATE}`).expect(204);

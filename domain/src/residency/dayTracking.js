@@ -58,9 +58,24 @@ export function mergeObservations(retainedObservations, newObservations) {
   };
 }
 
+/** A recorded round trip is excluded, because tracking may not have seen its return yet. */
+function hasLeftLastCountry(recordedCodes, trackedCodes) {
+  const lastCode = recordedCodes.at(-1);
+  const isRoundTrip = recordedCodes.slice(0, -1).includes(lastCode);
+  return !isRoundTrip && trackedCodes.includes(lastCode) && trackedCodes.at(-1) !== lastCode;
+}
+
+/** Returns true when the tracked countryCodes add a country to recordedCodes or go on past their end. */
+export function isDayConflict({ recordedCodes, countryCodes }) {
+  return (
+    subtractCountryCodes(countryCodes, recordedCodes).length > 0 ||
+    hasLeftLastCountry(recordedCodes, countryCodes)
+  );
+}
+
 /**
- * Returns the trackedDays (`{ date, countryCodes }`, the last for each date) that have a country
- * which their date's manual record lacks, each with recordedCodes and missingCodes.
+ * Returns the trackedDays (`{ date, countryCodes }`, the last for each date) that conflict with
+ * their date's manual record, each with recordedCodes and the missingCodes that the record lacks.
  */
 export function findDayConflicts(dayRecords, trackedDays) {
   const trackedDaysByDate = indexByDate(trackedDays);
@@ -71,7 +86,7 @@ export function findDayConflicts(dayRecords, trackedDays) {
       const missingCodes = subtractCountryCodes(countryCodes, recordedCodes);
       return { date, countryCodes, recordedCodes, missingCodes };
     })
-    .filter((conflict) => conflict.missingCodes.length > 0);
+    .filter(isDayConflict);
 }
 
 /**

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { listDates } from "../calendar/index.js";
 import { applyDayWrites } from "./dayRecords.js";
-import { mergeObservations, planConflictResolution } from "./dayTracking.js";
+import { isDayConflict, mergeObservations, planConflictResolution } from "./dayTracking.js";
 
 const DATE = "2026-05-01";
 const countryCodeLists = fc.array(fc.constantFrom("ES", "FR", "IT", "GB"), { minLength: 1 });
@@ -85,5 +85,18 @@ const CONFLICT_CASES = [
 for (const { expectedCodes, ...conflict } of CONFLICT_CASES) {
   test(`planConflictResolution merges [${conflict.countryCodes}] into [${conflict.recordedCodes}]`, () => {
     assert.deepEqual(planConflictResolution(conflict).countryCodes, expectedCodes);
+  });
+}
+
+const ROUTE_CASES = [
+  { recordedCodes: ["GB", "FR"], countryCodes: ["GB", "FR", "GB"], expected: true },
+  { recordedCodes: ["GB", "FR"], countryCodes: ["FR", "GB"], expected: true },
+  { recordedCodes: ["GB", "FR"], countryCodes: ["GB"], expected: false },
+  { recordedCodes: ["GB", "FR", "GB"], countryCodes: ["GB", "FR"], expected: false },
+];
+
+for (const { expected, ...day } of ROUTE_CASES) {
+  test(`isDayConflict is ${expected} for [${day.countryCodes}] on [${day.recordedCodes}]`, () => {
+    assert.equal(isDayConflict(day), expected);
   });
 }

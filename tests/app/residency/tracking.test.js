@@ -93,6 +93,18 @@ describe("recording", () => {
     await waitForServerDays(member, ["2026-10-12 manual ES,FR"]);
   });
 
+  test("a return seen on a manual day is added when the user agrees", async () => {
+    await member.client.put("/days/2026-10-12", { countryCodes: ["ES", "FR"] });
+    await switchTrackingOn(app);
+    await emitFix(app, "irun", "2026-10-12T17:00Z");
+    await emitFix(app, "hendaye", "2026-10-12T18:00Z");
+    await emitFix(app, "irun", "2026-10-12T19:00Z");
+    await pressButton("Back");
+    await screen.findByText("Did you go back to Spain on 12 Oct?");
+    await pressButton("Yes, add it");
+    await waitForServerDays(member, ["2026-10-12 manual ES,FR,ES"]);
+  });
+
   test("no coordinate of a fix or a photo reaches a request, a log or storage", async () => {
     const requests = [];
     httpClient.interceptors.request.use((config) => {

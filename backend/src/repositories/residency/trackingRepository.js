@@ -41,14 +41,13 @@ export async function upsertDayConflicts(database, { userId, conflicts }) {
   );
 }
 
-/** Returns `{ date, countryCodes }` for each conflict that is neither dismissed nor resolved, newest first. */
-export async function listOpenDayConflicts(database, userId) {
+/** Returns `{ date, countryCodes, recordedCodes }` for dates that are still manual, newest first. */
+export async function listUndismissedDayConflicts(database, userId) {
   return queryRows(
     database,
-    `SELECT date, day_conflicts.country_codes
+    `SELECT date, day_conflicts.country_codes, day_records.country_codes AS recorded_codes
      FROM day_conflicts JOIN day_records USING (user_id, date)
      WHERE user_id = $1 AND NOT is_dismissed AND source = 'manual'
-       AND NOT day_conflicts.country_codes <@ day_records.country_codes
      ORDER BY date DESC`,
     [userId],
   );

@@ -1,18 +1,21 @@
 import { AppError } from "@bideworth/domain/errors";
-import { assertRecordableDate } from "@bideworth/domain/residency";
+import { assertRecordableDate, isDayConflict } from "@bideworth/domain/residency";
 import {
   deleteTrackingDevice,
   findTrackingDevice,
-  listOpenDayConflicts,
+  listUndismissedDayConflicts,
   markDayConflictDismissed,
   upsertTrackingDevice,
 } from "../../repositories/residency/trackingRepository.js";
 
 export async function getTracking({ database }, { userId }) {
-  const [device, conflicts] = await Promise.all([
+  const [device, undismissedConflicts] = await Promise.all([
     findTrackingDevice(database, userId),
-    listOpenDayConflicts(database, userId),
+    listUndismissedDayConflicts(database, userId),
   ]);
+  const conflicts = undismissedConflicts
+    .filter(isDayConflict)
+    .map(({ date, countryCodes }) => ({ date, countryCodes }));
   return { deviceId: device?.deviceId ?? null, conflicts };
 }
 

@@ -9,17 +9,19 @@ export default function DayConflictNotice() {
   const { conflict, addAction, dismissAction } = useDayConflict();
   if (!conflict) return null;
 
+  const textKey = conflict.missingCodes.length > 0 ? "days.conflict" : "days.returnConflict";
   const textValues = {
     date: formatShortDate(conflict.date),
     missing: conflict.missingCodes.map(getCountryName).join(", "),
+    last: getCountryName(conflict.countryCodes.at(-1)),
     recorded: conflict.recordedCodes.map(getCountryName).join(", ") || t("residency.atSea"),
   };
   return (
     <Notice
       tone="warning"
       icon="git-compare"
-      title={t("days.conflict.title", textValues)}
-      text={t("days.conflict.text", textValues)}
+      title={t(`${textKey}.title`, textValues)}
+      text={t(`${textKey}.text`, textValues)}
       links={[
         { label: t("days.conflict.add"), onPress: addAction.runAction },
         { label: t("days.conflict.keep"), onPress: dismissAction.runAction },
