@@ -67,7 +67,7 @@ async function seedThread(dependencies, { threadId, member, advisor, now }) {
   });
   await markThreadRead(dependencies, { participant: member, threadId, sequence });
   await sendMessage(advisor, {
-    body: "You are close to the Spanish limit, and passing it could cost about €12,400. Could you send last year’s return?",
+    body: "You are close to a day limit, and passing it could cost about €12,400. Could you send last year’s return?",
   });
   await addTask("document_request", `${now.getUTCFullYear() - 1} tax return`);
 }

@@ -68,7 +68,7 @@ export async function captureLocked({ captureScreen, logIn, openTab, waitForText
   await captureScreen("locked");
 }
 
-export async function captureLongAnswers({
+export async function captureVeryLongAnswers({
   captureScreen,
   logIn,
   openTab,
