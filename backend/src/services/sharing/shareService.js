@@ -105,12 +105,28 @@ export async function acceptShare(dependencies, { userId, shareId }) {
   announceUpdate(dependencies, share);
 }
 
+/**
+ * Returns accountIds, with each merged account that `share` already covers replaced by its shared
+ * members, so that undoing the merge shows the partner no other member.
+ */
+async function resolveSharedAccountIds({ database }, { share, accountIds }) {
+  const accounts = resolveMergedAccounts(await listAccounts(database, share.ownerId));
+  return accountIds.flatMap((accountId) => {
+    const { memberIds } = accounts.find((account) => account.memberIds.includes(accountId));
+    const sharedMemberIds = memberIds.filter((id) => share.accountIds.includes(id));
+    return sharedMemberIds.length > 0 ? sharedMemberIds : [accountId];
+  });
+}
+
 export async function changeSharedAccounts(dependencies, { userId, shareId, accountIds }) {
   const share = await getShare(dependencies, { userId, shareId });
   if (share.ownerId !== userId)
     throw new AppError("read_only", `userId only views shareId ${shareId}`);
   await assertOwnedAccounts(dependencies, { userId, accountIds });
-  await updateSharedAccounts(dependencies.database, { shareId, accountIds });
+  await updateSharedAccounts(dependencies.database, {
+    shareId,
+    accountIds: await resolveSharedAccountIds(dependencies, { share, accountIds }),
+  });
   announceUpdate(dependencies, share, { changedOwnerId: userId });
 }
 
