@@ -1,4 +1,5 @@
 import { AppError } from "@bideworth/domain/errors";
+import { resolveMergedAccounts } from "@bideworth/domain/money";
 import {
   deleteAccount,
   listAccounts,
@@ -104,10 +105,14 @@ async function importIntoExistingAccount(dependencies, { source, account: { id }
   const { userId } = ingestOptions;
   const result = await ingestTransactions(dependencies, { ...ingestOptions, accountId: id });
   // The plan read the account before the lock was taken.
-  const account = (await listAccounts(database, userId)).find((candidate) => candidate.id === id);
+  const accounts = await listAccounts(database, userId);
+  const account = accounts.find((candidate) => candidate.id === id);
+  const mergedAccount = resolveMergedAccounts(accounts).find(({ memberIds }) =>
+    memberIds.includes(id),
+  );
   const entries = await listAccountEntries(database, { userId, accountId: id });
   const datedBalance = getStatementBalance(source);
-  if (isNewerBalance({ source, account, entries, addedCount: result.addedCount })) {
+  if (isNewerBalance({ source, account: mergedAccount, entries, addedCount: result.addedCount })) {
     await writeBalance(database, id, datedBalance);
   } else if (datedBalance) {
     await writePastBalance(database, id, datedBalance);
