@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, HOUR_MS } from "@bideworth/domain/calendar";
 import fc from "fast-check";
+import { listAlerts } from "../../src/services/settings/alertService.js";
 import {
   createTransaction,
   fetchBody,
@@ -158,6 +159,32 @@ test("a merge that widens a share needs allowsWiderSharing", async () => {
   await shareKeptAccount(member);
   assert.equal((await mergeDuplicate(member)).body.code, "merge_widens_sharing");
   await mergeDuplicate(member, { allowsWiderSharing: true }).expect(204);
+});
+
+test("undoing a merge restores a share that was saved while the accounts were merged", async () => {
+  const member = await createMemberWithDuplicate();
+  const { client, accountId, duplicateId } = member;
+  const { body: share } = await client
+    .post("/partner-shares")
+    .send({ email: "sam@example.com", accountIds: [duplicateId] })
+    .expect(201);
+  await mergeDuplicate(member, { allowsWiderSharing: true }).expect(204);
+  await client
+    .put(`/partner-shares/${share.id}/accounts`)
+    .send({ accountIds: [accountId] })
+    .expect(204);
+  await undoMerge(member);
+  assert.deepEqual((await fetchBody(member, "/partner-shares")).given[0].accountIds, [duplicateId]);
+});
+
+test("a hold that both links book as a charge sends one alert", async () => {
+  const charge = { ...FARE, externalId: "p1" };
+  const member = await createMemberWithDuplicate([
+    { ...charge, amount: "0.00", status: "pending" },
+  ]);
+  await mergeDuplicate(member).expect(204);
+  await bank.refreshBanks(member, [charge]);
+  assert.equal((await listAlerts(server.dependencies, member)).length, 1);
 });
 
 const purchaseArbitrary = fc.record({

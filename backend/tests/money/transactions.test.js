@@ -143,6 +143,16 @@ test("a new merchant's hold of 0.00 is flagged when it is booked as a charge", a
   assert.equal((await fetchTransactions(member))[0].flagReason, "new_merchant");
 });
 
+test("a price increase stays flagged when it is booked under a new id at another amount", async () => {
+  const history = ["2026-08-10", "2026-09-10"].map((date) => ({ ...NEW_CHARGE, date }));
+  const member = await bank.createLinkedMember([
+    ...history,
+    { ...NEW_CHARGE, date: "2026-10-10", amount: "-89.00", status: "pending" },
+  ]);
+  await bank.refreshBanks(member, [...history, { ...NEW_CHARGE, amount: "-89.40" }]);
+  assert.equal((await fetchTransactions(member))[0].flagReason, "price_increase");
+});
+
 test("a known review clears the merchant's other flags", async () => {
   const member = await bank.createLinkedMember([
     OLD_RENT,

@@ -144,7 +144,7 @@ export function findMergeDuplicates(transactionLists) {
     const { pairs, unmatchedExisting, unmatchedIncoming } = pairTransactions(
       keptTransactions,
       transactions,
-      listRules(keptTransactions, transactions),
+      [...listRules(keptTransactions, transactions), REWORDED_BY_BANK, ABRIDGED_DESCRIPTION],
     );
     keptTransactions = [...unmatchedExisting, ...unmatchedIncoming];
     for (const { existing, incoming } of pairs) {

@@ -27,7 +27,7 @@ export function listRepricedTransactions(storedTransactions, replacements) {
   const storedById = new Map(storedTransactions.map((stored) => [stored.id, stored]));
   return replacements.filter(({ id, amount }) => {
     const stored = storedById.get(id);
-    return !stored.review && !stored.isDuplicate && !Big(stored.amount).eq(amount);
+    return !stored.review && !Big(stored.amount).eq(amount);
   });
 }
 

@@ -21,6 +21,11 @@ export async function markDuplicateTransactions({ database }, accountIds, firstD
   const newDuplicates = duplicates.filter(({ duplicateId }) => !markedIds.has(duplicateId));
 
   await copyDuplicateReviews(database, newDuplicates);
+  // The duplicate gets the flag too, because a sync or an import's undo can delete the kept row.
+  await copyDuplicateReviews(
+    database,
+    newDuplicates.map(({ keptId, duplicateId }) => ({ keptId: duplicateId, duplicateId: keptId })),
+  );
   await updateDuplicateMarks(database, {
     transactionIds: newDuplicates.map(({ duplicateId }) => duplicateId),
     isDuplicate: true,

@@ -8,6 +8,7 @@ import {
   getSearchText,
   isFlagCandidate,
   listRepricedTransactions,
+  matchDuplicateTransactions,
   MAX_BOOKING_DELAY_DAYS,
   NEW_MERCHANT_DAYS,
   reconcileTransactions,
@@ -76,20 +77,39 @@ function getFirstRematchDate(period, storedTransactions) {
   return addDays(firstDate, -MAX_BOOKING_DELAY_DAYS);
 }
 
+/** Returns the repricedRows that mergedTransactions lacks. The others have been checked there. */
+function listUnseenRepricedRows(mergedTransactions, repricedRows) {
+  const matches = matchDuplicateTransactions(mergedTransactions, repricedRows);
+  return repricedRows.filter(({ id }) => !matches.some(({ incomingId }) => incomingId === id));
+}
+
 async function planIngest(dependencies, { userId, accountId, transactions, syncPeriod }) {
   const { database } = dependencies;
   const account = await getOwnedAccount(dependencies, { userId, accountId });
   const accountIds = await listMergeGroupIds(database, accountId);
   const period = syncPeriod ? getSyncPeriod(transactions, syncPeriod) : getFilePeriod(transactions);
   const storedTransactions = await listStoredTransactions(database, { accountIds, ...period });
+  const incomingTransactions = transactions.map((transaction) =>
+    completeTransaction(transaction, account),
+  );
+  const isSync = Boolean(syncPeriod);
   const changes = reconcileTransactions(
     storedTransactions.filter((stored) => stored.accountId === accountId),
-    transactions.map((transaction) => completeTransaction(transaction, account)),
-    { isSync: Boolean(syncPeriod) },
+    incomingTransactions,
+    { isSync },
+  );
+  const mergedTransactions = storedTransactions.filter(
+    (stored) => stored.accountId !== accountId && !stored.isDuplicate,
+  );
+  // A merged account's own connection may have ended, so this sync drops its pending rows too.
+  const { droppedIds: mergedDroppedIds } = reconcileTransactions(
+    mergedTransactions,
+    incomingTransactions,
+    { isSync },
   );
   // A row that a merged account already shows is stored too, so that the merge can be undone.
   const { additions: unseenAdditions } = reconcileTransactions(
-    storedTransactions.filter((stored) => stored.accountId !== accountId && !stored.isDuplicate),
+    mergedTransactions,
     changes.additions,
     { isSync: false },
   );
@@ -98,15 +118,22 @@ async function planIngest(dependencies, { userId, accountId, transactions, syncP
   const repricedRows = listRepricedTransactions(storedTransactions, changes.replacements);
   return {
     ...changes,
-    uncheckedRows: [...unseenAdditions, ...repricedRows],
+    droppedIds: [...changes.droppedIds, ...mergedDroppedIds],
+    uncheckedRows: [
+      ...unseenAdditions,
+      ...listUnseenRepricedRows(mergedTransactions, repricedRows),
+    ],
     firstRematchDate: getFirstRematchDate(period, storedTransactions),
     accountIds,
     counts,
   };
 }
 
-/** An addition with an id replaces that stored row, which is then no part of its history. */
-async function findFlags(database, { userId, accountIds, additions, today }) {
+/**
+ * An addition with an id replaces that stored row, which is then no part of its history. Neither is
+ * a flagged row in droppedIds, which would count as the previous price of its own booked row.
+ */
+async function findFlags(database, { userId, accountIds, additions, droppedIds, today }) {
   const windowStart = getFlagWindowStart(today);
   const candidates = additions.filter((addition) => isFlagCandidate(addition, windowStart));
   if (candidates.length === 0) return new Map();
@@ -114,7 +141,8 @@ async function findFlags(database, { userId, accountIds, additions, today }) {
   const merchantKeys = [...new Set(candidates.map(({ merchantKey }) => merchantKey))];
   const storedRows = await listMerchantHistory(database, { userId, merchantKeys, windowStart });
   const replacedIds = new Set(additions.map(({ id }) => id));
-  const history = storedRows.filter(({ id }) => !replacedIds.has(id));
+  const isDroppedFlag = ({ id, review }) => review === "pending" && droppedIds.includes(id);
+  const history = storedRows.filter((row) => !replacedIds.has(row.id) && !isDroppedFlag(row));
   const hasBaseline =
     additions.some(({ date }) => date < windowStart) ||
     (await hasTransactions(database, accountIds));
@@ -149,6 +177,7 @@ export async function ingestTransactions(
       userId,
       accountIds,
       additions: plan.uncheckedRows,
+      droppedIds,
       today,
     });
     const applyFlag = (row) =>
