@@ -1,4 +1,4 @@
-import { getCountryName } from "@bideworth/domain/countries";
+import { getCountryPhrase } from "@bideworth/domain/residency";
 import { useTranslation } from "react-i18next";
 import useDayConflict from "../../hooks/residency/useDayConflict";
 import { formatShortDate } from "../../utils/dates";
@@ -12,9 +12,9 @@ export default function DayConflictNotice() {
   const textKey = conflict.missingCodes.length > 0 ? "days.conflict" : "days.returnConflict";
   const textValues = {
     date: formatShortDate(conflict.date),
-    missing: conflict.missingCodes.map(getCountryName).join(", "),
-    last: getCountryName(conflict.countryCodes.at(-1)),
-    recorded: conflict.recordedCodes.map(getCountryName).join(", ") || t("residency.atSea"),
+    missing: conflict.missingCodes.map(getCountryPhrase).join(", "),
+    last: getCountryPhrase(conflict.countryCodes.at(-1)),
+    recorded: conflict.recordedCodes.map(getCountryPhrase).join(", ") || t("residency.atSea"),
   };
   return (
     <Notice
